@@ -1,0 +1,80 @@
+export const common = {
+  add: 'Add',
+  apply: 'Apply',
+  back: 'Back',
+  cancel: 'Cancel',
+  cancelled: 'Cancelled',
+  choose: 'Choose',
+  clear: 'Clear',
+  close: 'Close',
+  delete: 'Delete',
+  done: 'Done',
+  edit: 'Edit',
+  errorTitle: 'That did not work',
+  failureMessage: 'Everything that you stored is still on this device.',
+  failureTitle: 'Tribrach had to stop',
+  loading: 'Loading',
+  more: 'More',
+  name: 'Name',
+  next: 'Next',
+  noMatches: 'Nothing matches',
+  ok: 'OK',
+  previous: 'Previous',
+  remove: 'Remove',
+  retry: 'Retry',
+  save: 'Save',
+  search: 'Search',
+  undo: 'Undo',
+  unexpectedError: 'Something unexpected happened: {{detail}}. Try again.',
+};
+
+export const form = {
+  angle: 'Enter degrees, minutes and seconds, such as 123 45 30',
+  discard: 'Discard',
+  discardMessage: 'What you entered here has not been saved.',
+  discardTitle: 'Discard your changes?',
+  keepEditing: 'Keep editing',
+  number: 'Enter a number, such as 12.345',
+  range: 'Enter a value from {{min}} to {{max}}',
+  required: 'Required',
+  tooLong: 'Use at most {{max}} characters',
+  whole: 'Enter a whole number',
+};
+
+export const cloud = {
+  badRequest: 'The server did not understand the request. Update the app and try again.',
+  notCertified: 'This needs a certified account.',
+  notConfigured:
+    'This build has no Firebase settings. Add {{missing}} to .env and build the app again.',
+  notLead: 'Only a lead of this project can do that.',
+  notMember: 'You are not a member of this project.',
+  unreachable: 'The server cannot be reached. Check the connection and try again.',
+};
+
+export const coordinate = {
+  n: 'N',
+  e: 'E',
+  northing: 'Northing',
+  easting: 'Easting',
+  elev: 'Elevation',
+  h: 'Ellipsoidal h',
+  lat: 'Latitude',
+  lon: 'Longitude',
+  dN: 'ΔN',
+  dE: 'ΔE',
+  dH: 'ΔH',
+  distance: 'Distance',
+  azimuth: 'Azimuth',
+  station: 'Station',
+  offset: 'Offset',
+};
+
+export const solution = {
+  none: 'no fix',
+  single: 'single',
+  dgps: 'DGPS',
+  float: 'float',
+  fixed: 'fixed',
+  ts: 'TS',
+  keyed: 'keyed',
+};

@@ -1,0 +1,80 @@
+export const common = {
+  add: '추가',
+  apply: '적용',
+  back: '뒤로',
+  cancel: '취소',
+  cancelled: '취소했습니다',
+  choose: '선택',
+  clear: '지우기',
+  close: '닫기',
+  delete: '삭제',
+  done: '완료',
+  edit: '편집',
+  errorTitle: '처리하지 못했습니다',
+  failureMessage: '저장한 자료는 모두 이 기기에 남아 있습니다.',
+  failureTitle: 'Tribrach가 멈췄습니다',
+  loading: '불러오는 중',
+  more: '더 보기',
+  name: '이름',
+  next: '다음',
+  noMatches: '일치하는 항목이 없습니다',
+  ok: '확인',
+  previous: '이전',
+  remove: '제거',
+  retry: '다시 시도',
+  save: '저장',
+  search: '검색',
+  undo: '되돌리기',
+  unexpectedError: '예상하지 못한 오류입니다: {{detail}}. 다시 시도하세요.',
+};
+
+export const form = {
+  angle: '도 분 초를 입력하세요(예: 123 45 30)',
+  discard: '버리기',
+  discardMessage: '입력한 내용이 아직 저장되지 않았습니다.',
+  discardTitle: '변경 내용을 버릴까요?',
+  keepEditing: '계속 편집',
+  number: '숫자를 입력하세요(예: 12.345)',
+  range: '{{min}}부터 {{max}}까지의 값을 입력하세요',
+  required: '필수 항목입니다',
+  tooLong: '{{max}}자 이하로 입력하세요',
+  whole: '정수를 입력하세요',
+};
+
+export const cloud = {
+  badRequest: '서버가 요청을 이해하지 못했습니다. 앱을 업데이트한 뒤 다시 시도하세요.',
+  notCertified: '인증된 계정이 필요합니다.',
+  notConfigured:
+    '이 빌드에는 Firebase 설정이 없습니다. .env에 {{missing}} 값을 넣고 다시 빌드하세요.',
+  notLead: '이 프로젝트의 책임자만 할 수 있습니다.',
+  notMember: '이 프로젝트의 구성원이 아닙니다.',
+  unreachable: '서버에 연결할 수 없습니다. 네트워크를 확인하고 다시 시도하세요.',
+};
+
+export const coordinate = {
+  n: 'X(N)',
+  e: 'Y(E)',
+  northing: 'X(N) 좌표',
+  easting: 'Y(E) 좌표',
+  elev: '표고',
+  h: '타원체고',
+  lat: '위도',
+  lon: '경도',
+  dN: 'ΔN',
+  dE: 'ΔE',
+  dH: 'ΔH',
+  distance: '거리',
+  azimuth: '방위각',
+  station: '측점',
+  offset: '이격',
+};
+
+export const solution = {
+  none: '측위 없음',
+  single: '단독측위',
+  dgps: 'DGPS',
+  float: '유동해',
+  fixed: '고정해',
+  ts: 'TS',
+  keyed: '입력',
+};

@@ -1,0 +1,27 @@
+import BaseDecimal from 'decimal.js';
+
+/** 30 digits hold the square of a UTM northing in micrometres, as least squares needs. */
+export const Decimal = BaseDecimal.clone({
+  precision: 30,
+  rounding: BaseDecimal.ROUND_HALF_UP,
+  toExpNeg: -30,
+  toExpPos: 30,
+});
+
+export const dec = (value) => new Decimal(value);
+
+const storedTo = (places) => (value) =>
+  value == null ? null : dec(value).toDecimalPlaces(places).toString();
+
+/** The stored form of a length: a decimal string to the micrometre. Null stays null. */
+export const storedMetres = storedTo(6);
+
+/** The stored form of an angle in degrees; 1e-12° is 0.1 µm on the ground. Null stays null. */
+export const storedDegrees = storedTo(12);
+
+/** `a − b`, or null where either is unknown. */
+export const difference = (a, b) => (a == null || b == null ? null : dec(a).minus(b));
+
+export const sum = (values) => values.reduce((total, value) => total.plus(value), dec(0));
+
+export const mean = (values) => sum(values).div(values.length);

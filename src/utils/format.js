@@ -1,0 +1,33 @@
+import {dec} from '../survey/decimal.js';
+
+/** What an unknown value looks like: never 0, and never its last reading. */
+export const DASH = '—';
+
+export const formatFixed = (value, places) =>
+  value == null ? DASH : dec(value).toDecimalPlaces(places).toFixed(places);
+
+export const formatMetres = (value) => formatFixed(value, 3);
+
+export const formatDegrees = (value) => formatFixed(value, 8);
+
+export const formatMillimetres = (metres) =>
+  formatFixed(metres == null ? null : dec(metres).times(1000), 0);
+
+/** Degrees as `123°45′30″`. */
+export const formatDms = (degrees, secondPlaces = 0) => {
+  if (degrees == null) return DASH;
+  const total = dec(degrees).times(3600).toDecimalPlaces(secondPlaces);
+  const size = total.abs().mod(360 * 3600);
+  const minutes = size.divToInt(60).mod(60).toFixed(0).padStart(2, '0');
+  const seconds = size.mod(60);
+  const padded = `${seconds.lt(10) ? '0' : ''}${seconds.toFixed(secondPlaces)}`;
+  return `${total.lt(0) ? '-' : ''}${size.divToInt(3600)}°${minutes}′${padded}″`;
+};
+
+export const formatCount = (count) => String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+
+export const formatBytes = (bytes) =>
+  bytes < 2 ** 20 ? `${Math.ceil(bytes / 1024)} kB` : `${(bytes / 2 ** 20).toFixed(1)} MB`;
+
+/** The parts that are present, as one line of a list row. */
+export const joinParts = (...parts) => parts.filter(Boolean).join(' · ');

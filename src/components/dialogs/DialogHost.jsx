@@ -1,0 +1,53 @@
+import {useCallback} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator} from 'react-native';
+import {useStore} from 'zustand';
+import {useDialogs} from '../../context/DialogContext.jsx';
+import {useTheme} from '../../context/ThemeContext.jsx';
+import Button from '../Button.jsx';
+import ProgressBar from '../ProgressBar.jsx';
+import Row from '../Row.jsx';
+import Stack from '../Stack.jsx';
+import DialogModal from './DialogModal.jsx';
+import Toast from './Toast.jsx';
+
+const Question = ({choices, answer, icon = 'help-circle', ...dialog}) => {
+  const buttons = choices.map(({value, label, variant}) => (
+    <Button key={label} title={label} variant={variant} onPress={() => answer(value)} />
+  ));
+  return (
+    <DialogModal icon={icon} onDismiss={() => answer(null)} {...dialog}>
+      {buttons.length === 2 ? <Row equal>{buttons}</Row> : <Stack gap="sm">{buttons}</Stack>}
+    </DialogModal>
+  );
+};
+
+const Task = ({title, cancel, progress}) => {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  return (
+    <DialogModal icon="hourglass" title={title} onDismiss={cancel}>
+      {progress == null ? (
+        <ActivityIndicator aria-label={title} color={colors.primary} />
+      ) : (
+        <ProgressBar label={title} progress={progress} />
+      )}
+      {cancel ? <Button variant="secondary" title={t('common.cancel')} onPress={cancel} /> : null}
+    </DialogModal>
+  );
+};
+
+const DialogHost = () => {
+  const {state} = useDialogs();
+  const {questions, task, progress, toast} = useStore(state);
+  const handleToastDone = useCallback(() => state.setState({toast: null}), [state]);
+  return (
+    <>
+      {toast ? <Toast toast={toast} onDone={handleToastDone} /> : null}
+      {task ? <Task {...task} progress={progress} /> : null}
+      {questions.length > 0 ? <Question {...questions[0]} /> : null}
+    </>
+  );
+};
+
+export default DialogHost;

@@ -1,0 +1,69 @@
+import {createContext, useContext, useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {createStore} from 'zustand/vanilla';
+import {isCancellation} from '../survey/problem.js';
+import {describeError} from '../utils/describeError.js';
+
+const DialogContext = createContext(null);
+
+const createDialogs = (state, t) => {
+  /** Asks with `choices: [{value, label, variant}]`. Resolves to a value, or null if dismissed. */
+  const choose = (question) =>
+    new Promise((resolve) => {
+      const entry = {
+        ...question,
+        answer: (value) => {
+          state.setState(({questions}) => ({questions: questions.filter((q) => q !== entry)}));
+          resolve(value);
+        },
+      };
+      state.setState(({questions}) => ({questions: [...questions, entry]}));
+    });
+
+  const confirm = async ({confirmLabel, cancelLabel = t('common.cancel'), ...question}) => {
+    const variant = question.tone === 'danger' ? 'danger' : 'primary';
+    const choices = [
+      {value: false, label: cancelLabel, variant: 'secondary'},
+      {value: true, label: confirmLabel, variant},
+    ];
+    return (await choose({...question, choices})) === true;
+  };
+
+  const inform = (notice) => choose({...notice, choices: [{value: true, label: t('common.ok')}]});
+
+  const showError = async (error, title = t('common.errorTitle')) => {
+    if (isCancellation(error)) return;
+    await inform({title, message: describeError(t, error), tone: 'danger', icon: 'alert-circle'});
+  };
+
+  /** Runs `work({signal, onProgress})` behind a progress dialog and passes on its outcome. */
+  const withProgress = async (title, work, {cancellable = true} = {}) => {
+    const controller = new AbortController();
+    const cancel = cancellable ? () => controller.abort() : null;
+    state.setState({task: {title, cancel}, progress: null});
+    try {
+      return await work({
+        signal: controller.signal,
+        onProgress: (progress) => state.setState({progress}),
+      });
+    } finally {
+      state.setState({task: null});
+    }
+  };
+
+  /** A success that fades by itself. `action` is an optional `{label, onPress}`, such as Undo. */
+  const toast = (message, action) => state.setState({toast: {message, action}});
+
+  return {state, choose, confirm, inform, showError, withProgress, toast};
+};
+
+export const DialogProvider = ({children}) => {
+  const {t} = useTranslation();
+  const [state] = useState(() =>
+    createStore(() => ({questions: [], task: null, progress: null, toast: null})),
+  );
+  const dialogs = useMemo(() => createDialogs(state, t), [state, t]);
+  return <DialogContext value={dialogs}>{children}</DialogContext>;
+};
+
+export const useDialogs = () => useContext(DialogContext);

@@ -1,0 +1,13 @@
+/** For things that happen. Things that are belong in a zustand store. */
+export const createEmitter = () => {
+  const listeners = new Set();
+  return {
+    subscribe: (listener) => {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+    emit: (event) => listeners.forEach((listener) => listener(event)),
+  };
+};

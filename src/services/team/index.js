@@ -1,0 +1,3 @@
+export const accountServices = {};
+
+export const teamServices = {};

@@ -1,0 +1,15 @@
+import iconFontUrl from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf?url';
+import {AppRegistry} from 'react-native';
+import App from '../../App.jsx';
+import {createBrowserPlatform} from './platform.js';
+import {setOffline} from './standIns/network.js';
+
+document.fonts.add(new FontFace('Ionicons', `url(${iconFontUrl})`));
+window.setOffline = setOffline;
+
+const platform = createBrowserPlatform(window.previewSettings);
+
+const Root = () => <App platform={platform} />;
+
+AppRegistry.registerComponent('Tribrach', () => Root);
+AppRegistry.runApplication('Tribrach', {rootTag: document.getElementById('root')});

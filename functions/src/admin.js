@@ -1,0 +1,11 @@
+import {getApps, initializeApp} from 'firebase-admin/app';
+import {getAuth} from 'firebase-admin/auth';
+import {getFirestore} from 'firebase-admin/firestore';
+
+const app = () => getApps()[0] ?? initializeApp();
+
+export const auth = () => getAuth(app());
+
+export const db = () => getFirestore(app());
+
+export const projectRef = (projectId) => db().collection('projects').doc(projectId);

@@ -3,6 +3,7 @@ import {decimal, flag, id, integer, list, map, oneOf, optional, text} from './fi
 export const MAX_NAME = 64;
 export const MAX_CODE = 128;
 export const MAX_NOTE = 1000;
+export const MAX_REPEATS = 19;
 export const MAX_RAW_CHARACTERS = 400_000;
 
 export const points = {
@@ -21,7 +22,7 @@ export const points = {
 
     // What was observed. Everything in the next group is derived from these.
     observation: map(32),
-    repeats: optional(list(19)),
+    repeats: optional(list(MAX_REPEATS)),
     useMean: optional(flag),
     shift: optional(map(3)),
 
@@ -41,6 +42,7 @@ export const points = {
 
     line: optional(map(8)),
     check: optional(map(16)),
+    answers: optional(map(8)),
     importId: optional(id),
   },
 };

@@ -1,0 +1,87 @@
+import {runInSlices} from '../../survey/slices.js';
+
+const BATCH = 200;
+
+const newestFirst = (a, b) => b.createdAt - a.createdAt;
+
+const merge = (fresh, kept) => {
+  const merged = [];
+  let next = 0;
+  for (const point of kept) {
+    while (next < fresh.length && newestFirst(fresh[next], point) <= 0) merged.push(fresh[next++]);
+    merged.push(point);
+  }
+  return merged.concat(fresh.slice(next));
+};
+
+/**
+ * The points of a job as its current frame places them. `refresh(ids)` asks `derive(id)` for each
+ * again, a few at once and many in slices, and tells `onChange` what differs.
+ */
+export const createDerivedPoints = ({derive, onChange, onIdle}) => {
+  const points = new Map();
+  const waiting = new Set();
+  const unlisted = new Set();
+  let listed = [];
+  let working = false;
+
+  const deriveBatch = (ids) => {
+    const change = {changed: [], removed: []};
+    for (let count = 0; count < BATCH && waiting.size > 0; count += 1) {
+      const id = ids.next().value;
+      waiting.delete(id);
+      const point = derive(id);
+      if (point === points.get(id)) continue;
+      unlisted.add(id);
+      if (point) {
+        points.set(id, point);
+        change.changed.push(point);
+      } else {
+        points.delete(id);
+        change.removed.push(id);
+      }
+    }
+    if (change.changed.length + change.removed.length > 0) onChange(change);
+  };
+
+  function* drain() {
+    const ids = waiting.values();
+    try {
+      deriveBatch(ids);
+      while (waiting.size > 0) {
+        yield;
+        deriveBatch(ids);
+      }
+    } finally {
+      working = false;
+    }
+    onIdle();
+  }
+
+  return {
+    points,
+    isIdle: () => !working,
+
+    refresh: (ids) => {
+      for (const id of ids) waiting.add(id);
+      if (working) return;
+      working = true;
+      runInSlices(drain());
+    },
+
+    clear: () => {
+      [points, waiting, unlisted].forEach((collection) => collection.clear());
+      listed = [];
+    },
+
+    /** Newest first. The same array until something changes. */
+    list: () => {
+      if (unlisted.size === 0) return listed;
+      const fresh = Array.from(unlisted, (id) => points.get(id)).filter(Boolean);
+      const kept = listed.filter(({id}) => !unlisted.has(id));
+      listed = merge(fresh.sort(newestFirst), kept);
+      unlisted.clear();
+      return listed;
+    },
+  };
+};

@@ -1,1 +1,3 @@
-export const exchangeServices = {};
+import {createDocumentsService} from './documentsService.js';
+
+export const exchangeServices = {documents: createDocumentsService};

@@ -1,0 +1,115 @@
+import Papa from 'papaparse';
+import {findNotation, looksLikeNumber, readNumber} from './numbers.js';
+
+/** In order of preference, where several split a file equally well. A space means any run of them. */
+export const SEPARATORS = ['\t', ';', ',', '|', ' '];
+
+const SAMPLE_LINES = 200;
+const HEADER_WITHIN_ROWS = 60;
+const MAX_LINES_IN_CELL = 20;
+const NOT_A_ROW = /^(?:sep=.|```\w*)\s*$/i;
+const SEXAGESIMAL = /^[NSEW-]? ?\d{1,3}[°˚도d :-]+\d{1,2}['′분m :-]+\d/;
+
+const splitLine = (line, separator) =>
+  separator === ' ' ? (line.match(/"[^"]*"|\S+/g) ?? []) : line.split(separator);
+
+const bare = (cell) => {
+  const text = cell.trim();
+  return text[0] === '"' && text.length > 1 && text.endsWith('"') ? text.slice(1, -1) : text;
+};
+
+const parseQuoted = (text, delimiter) => Papa.parse(text, {delimiter, newline: '\n'});
+
+/** The row that starts at a line. A quote that never closes is an inch mark, and swallows nothing. */
+const rowAt = (lines, index, separator) => {
+  if (separator !== ' ' && lines[index].includes('"')) {
+    const most = Math.min(MAX_LINES_IN_CELL, lines.length - index);
+    for (let span = 1; span <= most; span += 1) {
+      if (!lines[index + span - 1].includes('"')) continue;
+      const {data, errors} = parseQuoted(lines.slice(index, index + span).join('\n'), separator);
+      if (errors.length === 0) return {span, cells: data[0].map((cell) => cell.trim())};
+      if (errors.some(({code}) => code !== 'MissingQuotes')) break;
+    }
+  }
+  return {span: 1, cells: splitLine(lines[index], separator).map(bare)};
+};
+
+const isFigure = (cell) => looksLikeNumber(cell) || SEXAGESIMAL.test(cell);
+
+const scoreOf = (lines, separator) =>
+  lines.reduce((score, _line, index) => {
+    const {cells} = rowAt(lines, index, separator);
+    if (cells.filter(isFigure).length >= 2) return score + 1;
+    return cells.length > 1 && separator !== ' ' ? score + 0.25 : score;
+  }, 0);
+
+const findSeparator = (lines) => {
+  const sample = lines.slice(0, SAMPLE_LINES).map((line) => line.slice(0, 1000));
+  const scores = SEPARATORS.map((separator) => scoreOf(sample, separator));
+  return SEPARATORS[scores.indexOf(Math.max(...scores))];
+};
+
+/**
+ * Sliceable work that gives `{rows: [{line, cells}], separator, number(cell)}`. Lines count from 1,
+ * cells are trimmed, and empty rows are left out. `number` reads a cell the way this file writes
+ * numbers, as a decimal string or null.
+ */
+export function* readTable(text) {
+  // Fixed-width exports pad with NUL, and DOS ends a file with Ctrl-Z.
+  const lines = text
+    .replaceAll('\0', '')
+    .replaceAll('\x1a', '')
+    .normalize('NFC')
+    .split(/\r\n?|\n/);
+  const separator = findSeparator(lines);
+  const rows = [];
+  for (let index = 0, count = 1; index < lines.length; count += 1) {
+    const {span, cells} = rowAt(lines, index, separator);
+    if (cells.some(Boolean) && !NOT_A_ROW.test(lines[index])) rows.push({line: index + 1, cells});
+    index += span;
+    if (count % 256 === 0) yield index / lines.length;
+  }
+  const sample = rows.slice(0, SAMPLE_LINES).flatMap(({cells}) => cells.slice(0, 64));
+  const notation = findNotation(sample);
+  return {rows, separator, number: (cell) => readNumber(cell, notation)};
+}
+
+/** A column's name without case, spaces, punctuation or what is in brackets: `Elev. (m)` → `elev`. */
+export const headerKey = (cell) =>
+  cell
+    .slice(0, 80)
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/\(.*?\)|\[.*?\]/g, '')
+    .replace(/[\s_.\-#:/*'"]/g, '');
+
+/**
+ * Finds the header below any title rows. `names` is `{role: [headerKey…]}`, best name first.
+ * Gives `{index, columns: {role: column}}` for the row that names the most roles, or null where
+ * none names `atLeast` of them. `keysOf(cell)` lists the keys that a cell may go by.
+ */
+export const findHeader = (
+  rows,
+  names,
+  {atLeast = 2, keysOf = (cell) => [headerKey(cell)]} = {},
+) => {
+  let best = null;
+  let most = atLeast - 1;
+  rows.slice(0, HEADER_WITHIN_ROWS).forEach(({cells}, index) => {
+    const keys = cells.slice(0, 256).map(keysOf);
+    const columns = {};
+    for (const [role, aliases] of Object.entries(names)) {
+      const column = aliases
+        .map((alias) => keys.findIndex((ofCell) => ofCell.includes(alias)))
+        .find((found) => found >= 0);
+      if (column === undefined) continue;
+      columns[role] = column;
+      keys[column] = [];
+    }
+    if (Object.keys(columns).length > most) {
+      most = Object.keys(columns).length;
+      best = {index, columns};
+    }
+  });
+  return best;
+};

@@ -1,0 +1,85 @@
+import {Problem} from '../survey/problem.js';
+import {decodeText} from './text.js';
+
+const HEAD_BYTES = 65536;
+
+/** Files that we know and cannot read, by their first bytes, with what to do about each. */
+const REFUSED = [
+  [/^AC(?:10\d\d|[12]\.\d+)\0/, 'fileKind.dwg'],
+  [/^(?:PK[^ -~]{2}|\xd0\xcf.\xe0)/, 'fileKind.workbook'],
+  [/^%PDF-/, 'fileKind.unknown'],
+];
+
+const SIGNS = [
+  ['tribrach', /^\s*\{"format":"tribrach-raw"/],
+  ['dxf', /^AutoCAD Binary DXF|(?:^|[\r\n]) {0,8}0 {0,8}[\r\n]{1,3} {0,8}SECTION\s/],
+  ['landxml', /<(?:\w{1,16}:)?LandXML[\s>]/],
+  ['sourceTable', /^SOURCETABLE 200|^(?:STR(?:;[^;\r\n]*){12}|ENDSOURCETABLE)/m],
+  ['geoid', /^(?:ncols[ \t]+\d|begin_of_head)/im],
+];
+
+const NMEA = /\$[A-Z]{2}(?:GGA|GNS|RMC|GSA|GSV|GST|GLL|VTG),/;
+const MARKUP = /^\s*(?:<[?!a-z]|\{\s*"|\[\s*[{[])/i;
+
+const isLatitude = (value) => Math.abs(value) <= 90;
+
+/** GRAVSOFT: south, north, west, east and two steps. */
+const isGriHeader = ([south, north, west, east, ...steps]) =>
+  steps.length === 2 &&
+  [south, north].every(isLatitude) &&
+  south < north &&
+  west < east &&
+  east <= 360 &&
+  steps.every((step) => step > 0 && step <= 1);
+
+/** Rows of latitude, longitude and undulation that walk along one parallel in small, even steps. */
+const isNodeList = (rows) =>
+  rows.length === 3 &&
+  rows.every((row) => row.length === 3 && row[0] === rows[0][0] && isLatitude(row[0])) &&
+  Math.abs(rows[1][1] - rows[0][1]) < 1 &&
+  Math.abs(rows[2][1] - 2 * rows[1][1] + rows[0][1]) < 1e-4;
+
+const isBareGrid = (head) => {
+  const lines = head.trim().split(/[\r\n]+/, 3);
+  const rows = lines.map((line) => line.trim().split(/\s+/).map(Number));
+  return isGriHeader(rows[0]) || isNodeList(rows);
+};
+
+const isGtx = (bytes) => {
+  if (bytes.length <= 40) return false;
+  const header = new DataView(bytes.buffer, bytes.byteOffset, 40);
+  return bytes.length === 40 + 4 * header.getInt32(32) * header.getInt32(36);
+};
+
+/** A frame that ends just where the next one starts, or where the file does. */
+const isRtcm = (bytes) => {
+  const startsFrame = (at) => bytes[at] === 0xd3 && bytes[at + 1] < 4;
+  return bytes.subarray(0, 4096).some((_byte, at) => {
+    if (!startsFrame(at)) return false;
+    const end = at + 6 + ((bytes[at + 1] << 8) | bytes[at + 2]);
+    return end === bytes.length || startsFrame(end);
+  });
+};
+
+const isBinary = (head) =>
+  head.length - head.replace(/[^\t\n\r -\uffff]/g, '').length > 4 + head.length / 20;
+
+/**
+ * What a file holds, told from its content alone: 'nmea', 'rtcm', 'sourceTable', 'dxf', 'landxml',
+ * 'geoid', 'raw' (an instrument's), 'tribrach' (our own raw export) or, for any other text, 'csv'.
+ */
+export const detectFormat = (bytes) => {
+  const magic = decodeText(bytes.subarray(0, 16), 'latin1');
+  const refusal = REFUSED.find(([pattern]) => pattern.test(magic));
+  if (refusal) throw new Problem(refusal[1]);
+  if (isGtx(bytes)) return 'geoid';
+
+  const head = decodeText(bytes.subarray(0, HEAD_BYTES));
+  if (!head.trim()) throw new Problem('fileKind.empty');
+  const signed = SIGNS.find(([, pattern]) => pattern.test(head));
+  if (signed) return signed[0];
+  if (NMEA.test(head)) return 'nmea';
+  if (isRtcm(bytes)) return 'rtcm';
+  if (isBinary(head) || MARKUP.test(head)) throw new Problem('fileKind.unknown');
+  return isBareGrid(head) ? 'geoid' : 'csv';
+};

@@ -1,3 +1,5 @@
-export const signedOutRoutes = {};
+import SignInScreen from '../../screens/account/SignInScreen.jsx';
+
+export const signedOutRoutes = {SignIn: SignInScreen};
 
 export const teamRoutes = {};

@@ -1,0 +1,49 @@
+const mayJoin = ({user, unreachable, sessionLost}) =>
+  Boolean(user?.certified && user.emailVerified) && !unreachable && !sessionLost;
+
+/** Memberships, invites and the profile. The server writes them, so all of it needs a network. */
+export const createTeamService = (services) => {
+  const {account, cloud, uid} = services;
+
+  const changeTeam = (name) => async (args) => {
+    await cloud.call(name, args);
+    await services.projects.refresh();
+  };
+
+  const claimInvites = async () => {
+    if (!mayJoin(account.state.getState())) return;
+    const {joined} = await cloud.call('claimInvites');
+    if (joined > 0) await services.projects.refresh();
+  };
+
+  /** Asks the server what changed for this account: certification, invites and projects. */
+  const refresh = async () => {
+    await account.refresh();
+    await claimInvites();
+    if (account.state.getState().user?.certified) await services.projects.refresh();
+  };
+
+  const rename = async (displayName) => {
+    await cloud.call('setDisplayName', {displayName});
+    await account.refresh();
+  };
+
+  // An invite waits on the server, so a failed try is made good by the next start or refresh.
+  const claimQuietly = () => claimInvites().catch(() => {});
+  claimQuietly();
+
+  const removeMember = changeTeam('removeMember');
+  return {
+    refresh,
+    rename,
+    invite: (invite) => cloud.call('inviteMember', invite),
+    listInvites: (projectId) => cloud.call('listInvites', {projectId}),
+    cancelInvite: (invite) => cloud.call('cancelInvite', invite),
+    setRole: changeTeam('setMemberRole'),
+    removeMember,
+    leave: (projectId) => removeMember({projectId, userId: uid}),
+    dispose: account.state.subscribe((now, before) => {
+      if (mayJoin(now) && !mayJoin(before)) claimQuietly();
+    }),
+  };
+};

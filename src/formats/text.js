@@ -14,7 +14,7 @@ export const ENCODINGS = [
 ];
 
 // chardet names the ISO subset where a text uses none of Windows' extra characters.
-const SUPERSETS = {ASCII: 'UTF-8', 'ISO-8859-1': 'windows-1252', 'ISO-8859-2': 'windows-1250'};
+const SUPERSETS = {'ISO-8859-1': 'windows-1252', 'ISO-8859-2': 'windows-1250'};
 
 const SAMPLE_BYTES = 4096;
 
@@ -28,10 +28,14 @@ const sampleOf = (bytes) => {
   return bytes.subarray(start, start + SAMPLE_BYTES);
 };
 
+// Any bytes pass as a Windows code page, so an encoding that they could have broken comes first.
+const strictFirst = (a, b) => a.startsWith('windows') - b.startsWith('windows');
+
 export const detectEncoding = (bytes) =>
   analyse(sampleOf(bytes))
     .map(({name}) => SUPERSETS[name] ?? name)
-    .find((name) => ENCODINGS.includes(name)) ?? 'UTF-8';
+    .filter((name) => ENCODINGS.includes(name))
+    .sort(strictFirst)[0] ?? 'windows-1252';
 
 /** A byte-order mark is dropped. */
 export const decodeText = (bytes, encoding = detectEncoding(bytes)) =>

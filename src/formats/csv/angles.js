@@ -1,0 +1,18 @@
+import {parseTypedAngle} from '../../survey/typed.js';
+
+const HEMISPHERE = /^[NSEW]|[NSEW]$|^(?:북위|남위|동경|서경)/;
+
+/** A latitude or longitude in decimal degrees or as `37°30′12.5″N`, as a decimal string or null. */
+export const readDegrees = (cell, number) => {
+  if (!cell || cell.length > 48) return null;
+  const hemisphere = HEMISPHERE.exec(cell)?.[0] ?? '';
+  const text = cell
+    .replace(HEMISPHERE, '')
+    .replace(/[˚º도d]/, '°')
+    .replace(/[’분m]/, "'")
+    .replace(/''|[”초s]/, '"')
+    .trim();
+  const degrees = number(text) ?? parseTypedAngle(text);
+  if (degrees === null || !/^[SW남서]/.test(hemisphere)) return degrees;
+  return degrees[0] === '-' ? null : `-${degrees}`;
+};

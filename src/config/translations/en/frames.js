@@ -1,1 +1,42 @@
-export {};
+export const crs = {
+  angleHint: 'Decimal degrees, or degrees-minutes-seconds such as 127-0-10.405',
+  belt: {
+    west: 'West Belt',
+    central: 'Central Belt',
+    jeju: 'Jeju',
+    east: 'East Belt',
+    eastSea: 'East Sea Belt',
+  },
+  custom: 'Custom transverse Mercator',
+  ellipsoid: 'Ellipsoid',
+  ellipsoids: {GRS80: 'GRS80', WGS84: 'WGS84', Bessel: 'Bessel (Korean 1985)'},
+  falseE: 'False easting',
+  falseN: 'False northing',
+  k0: 'Scale factor',
+  label: 'Coordinate system',
+  lat0: 'Latitude of origin',
+  lon0: 'Central meridian',
+  receiverElsewhere: 'The receiver is far outside this zone. It stands in {{crs}}.',
+  series: {
+    korea: 'Korea TM {{belt}}',
+    utmK: 'Korea UTM-K',
+    before2010: 'Korea TM {{belt}} (before 2010)',
+    bessel: 'Bessel {{belt}} (old cadastre)',
+    utm: 'UTM {{zone}}',
+    custom: 'Custom TM {{meridian}}',
+    site: 'Site coordinates',
+  },
+  siteDetail: 'A local grid: total station at once, GNSS after a localization',
+  suggested: 'The receiver is here',
+  unknown: 'The coordinate system “{{id}}” is not known. Choose one from the list.',
+  use: 'Use this system',
+};
+
+export const noElev = {
+  geoidMissing: 'geoid not installed',
+  noGeoid: 'no geoid in this job',
+  noHeight: 'no height from the receiver',
+  noSetup: 'station setup not solved',
+  notGiven: 'no elevation given',
+  outsideGeoid: 'outside geoid',
+};

@@ -1,1 +1,42 @@
-export {};
+export const crs = {
+  angleHint: '십진 도 또는 도-분-초 (예: 127-0-10.405)',
+  belt: {
+    west: '서부원점',
+    central: '중부원점',
+    jeju: '제주원점',
+    east: '동부원점',
+    eastSea: '동해원점',
+  },
+  custom: '사용자 정의 TM',
+  ellipsoid: '타원체',
+  ellipsoids: {GRS80: 'GRS80', WGS84: 'WGS84', Bessel: '베셀 (지역측지계)'},
+  falseE: '원점 가산값 Y(E)',
+  falseN: '원점 가산값 X(N)',
+  k0: '축척계수',
+  label: '좌표계',
+  lat0: '원점 위도',
+  lon0: '중앙자오선',
+  receiverElsewhere: '수신기가 이 구역에서 멀리 벗어나 있습니다. 현재 위치는 {{crs}}입니다.',
+  series: {
+    korea: '세계측지계 {{belt}}',
+    utmK: 'UTM-K (단일평면)',
+    before2010: '세계측지계 {{belt}} (2010년 이전)',
+    bessel: '베셀 {{belt}} (지역측지계)',
+    utm: 'UTM {{zone}}',
+    custom: '사용자 정의 TM {{meridian}}',
+    site: '현장 좌표',
+  },
+  siteDetail: '임의 좌표: 토털스테이션은 바로, GNSS는 현장 보정 후 사용',
+  suggested: '현재 수신기 위치',
+  unknown: '“{{id}}” 좌표계를 알 수 없습니다. 목록에서 선택하세요.',
+  use: '이 좌표계 사용',
+};
+
+export const noElev = {
+  geoidMissing: '지오이드 미설치',
+  noGeoid: '지오이드를 쓰지 않는 작업',
+  noHeight: '수신기 높이 없음',
+  noSetup: '기계 설치 계산 불가',
+  notGiven: '표고 미입력',
+  outsideGeoid: '지오이드 범위 밖',
+};

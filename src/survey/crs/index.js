@@ -1,0 +1,3 @@
+export * from './catalogue.js';
+export * from './projection.js';
+export * from './zones.js';

@@ -1,0 +1,4 @@
+export {createDeriver} from './deriver.js';
+export {tipHeight} from './observations.js';
+export * from './positions.js';
+export {resolveFrame, undulationOf} from './resolve.js';

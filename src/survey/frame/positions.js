@@ -1,0 +1,126 @@
+import {
+  combinedScale,
+  convertGrid,
+  hasDatumShift,
+  project,
+  SITE_CRS_ID,
+  unproject,
+} from '../crs/index.js';
+import {dec, storedMetres} from '../decimal.js';
+import {isOutsideArea} from '../localization/controlArea.js';
+import {applySimilarity} from '../localization/fit.js';
+import {undulationOf} from './resolve.js';
+
+const isLocalizedInPlan = (frame) => frame.localization?.planCount > 0;
+
+const isOnEarth = (frame) => frame.crsId !== SITE_CRS_ID || isLocalizedInPlan(frame);
+
+/** True while the frame cannot place a GNSS position well enough to store or stake it. */
+export const needsLocalization = (frame) =>
+  !isLocalizedInPlan(frame) && (frame.crsId === SITE_CRS_ID || hasDatumShift(frame.crsId));
+
+/** The tag for coordinates that are typed in this job: its system, or null for site coordinates. */
+export const keyedCrsId = (frame) => (frame.site ? null : frame.crsId);
+
+export const isOutsideControl = (frame, place) =>
+  Boolean(frame.localization) && place.n != null && isOutsideArea(frame.localization.area, place);
+
+const without = (noElev) => ({elev: null, noElev});
+
+/** `elev = h − N + dH`, or the reason why there is none. */
+export const elevationOf = (frame, place) => {
+  const dH = frame.localization?.params.dH;
+  if (place.h == null) return without('noHeight');
+  if (frame.geoidKind === 'none' && !dH) return without('noGeoid');
+  const undulation = undulationOf(frame, place);
+  if (undulation == null) return without(frame.geoid ? 'outsideGeoid' : 'geoidMissing');
+  const elev = dec(place.h).minus(undulation);
+  return {elev: storedMetres(dH ? elev.plus(dH) : elev), noElev: null};
+};
+
+const toJobPlane = (frame, place) => {
+  const projected = isOnEarth(frame) ? project(frame.projectionId, place) : null;
+  return projected && isLocalizedInPlan(frame)
+    ? applySimilarity(frame.localization.params, projected)
+    : projected;
+};
+
+/** A place on the GNSS datum in the job's coordinates, as decimal strings or null. */
+export const toJobPosition = (frame, place) => {
+  const plane = toJobPlane(frame, place);
+  const {elev, noElev} = elevationOf(frame, place);
+  return {
+    n: storedMetres(plane?.n),
+    e: storedMetres(plane?.e),
+    h: storedMetres(place.h),
+    elev,
+    noElev,
+  };
+};
+
+const undoSimilarity = ({a, b, tE, tN}, {n, e, h}) => ({
+  n: (a * (n - tN) - b * (e - tE)) / (a * a + b * b),
+  e: (a * (e - tE) + b * (n - tN)) / (a * a + b * b),
+  h,
+});
+
+/** `{lat, lon}` as plain numbers, or null in site coordinates that have no localization. */
+export const fromJobPosition = (frame, position) => {
+  if (!isOnEarth(frame) || position.n == null) return null;
+  const {localization, projectionId} = frame;
+  return unproject(
+    projectionId,
+    localization ? undoSimilarity(localization.plain, position) : position,
+  );
+};
+
+const isJobGrid = (frame, crsId) =>
+  crsId == null || crsId === SITE_CRS_ID || crsId === frame.gridCrsId || !isOnEarth(frame);
+
+const fromDesign = (frame, crsId, {n, e}) => {
+  if (isJobGrid(frame, crsId)) return {n, e};
+  if (frame.gridCrsId) return convertGrid({n, e}, crsId, frame.gridCrsId);
+  const place = unproject(crsId, {n, e});
+  return place && toJobPlane(frame, place);
+};
+
+const toDesign = (frame, crsId, {n, e}) => {
+  if (isJobGrid(frame, crsId) || n == null) return {n, e};
+  if (frame.gridCrsId) return convertGrid({n, e}, frame.gridCrsId, crsId);
+  const place = fromJobPosition(frame, {n, e});
+  return place && project(crsId, place);
+};
+
+const stored = (plane) => ({n: storedMetres(plane?.n), e: storedMetres(plane?.e)});
+
+/** Known coordinates in `crsId` (null for site coordinates) as the job's, in decimal strings. */
+export const designToJob = (frame, crsId, position) => stored(fromDesign(frame, crsId, position));
+
+/** The job's localized position in a design's coordinates, in decimal strings. */
+export const jobToDesign = (frame, crsId, position) => stored(toDesign(frame, crsId, position));
+
+/**
+ * `designToJob` in plain numbers, for drawing: a function of `{n, e}` that gives NaN for a place
+ * off the projection. Null where the design needs no converting.
+ */
+export const designConverter = (frame, crsId) => {
+  if (isJobGrid(frame, crsId)) return null;
+  return (position) => {
+    const plane = fromDesign(frame, crsId, position);
+    return {n: Number(plane?.n), e: Number(plane?.e)};
+  };
+};
+
+const heightFromElevation = (frame, place, elev) =>
+  elev == null
+    ? 0
+    : Number(elev) + (undulationOf(frame, place) ?? 0) - Number(frame.localization?.params.dH ?? 0);
+
+/** Job metres per ground metre, as a plain number. A job in site coordinates is on the ground. */
+export const groundToGridScale = (frame, position) => {
+  const place = frame.crsId === SITE_CRS_ID ? null : fromJobPosition(frame, position);
+  if (!place) return 1;
+  const h = position.h ?? heightFromElevation(frame, place, position.elev);
+  const localScale = Number(frame.localization?.params.scale ?? 1);
+  return combinedScale(frame.projectionId, {...place, h}) * localScale;
+};

@@ -1,0 +1,47 @@
+import {useTranslation} from 'react-i18next';
+import {object} from 'yup';
+import {Banner, FormScreen} from '../../components/index.js';
+import DisplayNameField from '../../components/team/DisplayNameField.jsx';
+import EmailField from '../../components/team/EmailField.jsx';
+import FormRefusal from '../../components/team/FormRefusal.jsx';
+import PasswordField from '../../components/team/PasswordField.jsx';
+import {useLanguage} from '../../context/LanguageContext.jsx';
+import {useServices} from '../../context/ServicesContext.jsx';
+import {useCloudForm} from '../../hooks/team/useCloudForm.js';
+import {
+  displayNameInput,
+  emailInput,
+  MIN_PASSWORD_LENGTH,
+  newPasswordInput,
+} from '../../utils/teamInputs.js';
+
+const SCHEMA = object({
+  displayName: displayNameInput,
+  email: emailInput,
+  password: newPasswordInput,
+});
+
+const SignUpScreen = ({route}) => {
+  const {t} = useTranslation();
+  const {account} = useServices();
+  const language = useLanguage();
+  const form = useCloudForm({
+    schema: SCHEMA,
+    initialValues: {displayName: '', email: route.params.email, password: ''},
+    onSubmit: (values) => account.signUp({...values, language}),
+  });
+  return (
+    <FormScreen form={form} title={t('account.signUp')} submitLabel={t('account.signUp')}>
+      <FormRefusal />
+      <DisplayNameField />
+      <EmailField />
+      <PasswordField
+        autoComplete="new-password"
+        hint={t('account.passwordHint', {min: MIN_PASSWORD_LENGTH})}
+      />
+      <Banner tone="brand" message={t('account.signUpIntro')} />
+    </FormScreen>
+  );
+};
+
+export default SignUpScreen;

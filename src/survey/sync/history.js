@@ -1,0 +1,24 @@
+import {contentOf} from './collections.js';
+
+/** The change that keeps a point's version, for when another replaces it. */
+export const historyOf = (point, cause) => ({
+  collection: 'pointHistory',
+  create: {
+    jobId: point.jobId,
+    projectId: point.projectId,
+    pointId: point.id,
+    cause,
+    version: {
+      ...contentOf('points', point),
+      updatedBy: point.updatedBy,
+      updatedAt: point.updatedAt,
+    },
+  },
+});
+
+/** The change that makes a kept version the point's current one. */
+export const restoring = (pointId, version) => ({
+  collection: 'points',
+  id: pointId,
+  patch: {...contentOf('points', version), deleted: false},
+});

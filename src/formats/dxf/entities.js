@@ -1,0 +1,219 @@
+import {alignment, TYPE} from '../../survey/drawing/model.js';
+import {toRadians, wrapAzimuth} from '../../survey/plane.js';
+import {toNumber, valuesOf} from './records.js';
+import {splineFromControls, splineThrough} from './splines.js';
+import {cross, lengthOf, objectSystem, scaled, turn, unit} from './transform.js';
+
+// Each reader turns a record into an entity of one `form`, or into null where it makes no sense.
+// `system` is the transform from the entity's own coordinates to those of the space it is in.
+
+const FULL_TURN = 2 * Math.PI;
+
+const pointAt = (record, code) => [
+  record.number(code),
+  record.number(code + 10),
+  record.number(code + 20),
+];
+
+const normalOf = (record) => [record.number(210), record.number(220), record.number(230, 1)];
+
+export const systemOf = (record) => (record.has(230) ? objectSystem(normalOf(record)) : null);
+
+/** Early files give a height in code 38 in place of each point's z. */
+export const heightOf = (record, code = 30) => record.number(record.has(code) ? code : 38);
+
+/** `vertices` holds x, y, z and bulge for each vertex in turn. */
+export const path = (type, vertices, closed, system) => ({
+  form: 'path',
+  type,
+  vertices,
+  closed,
+  system,
+  traced: false,
+});
+
+/** The anticlockwise turn from start to end. Ends that lie whole turns apart make a full one. */
+const sweepBetween = (startRad, endRad) => {
+  const sweepRad = wrapAzimuth(endRad - startRad);
+  return sweepRad < 1e-9 && Math.abs(endRad - startRad) > 1 ? FULL_TURN : sweepRad;
+};
+
+const readLine = (record) => {
+  const {number} = record;
+  const z0 = heightOf(record, 30);
+  const z1 = heightOf(record, 31);
+  const vertices = [number(10), number(20), z0, 0, number(11), number(21), z1, 0];
+  return path(TYPE.LINE, vertices, false, null);
+};
+
+const readPoint = (record) =>
+  path(TYPE.POINT, [record.number(10), record.number(20), heightOf(record), 0], false, null);
+
+const readLightPolyline = (record) => {
+  const {tags} = record;
+  const z = record.number(38);
+  const vertices = [];
+  let end = 0;
+  for (let i = 0; i < tags.length; i += 2) {
+    const code = tags[i];
+    if (code === 10) end = vertices.push(toNumber(tags[i + 1]), 0, z, 0);
+    else if (end === 0) continue;
+    else if (code === 20) vertices[end - 3] = toNumber(tags[i + 1]);
+    else if (code === 42) vertices[end - 1] = toNumber(tags[i + 1]);
+  }
+  return path(TYPE.LWPOLYLINE, vertices, (record.number(70) & 1) === 1, systemOf(record));
+};
+
+const readCircle = (record) => {
+  const [x, y] = pointAt(record, 10);
+  const z = heightOf(record);
+  const radius = Math.abs(record.number(40));
+  return path(TYPE.CIRCLE, [x + radius, y, z, 1, x - radius, y, z, 1], true, systemOf(record));
+};
+
+const readArc = (record) => {
+  const [x, y] = pointAt(record, 10);
+  const z = heightOf(record);
+  const radius = Math.abs(record.number(40));
+  const startRad = toRadians(record.number(50));
+  const sweepRad = sweepBetween(startRad, toRadians(record.number(51, 360)));
+  // The bulge of a nearly full turn grows without bound, so such an arc is kept as two halves.
+  const pieces = sweepRad > 1.5 * Math.PI ? 2 : 1;
+  const vertices = [];
+  for (let i = 0; i <= pieces; i += 1) {
+    const angle = startRad + (sweepRad * i) / pieces;
+    const bulge = i < pieces ? Math.tan(sweepRad / pieces / 4) : 0;
+    vertices.push(x + radius * Math.cos(angle), y + radius * Math.sin(angle), z, bulge);
+  }
+  return path(TYPE.ARC, vertices, false, systemOf(record));
+};
+
+/** 2π written to a few decimals overshoots a full turn by up to this much. */
+const ROUNDED_TURN_RAD = 1e-4;
+
+const readEllipse = (record) => {
+  const major = pointAt(record, 11);
+  const minorLength = lengthOf(major) * record.number(40, 1);
+  const [startRad, endRad] = [record.number(41), record.number(42, FULL_TURN)];
+  const closed = Math.abs(endRad - startRad - FULL_TURN) < ROUNDED_TURN_RAD;
+  return {
+    form: 'ellipse',
+    type: TYPE.ELLIPSE,
+    centre: pointAt(record, 10),
+    major,
+    minor: scaled(unit(cross(normalOf(record), major)), minorLength),
+    startRad,
+    sweepRad: closed ? FULL_TURN : sweepBetween(startRad, endRad),
+    closed,
+  };
+};
+
+const readSpline = (record) => {
+  const numbers = (code) => valuesOf(record.tags, code).map(toNumber);
+  const points = (code) => {
+    const [ys, zs] = [numbers(code + 10), numbers(code + 20)];
+    return numbers(code).map((x, i) => [x, ys[i] ?? NaN, zs[i] ?? 0]);
+  };
+  const spline = record.has(10)
+    ? splineFromControls({
+        degree: record.number(71, 3),
+        points: points(10),
+        weights: numbers(41),
+        knots: numbers(40),
+      })
+    : splineThrough({
+        points: points(11),
+        closed: (record.number(70) & 1) === 1,
+        startTangent: pointAt(record, 12),
+        endTangent: pointAt(record, 13),
+      });
+  return spline && {form: 'spline', type: TYPE.SPLINE, spline};
+};
+
+const longText = (tags) =>
+  valuesOf(tags, 3)
+    .concat(valuesOf(tags, 1))
+    .map((piece) => piece.replaceAll('\r', ''))
+    .join('');
+
+// By DXF's horizontal justification: left, centre, right, aligned, middle and fit.
+const TEXT_COLUMNS = [0, 1, 2, 0, 1, 0];
+const [ALIGNED, MIDDLE, FIT] = [3, 4, 5];
+// By its vertical justification: baseline, bottom, middle and top.
+const TEXT_ROWS = [0, 0, 1, 2];
+
+const readText = (record, verticalCode = 73) => {
+  const {number} = record;
+  const across = number(72);
+  const up = number(verticalCode);
+  const justified = (across > 0 || up > 0) && across !== ALIGNED && across !== FIT;
+  const anchor = justified && record.has(11) ? 11 : 10;
+  const angleRad = toRadians(number(50));
+  return {
+    form: 'text',
+    type: TYPE.TEXT,
+    raw: record.text(1),
+    at: [number(anchor), number(anchor + 10), heightOf(record)],
+    direction: [Math.cos(angleRad), Math.sin(angleRad), 0],
+    height: number(40, 1),
+    align: alignment(TEXT_COLUMNS[across] ?? 0, across === MIDDLE ? 1 : (TEXT_ROWS[up] ?? 0)),
+    system: systemOf(record),
+  };
+};
+
+const readParagraph = (record) => {
+  const angleRad = toRadians(record.number(50));
+  const corner = Math.min(8, Math.max(0, (record.number(71, 1) | 0) - 1));
+  return {
+    form: 'text',
+    type: TYPE.MTEXT,
+    raw: longText(record.tags),
+    at: pointAt(record, 10),
+    direction: record.has(11)
+      ? pointAt(record, 11)
+      : turn(systemOf(record), [Math.cos(angleRad), Math.sin(angleRad), 0]),
+    height: record.number(40, 1),
+    align: alignment(corner % 3, 2 - Math.floor(corner / 3)),
+    system: null,
+  };
+};
+
+/** An attribute of several lines carries them in an embedded MTEXT. */
+export const readAttribute = (record) => {
+  const text = readText(record, 74);
+  const lines = record.embedded && longText(record.embedded);
+  return lines ? {...text, type: TYPE.MTEXT, raw: lines} : text;
+};
+
+const readInsert = (record) => {
+  const {number} = record;
+  const repeats = (countCode, stepCode) =>
+    number(stepCode) ? Math.max(1, Math.floor(number(countCode)) || 1) : 1;
+  return {
+    form: 'insert',
+    type: TYPE.INSERT,
+    blockName: record.text(2),
+    at: [number(10), number(20), heightOf(record)],
+    scale: [number(41, 1), number(42, 1), number(43, 1)].map((s) => (s === 0 ? 1 : s)),
+    angleRad: toRadians(number(50)),
+    columns: repeats(70, 44),
+    rows: repeats(71, 45),
+    columnStep: number(44),
+    rowStep: number(45),
+    system: systemOf(record),
+    attributes: [],
+  };
+};
+
+export const ENTITY_READERS = new Map([
+  ['LINE', readLine],
+  ['POINT', readPoint],
+  ['LWPOLYLINE', readLightPolyline],
+  ['CIRCLE', readCircle],
+  ['ARC', readArc],
+  ['ELLIPSE', readEllipse],
+  ['SPLINE', readSpline],
+  ['TEXT', readText],
+  ['MTEXT', readParagraph],
+  ['INSERT', readInsert],
+]);

@@ -1,0 +1,23 @@
+import {strFromU8} from 'fflate';
+
+const CHUNK_BYTES = 32_768;
+const LINE_FEED = 10;
+
+/**
+ * Yields a text DXF as batches of `{tags: [code, value, code, value…], progress}`. Each byte
+ * becomes one character, and a value may still end in a carriage return.
+ */
+export function* textTags(bytes) {
+  const lineEnd = bytes.subarray(0, CHUNK_BYTES).includes(LINE_FEED) ? '\n' : '\r';
+  let unfinished = '';
+  for (let at = 0; at < bytes.length; at += CHUNK_BYTES) {
+    const isLast = at + CHUNK_BYTES >= bytes.length;
+    const chunk = strFromU8(bytes.subarray(at, at + CHUNK_BYTES), true);
+    unfinished += chunk;
+    if (isLast || chunk.includes(lineEnd)) {
+      const tags = unfinished.split(lineEnd);
+      if (!isLast) unfinished = tags.pop();
+      yield {tags, progress: at / bytes.length};
+    }
+  }
+}

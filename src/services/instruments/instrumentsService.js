@@ -1,0 +1,21 @@
+import {createStore} from 'zustand/vanilla';
+import {createLinkController} from './linkController.js';
+
+/** A receiver and a total station may both be connected. The active one measures. */
+export const createInstrumentsService = ({platform, prefs}) => {
+  const state = createStore(() => ({active: prefs.get('activeInstrument') ?? 'gnss'}));
+  const gnss = createLinkController({links: platform.links, prefs, preference: 'gnssDevice'});
+  const ts = createLinkController({links: platform.links, prefs, preference: 'tsDevice'});
+
+  const setActive = (active) => {
+    state.setState({active});
+    return prefs.set({activeInstrument: active});
+  };
+
+  const dispose = () => {
+    gnss.dispose();
+    ts.dispose();
+  };
+
+  return {state, setActive, gnss, ts, dispose};
+};

@@ -1,0 +1,99 @@
+import {createStore} from 'zustand/vanilla';
+import {cancellation, Problem} from '../../survey/problem.js';
+import {createEmitter} from '../emitter.js';
+
+const RETRY_DELAYS_MS = [1000, 2000, 5000];
+
+/**
+ * Keeps one instrument connected, over whichever of `links` its device names, until it is told to
+ * disconnect. A device is `{id, name, transport}`, with `host` and `port` for TCP.
+ *
+ * Each of `links` is `open(device, {onData(bytes), onClose()})`, resolving to `{write, close}`.
+ */
+export const createLinkController = ({links, prefs, preference}) => {
+  const state = createStore(() => ({status: 'idle', device: null}));
+  const data = createEmitter();
+  // Whatever an earlier attempt reports late is ignored.
+  let attempt = null;
+  let retryTimer;
+
+  const release = () => {
+    clearTimeout(retryTimer);
+    const link = attempt?.link;
+    attempt = null;
+    link?.close();
+  };
+
+  const open = async (device) => {
+    const own = {link: null, closed: false, writing: Promise.resolve()};
+    attempt = own;
+    const link = await links[device.transport](device, {
+      onData: (bytes) => attempt === own && data.emit(bytes),
+      onClose: () => {
+        own.closed = true;
+        if (attempt === own && own.link) reconnect();
+      },
+    }).catch(() => null);
+    if (attempt !== own) {
+      link?.close();
+      return 'superseded';
+    }
+    if (!link || own.closed) return 'failed';
+    own.link = link;
+    state.setState({status: 'connected'});
+    return 'connected';
+  };
+
+  const keepTrying = async (device, failures) => {
+    if ((await open(device)) === 'failed') retryLater(device, failures + 1);
+  };
+
+  const retryLater = (device, failures) => {
+    const delay = RETRY_DELAYS_MS[Math.min(failures, RETRY_DELAYS_MS.length - 1)];
+    retryTimer = setTimeout(() => keepTrying(device, failures), delay);
+  };
+
+  /** Drops a link that is lost, or seems so, and opens it again. */
+  const reconnect = () => {
+    release();
+    state.setState({status: 'reconnecting'});
+    retryLater(state.getState().device, 0);
+  };
+
+  const disconnect = () => {
+    release();
+    state.setState({status: 'idle', device: null});
+    return prefs.set({[preference]: null});
+  };
+
+  const connect = async (device) => {
+    release();
+    state.setState({status: 'connecting', device});
+    const outcome = await open(device);
+    if (outcome === 'superseded') throw cancellation();
+    if (outcome === 'failed') {
+      await disconnect();
+      throw new Problem(`link.failed.${device.transport}`, {name: device.name});
+    }
+    await prefs.set({[preference]: device});
+  };
+
+  /** Writes go out whole and in order. What was queued for a lost link never reaches the next. */
+  const write = async (bytes) => {
+    const own = attempt;
+    if (!own?.link) throw new Problem('link.notConnected');
+    own.writing = own.writing
+      .then(() => attempt === own && own.link.write(bytes))
+      .catch(() => attempt === own && reconnect());
+    await own.writing;
+    if (attempt !== own) throw new Problem('link.lost');
+  };
+
+  const lastDevice = prefs.get(preference);
+  if (lastDevice) {
+    state.setState({status: 'reconnecting', device: lastDevice});
+    keepTrying(lastDevice, 0);
+  }
+
+  return {state, connect, disconnect, reconnect, write, onData: data.subscribe, dispose: release};
+};

@@ -1,17 +1,26 @@
 import {createStore} from 'zustand/vanilla';
 import {unpackGrid} from '../../formats/geoid/packed.js';
 import {resolveFrame} from '../../survey/frame/index.js';
-import {findGeoidFile} from '../../survey/geoid/choice.js';
 import {Problem} from '../../survey/problem.js';
 
 export const createFrameService = ({store, sharedFiles, geoids}) => {
+  /** `version` rises when a job's frame may resolve differently: a geoid has come or gone. */
   const state = createStore(() => ({version: 0}));
   const grids = new Map();
+  const awaited = new Set();
+
+  const announce = () => state.setState(({version}) => ({version: version + 1}));
+  const stops = [
+    store.watch('geoidFiles', announce),
+    sharedFiles.state.subscribe(() => awaited.size > 0 && announce()),
+  ];
 
   const loadGeoid = async ({id, name, sha256, projectId, storagePath}) => {
     try {
       if (!grids.has(sha256)) {
+        awaited.add(sha256);
         grids.set(sha256, unpackGrid(await sharedFiles.read(projectId, storagePath)));
+        awaited.delete(sha256);
       }
       return {id, name, sha256, grid: grids.get(sha256)};
     } catch (error) {
@@ -20,14 +29,11 @@ export const createFrameService = ({store, sharedFiles, geoids}) => {
     }
   };
 
-  /** The job's frame, with its geoid if that is on the device. */
+  /** The job's frame, with its geoid if that has reached this device. */
   const resolve = async (job) => {
-    const file = await findGeoidFile(job, {
-      get: (id) => store.get('geoidFiles', id),
-      list: () => geoids.list(job.projectId),
-    });
+    const file = await geoids.fileOf(job);
     return resolveFrame(job, file && (await loadGeoid(file)));
   };
 
-  return {state, resolve};
+  return {state, resolve, dispose: () => stops.forEach((stop) => stop())};
 };

@@ -1,1 +1,9 @@
-export const frameServices = {};
+import {createFrameService} from './frameService.js';
+import {createGeoidService} from './geoidService.js';
+import {createJobService} from './jobService.js';
+
+export const frameServices = {
+  geoids: createGeoidService,
+  frames: createFrameService,
+  jobs: createJobService,
+};

@@ -39,3 +39,22 @@ export const undulationAt = (grid, {lat, lon}) => {
   const units = below + (alongRow(grid, Math.ceil(y), x) - below) * (y % 1);
   return Number.isNaN(units) ? null : units / UNITS_PER_METRE;
 };
+
+/** The least and greatest undulation in metres, and the share of the nodes that have one. */
+export const gridValues = ({nodes}) => {
+  let least = Infinity;
+  let greatest = -Infinity;
+  let known = 0;
+  for (let i = 0; i < nodes.length; i += 1) {
+    const node = nodes[i];
+    if (node === NO_DATA) continue;
+    if (node < least) least = node;
+    if (node > greatest) greatest = node;
+    known += 1;
+  }
+  return {
+    leastM: least / UNITS_PER_METRE,
+    greatestM: greatest / UNITS_PER_METRE,
+    coverage: known / nodes.length,
+  };
+};

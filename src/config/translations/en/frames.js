@@ -40,3 +40,36 @@ export const noElev = {
   notGiven: 'no elevation given',
   outsideGeoid: 'outside geoid',
 };
+
+export const geoidFile = {
+  badHeader: 'The bounds, spacing and size in this grid’s header do not agree. Export it again.',
+  irregular: 'These points do not lie on an even grid of latitude and longitude.',
+  noValues: 'Every node of this grid is marked as having no data.',
+  notDegrees: 'This grid is not in latitude and longitude. Export it in degrees.',
+  notNumber: 'Line {{line}} holds “{{word}}” where a number belongs.',
+  notThree: 'Line {{line}} should hold three numbers: latitude, longitude and geoid height.',
+  notUndulation: '{{value}} cannot be a geoid height in metres. Check that this is a geoid grid.',
+  tooManyNodes: 'This grid has over 4 million nodes. Cut it down to your region first.',
+  twoValues: 'The node at {{lat}}, {{lon}} is listed twice, with different heights.',
+  unknown:
+    'This is not a geoid grid. Choose a GRAVSOFT .gri, ISG, ESRI .asc or .gtx file, or a list of latitude, longitude and geoid height.',
+  wrongCount:
+    'This grid should hold {{expected}} values, but holds {{found}}. The file may be cut short: copy it again.',
+};
+
+export const frameWarning = {
+  change: 'Change',
+  geoidComing: 'No elevations until the geoid has downloaded',
+  geoidMissing: 'No elevations: geoid not installed',
+  install: 'Install',
+  localize: 'Localize',
+  localizeMessage:
+    'GNSS positions fit site and Bessel coordinates only through a localization. Measure two or more known points there first.',
+  localizeTitle: 'Localize this job first',
+  needsLocalization: 'GNSS needs a localization in this job',
+  outdated: 'Control was edited after localizing',
+  outsideControl: 'Outside the localization’s control',
+  outsideGeoid: 'No elevation here: outside geoid',
+  outsideZone: 'Far outside the job’s zone',
+  view: 'View',
+};

@@ -1,0 +1,53 @@
+import {storedMetres} from '../decimal.js';
+import {designToJob, keyedCrsId} from '../frame/index.js';
+import {roadInJob} from '../roads/jobRoad.js';
+import {stationKey} from '../roads/sections.js';
+
+// A target is `{id, name, code, n, e, elev}` in the job's frame. One that does not come from a
+// point of the job also has `design: {crsId, n, e}`, the coordinates that it was given in.
+
+const placeId = ({n, e}) => `at:${Number(n).toFixed(3)}:${Number(e).toFixed(3)}`;
+
+/** The fields that a stake list entry and a stake record keep of their target. */
+export const storedTarget = (frame, target) => {
+  const {crsId, n, e} = target.design ?? {...target, crsId: keyedCrsId(frame)};
+  return {
+    targetId: target.id ?? placeId({n, e}),
+    targetName: target.name,
+    design: {crsId, n: storedMetres(n), e: storedMetres(e), elev: storedMetres(target.elev)},
+  };
+};
+
+/** The reverse of `storedTarget`, in today's frame. `getPoint(id)` gives a derived job point. */
+export const currentTarget = ({targetId, targetName, design}, {frame, getPoint}) => {
+  const point = getPoint(targetId);
+  if (point?.n != null) return point;
+  const {n, e} = designToJob(frame, design.crsId ?? null, design);
+  return {id: targetId, name: targetName, n, e, elev: design.elev ?? null, design};
+};
+
+export const roadTargetId = (alignment, station, offset) =>
+  `${alignment.id}:${stationKey(station)}:${stationKey(offset)}`;
+
+export const roadTarget = (frame, alignment, {station, offset, name}) => ({
+  id: roadTargetId(alignment, station, offset),
+  name,
+  ...roadInJob(frame, alignment).place(station, offset),
+});
+
+/** A point that was typed or imported, and so is there to be staked. */
+export const isDesignPoint = (point) =>
+  point.solution === 'keyed' && point.n != null && point.kind !== 'control';
+
+export const roughDistance = (from, to) => Math.hypot(to.n - from.n, to.e - from.e);
+
+export const nearestTarget = (targets, position) => {
+  const from = {n: Number(position.n), e: Number(position.e)};
+  let nearest = null;
+  let shortestM = Infinity;
+  for (const target of targets) {
+    const distanceM = roughDistance(from, target);
+    if (distanceM < shortestM) [nearest, shortestM] = [target, distanceM];
+  }
+  return nearest;
+};

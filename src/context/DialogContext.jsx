@@ -6,12 +6,15 @@ import {describeError} from '../utils/describeError.js';
 
 const DialogContext = createContext(null);
 
+let asked = 0;
+
 const createDialogs = (state, t) => {
   /** Asks with `choices: [{value, label, variant}]`. Resolves to a value, or null if dismissed. */
   const choose = (question) =>
     new Promise((resolve) => {
       const entry = {
         ...question,
+        id: (asked += 1),
         answer: (value) => {
           state.setState(({questions}) => ({questions: questions.filter((q) => q !== entry)}));
           resolve(value);
@@ -28,6 +31,18 @@ const createDialogs = (state, t) => {
     ];
     return (await choose({...question, choices})) === true;
   };
+
+  /** Asks for one line of text. Resolves to it, trimmed and not empty, or to null. */
+  const prompt = ({confirmLabel, label, initialText = '', maxLength, ...question}) =>
+    choose({
+      icon: 'create',
+      ...question,
+      input: {label, initialText, maxLength},
+      choices: [
+        {value: null, label: t('common.cancel'), variant: 'secondary'},
+        {submits: true, label: confirmLabel},
+      ],
+    });
 
   const inform = (notice) => choose({...notice, choices: [{value: true, label: t('common.ok')}]});
 
@@ -54,7 +69,7 @@ const createDialogs = (state, t) => {
   /** A success that fades by itself. `action` is an optional `{label, onPress}`, such as Undo. */
   const toast = (message, action) => state.setState({toast: {message, action}});
 
-  return {state, choose, confirm, inform, showError, withProgress, toast};
+  return {state, choose, confirm, prompt, inform, showError, withProgress, toast};
 };
 
 export const DialogProvider = ({children}) => {

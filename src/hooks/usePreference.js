@@ -18,3 +18,9 @@ export const usePreference = (key, fallback) => useRemembered(useServices().pref
 
 /** Like `useState`, but remembered for this device. */
 export const useSetting = (key, fallback) => useRemembered(useServices().settings, key, fallback);
+
+/** Like `useState`, but remembered for the open job on this device. */
+export const useJobMemory = (key, fallback) => {
+  const memory = useStore(useServices().session.state, (session) => session.memory);
+  return useRemembered(memory, key, fallback);
+};

@@ -1,4 +1,6 @@
-import {Decimal} from './decimal.js';
+import {Decimal, storedMetres} from './decimal.js';
+import {deltas} from './plane.js';
+import {MAX_REPEATS} from './records/points.js';
 
 const WORST_FIRST = ['single', 'dgps', 'float', 'fixed', 'ts', 'keyed'];
 
@@ -11,14 +13,40 @@ export const poleHeightOf = (observation) =>
 
 export const isCheck = (point) => point.kind === 'check';
 
-const worstPrecision = (a, b) => (a == null || b == null ? null : Decimal.max(a, b).toString());
+// Further apart than this, two shots are of different marks, and their mean is of neither.
+const SAME_MARK_M = 0.5;
 
-/** The patch that adds `reading` to a point, which is then as good as its worst observation. */
-export const withRepeat = (point, reading, useMean) => ({
-  repeats: [...(point.repeats ?? []), reading.observation],
-  useMean,
-  solution: WORST_FIRST.find((each) => each === point.solution || each === reading.solution),
-  hPrecM: worstPrecision(point.hPrecM, reading.hPrecM),
-  vPrecM: worstPrecision(point.vPrecM, reading.vPrecM),
-  epochs: (point.epochs ?? 0) + (reading.epochs ?? 0),
-});
+/** Whether the derived shot `fresh` can be another observation of `point`. */
+export const canRepeat = (point, fresh) =>
+  [point, fresh].every(({n, solution, shift}) => n != null && solution !== 'keyed' && !shift) &&
+  (point.repeats?.length ?? 0) < MAX_REPEATS &&
+  deltas(point, fresh).distance.lte(SAME_MARK_M);
+
+const worst = (sigmas) => (sigmas.includes(null) ? null : storedMetres(Decimal.max(...sigmas)));
+
+const horizontalSigma = ({sigmaN, sigmaE}) =>
+  sigmaN == null || sigmaE == null ? null : Decimal.hypot(sigmaN, sigmaE);
+
+/** The fields of a point made of these observations. It is as good as the worst of them. */
+const madeOf = (observations) => {
+  const [observation, ...repeats] = observations;
+  const solutions = observations.map(({solution, source}) => solution ?? source);
+  const fromGnss = observations.filter(({source}) => source === 'gnss');
+  const quality = fromGnss.length > 0 ? fromGnss : observations;
+  return {
+    observation,
+    repeats: repeats.length > 0 ? repeats : null,
+    solution: WORST_FIRST.find((solution) => solutions.includes(solution)),
+    hPrecM: worst(quality.map(horizontalSigma)),
+    vPrecM: worst(quality.map(({sigmaU}) => sigmaU ?? null)),
+    epochs: observations.reduce((total, {epochs}) => total + (epochs ?? 1), 0),
+  };
+};
+
+/** The patch that adds an observation to a point. */
+export const withObservation = (point, observation) =>
+  madeOf([...observationsOf(point), observation]);
+
+/** The patch that takes one of several observations away from a point. */
+export const withoutObservation = (point, index) =>
+  madeOf(observationsOf(point).filter((_, each) => each !== index));

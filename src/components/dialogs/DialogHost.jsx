@@ -1,22 +1,39 @@
-import {useCallback} from 'react';
+import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator} from 'react-native';
 import {useStore} from 'zustand';
 import {useDialogs} from '../../context/DialogContext.jsx';
 import {useTheme} from '../../context/ThemeContext.jsx';
 import Button from '../Button.jsx';
+import Input from '../Input.jsx';
 import ProgressBar from '../ProgressBar.jsx';
 import Row from '../Row.jsx';
 import Stack from '../Stack.jsx';
 import DialogModal from './DialogModal.jsx';
 import Toast from './Toast.jsx';
 
-const Question = ({choices, answer, icon = 'help-circle', ...dialog}) => {
-  const buttons = choices.map(({value, label, variant}) => (
-    <Button key={label} title={label} variant={variant} onPress={() => answer(value)} />
+const Question = ({question}) => {
+  const {choices, answer, input, icon = 'help-circle', ...dialog} = question;
+  const [text, setText] = useState(input?.initialText);
+  const buttons = choices.map(({value, submits, label, variant}) => (
+    <Button
+      key={label}
+      title={label}
+      variant={variant}
+      disabled={submits && !text.trim()}
+      onPress={() => answer(submits ? text.trim() : value)}
+    />
   ));
   return (
     <DialogModal icon={icon} onDismiss={() => answer(null)} {...dialog}>
+      {input ? (
+        <Input
+          label={input.label}
+          maxLength={input.maxLength}
+          value={text}
+          onChangeText={setText}
+        />
+      ) : null}
       {buttons.length === 2 ? <Row equal>{buttons}</Row> : <Stack gap="sm">{buttons}</Stack>}
     </DialogModal>
   );
@@ -45,7 +62,7 @@ const DialogHost = () => {
     <>
       {toast ? <Toast toast={toast} onDone={handleToastDone} /> : null}
       {task ? <Task {...task} progress={progress} /> : null}
-      {questions.length > 0 ? <Question {...questions[0]} /> : null}
+      {questions.length > 0 ? <Question key={questions[0].id} question={questions[0]} /> : null}
     </>
   );
 };

@@ -1,4 +1,4 @@
-import {Modal, ScrollView, View} from 'react-native';
+import {KeyboardAvoidingView, Modal, ScrollView} from 'react-native';
 import {makeStyles} from '../../context/ThemeContext.jsx';
 import {layoutStyles} from '../../css/layoutStyles.js';
 import {RADIUS, SPACE} from '../../css/theme.js';
@@ -15,7 +15,7 @@ const DialogModal = ({icon, tone, title, message, onDismiss, children}) => {
       navigationBarTranslucent
       aria-label={title}
       onRequestClose={() => onDismiss?.()}>
-      <View style={[layoutStyles.centred, styles.scrim]}>
+      <KeyboardAvoidingView behavior="padding" style={[layoutStyles.centred, styles.scrim]}>
         <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
           <Stack centred gap="sm">
             <IconDisc name={icon} tone={tone} size={56} />
@@ -30,7 +30,7 @@ const DialogModal = ({icon, tone, title, message, onDismiss, children}) => {
           </Stack>
           {children}
         </ScrollView>
-      </View>
+      </KeyboardAvoidingView>
     </Modal>
   );
 };
@@ -39,13 +39,13 @@ const useStyles = makeStyles(({colors}) => ({
   scrim: {
     flex: 1,
     paddingHorizontal: SPACE.xl,
-    paddingVertical: 48,
     backgroundColor: colors.scrim,
   },
   dialog: {
     flexGrow: 0,
     width: '100%',
     maxWidth: 400,
+    marginVertical: SPACE.xxl,
     borderRadius: RADIUS.dialog,
     backgroundColor: colors.card,
   },

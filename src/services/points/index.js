@@ -1,1 +1,4 @@
-export const pointServices = {};
+import {createPointService} from './pointService.js';
+import {createSessionService} from './sessionService.js';
+
+export const pointServices = {session: createSessionService, points: createPointService};

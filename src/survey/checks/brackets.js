@@ -51,6 +51,15 @@ export const bracketShots = (points) =>
     return brackets.filter(({shots}) => shots.length > 0);
   });
 
+/** The points that were shot just before or after one check. */
+export const pointsBeside = (brackets, check) => [
+  ...new Set(
+    brackets
+      .filter(({before, after}) => before?.point.id === check.id || after?.point.id === check.id)
+      .flatMap(({shots}) => shots.map(({point}) => point)),
+  ),
+];
+
 /**
  * What the checks say against each shot, as a Map from point id to broken rules. A shot beside a
  * failed check is to be repeated under any profile; a missing check counts where checks are demanded.

@@ -37,6 +37,7 @@ export const RULE_PROFILES = {
       settle: '206',
       sessionSpread: '210',
       failedCheck: '204',
+      checkOverTolerance: '204',
       noCheckBefore: '204',
       noCheckAfter: '204',
     },

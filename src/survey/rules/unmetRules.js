@@ -31,8 +31,8 @@ const observationTests = (observation, rules, kind) => {
  * `kind`, or, with no `kind`, the live epoch. A figure that is unknown never passes its limit.
  */
 export const unmetRules = (shot, rules) => {
-  if (shot.observation.source !== 'gnss') return [];
   const observations = observationsOf(shot).filter(({source}) => source === 'gnss');
+  if (observations.length === 0) return [];
   const precisionKnown = shot.hPrecM != null && shot.vPrecM != null;
   const unmet = [];
   if (shot.solution !== 'fixed') unmet.push(breach(rules, 'notFixed', shot.solution));

@@ -1,0 +1,29 @@
+import {useTranslation} from 'react-i18next';
+import {useJob} from '../../hooks/useJob.js';
+import {useActiveInstrument} from '../../hooks/useLivePosition.js';
+import {useJobMemory} from '../../hooks/usePreference.js';
+import {HEIGHTS, parseHeight} from '../../survey/heights.js';
+import {formatMetres} from '../../utils/format.js';
+import {Input} from '../index.js';
+
+/** The pole height, or the target height while a total station is active. The job remembers both. */
+const PoleHeightInput = ({compact = true}) => {
+  const {t} = useTranslation();
+  const active = useActiveInstrument();
+  const {key, ...range} = HEIGHTS[active];
+  const [text, setText] = useJobMemory(key, formatMetres(useJob().job.antennaHeightM));
+  return (
+    <Input
+      compact={compact}
+      label={t(`survey.${compact ? 'shortHeight' : 'height'}.${active}`)}
+      keyboardType="numeric"
+      selectTextOnFocus
+      maxLength={8}
+      value={text}
+      onChangeText={setText}
+      error={parseHeight(text, active) == null && t('survey.heightRange', range)}
+    />
+  );
+};
+
+export default PoleHeightInput;

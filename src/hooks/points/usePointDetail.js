@@ -1,0 +1,44 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {useDialogs} from '../../context/DialogContext.jsx';
+import {useServices} from '../../context/ServicesContext.jsx';
+import {useAccess} from '../useAccess.js';
+import {useAction} from '../useAction.js';
+import {useJob, useJobPoint, useJobPoints} from '../useJob.js';
+import {useMemberName} from '../useMembers.js';
+import {usePointFindings} from './usePointFindings.js';
+
+export const usePointDetail = (pointId) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {points} = useServices();
+  const {confirm, toast, showError} = useDialogs();
+  const {projectId} = useJob().job;
+  const {canEdit} = useAccess(projectId);
+  const nameOf = useMemberName(projectId);
+  const point = useJobPoint(pointId);
+  const {loaded} = useJobPoints();
+  const findingsOf = usePointFindings();
+
+  const [remove] = useAction(async () => {
+    const {name} = point;
+    const sure = await confirm({
+      icon: 'trash',
+      tone: 'danger',
+      title: t('point.deleteTitle', {name}),
+      message: t('point.deleteMessage'),
+      confirmLabel: t('common.delete'),
+    });
+    if (!sure) return;
+    await points.remove(point);
+    navigation.goBack();
+    toast(t('point.deleted', {name}), {
+      label: t('point.restore'),
+      onPress: () => points.restore(point).catch(showError),
+    });
+  });
+
+  if (!point) return {loaded};
+  const author = nameOf(point.createdBy);
+  return {point, findings: findingsOf(point), author, editable: canEdit(point), remove};
+};

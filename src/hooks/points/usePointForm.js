@@ -1,0 +1,54 @@
+import {useState} from 'react';
+import {object} from 'yup';
+import {useServices} from '../../context/ServicesContext.jsx';
+import {HEIGHTS} from '../../survey/heights.js';
+import {isCheck, poleHeightOf} from '../../survey/observations.js';
+import {MAX_NOTE} from '../../survey/records/points.js';
+import {COORDINATE_INPUTS, NAME_INPUTS} from '../../utils/pointInputs.js';
+import {message, optionalText, typedNumber} from '../../utils/validation.js';
+import {useForm} from '../useForm.js';
+
+const WORDS = {...NAME_INPUTS, note: optionalText(MAX_NOTE)};
+
+/** What can be typed over: a keyed point's coordinates, or a measured one's pole height. */
+const inputsOf = (point) => {
+  const {name, code, note, observation, n, e, elev} = point;
+  const words = {name, code, note: note ?? ''};
+  const height = !observation.atTip && HEIGHTS[observation.source];
+  if (height) {
+    return {
+      schema: object({...WORDS, heightM: typedNumber(height)}),
+      initialValues: {...words, heightM: poleHeightOf(observation)},
+    };
+  }
+  return observation.n == null
+    ? {schema: object(WORDS), initialValues: words}
+    : {schema: object({...WORDS, ...COORDINATE_INPUTS}), initialValues: {...words, n, e, elev}};
+};
+
+/** The form that edits a point. Only the fields that the user changed are written. */
+export const usePointForm = (point, onSaved) => {
+  const {points} = useServices();
+  const [{schema, initialValues}] = useState(() => inputsOf(point));
+
+  const onSubmit = async (values, {setFieldError}) => {
+    const changed = (field) => values[field] !== initialValues[field];
+    if (changed('name') && !isCheck(point) && (await points.named(point.jobId, values.name))) {
+      setFieldError('name', message('point.nameTaken'));
+      return;
+    }
+    const words = Object.keys(WORDS).filter(changed);
+    const patch = Object.fromEntries(words.map((field) => [field, values[field]]));
+    if (changed('heightM')) {
+      const {key} = HEIGHTS[point.observation.source];
+      patch.observation = {...point.observation, [key]: values.heightM};
+    }
+    if (Object.keys(COORDINATE_INPUTS).some(changed)) {
+      patch.observation = points.keyedReading(values).observation;
+    }
+    if (Object.keys(patch).length > 0) await points.edit(point, patch);
+    onSaved();
+  };
+
+  return useForm({schema, initialValues, onSubmit});
+};

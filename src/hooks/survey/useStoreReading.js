@@ -1,0 +1,106 @@
+import {useTranslation} from 'react-i18next';
+import {useDialogs} from '../../context/DialogContext.jsx';
+import {useServices} from '../../context/ServicesContext.jsx';
+import {checkAgainst} from '../../survey/checks/evaluateCheck.js';
+import {canRepeat, isCheck} from '../../survey/observations.js';
+import {deltas} from '../../survey/plane.js';
+import {MAX_NAME} from '../../survey/records/points.js';
+import {describeError} from '../../utils/describeError.js';
+import {formatMetres} from '../../utils/format.js';
+import {useAccess} from '../useAccess.js';
+import {useJob} from '../useJob.js';
+
+/**
+ * Returns `store(reading, draft, {also, repeat})`, which settles a name that is taken and resolves
+ * to the stored point, or to null if the user gives the reading up. With `repeat`, a reading on the
+ * point of that name becomes another observation of it without a question.
+ */
+export const useStoreReading = () => {
+  const {t} = useTranslation();
+  const {points, measure} = useServices();
+  const dialogs = useDialogs();
+  const {job, frame, deriver} = useJob();
+  const {canEdit} = useAccess(job.projectId);
+
+  const askAboutDuplicate = (existing, fresh, plainShot) => {
+    const placed = existing.n != null && fresh.n != null;
+    const measured = plainShot && placed && fresh.solution !== 'keyed';
+    const offered = {
+      rename: true,
+      check: measured,
+      repeat: plainShot && canEdit(existing) && canRepeat(existing, fresh),
+      overwrite: canEdit(existing),
+      cancel: true,
+    };
+    const variants = {rename: 'primary', overwrite: 'danger', cancel: 'secondary'};
+    const {distance, dH} = placed ? deltas(existing, fresh) : {};
+    const apart = t('duplicate.apart', {distance: formatMetres(distance), dH: formatMetres(dH)});
+    return dialogs.choose({
+      icon: 'copy',
+      tone: 'warning',
+      title: t('duplicate.title', {name: existing.name}),
+      message: canEdit(existing) ? apart : `${apart} ${t('duplicate.teammate')}`,
+      choices: Object.keys(offered)
+        .filter((value) => offered[value])
+        .map((value) => ({
+          value,
+          label: t(`duplicate.${value}`),
+          variant: variants[value] ?? 'tinted',
+        })),
+    });
+  };
+
+  const askForName = async (taken) =>
+    dialogs.prompt({
+      title: t('duplicate.rename'),
+      label: t('point.newName'),
+      initialText: await points.freeName(job.id, taken),
+      maxLength: MAX_NAME,
+      confirmLabel: t('survey.store'),
+    });
+
+  const settleAndStore = async (reading, draft, {also, repeat} = {}) => {
+    const taken = isCheck(draft) ? null : await points.named(job.id, draft.name);
+    if (!taken) return measure.storeNew(reading, draft, also);
+
+    const existing = deriver.derive(taken);
+    const fresh = points.prepare({...reading, ...draft});
+    const choice =
+      repeat && canEdit(existing) && canRepeat(existing, fresh)
+        ? 'repeat'
+        : await askAboutDuplicate(existing, fresh, !also && !draft.section);
+    switch (choice) {
+      case 'rename': {
+        const name = (await askForName(draft.name)) ?? draft.name;
+        return settleAndStore(reading, {...draft, name}, {also});
+      }
+      case 'check': {
+        const {name, shift = null} = draft;
+        const check = checkAgainst(existing, frame);
+        return measure.storeNew(reading, {name, shift, kind: 'check', check});
+      }
+      case 'repeat':
+        return measure.addObservation(existing, reading, repeat && {kind: draft.kind});
+      case 'overwrite':
+        return measure.overwrite(existing, reading, draft, also);
+      default:
+        return null;
+    }
+  };
+
+  // A write that fails, as on a full disk, keeps the reading for as long as the user retries.
+  const store = (...shot) =>
+    settleAndStore(...shot).catch(async (error) => {
+      const again = await dialogs.confirm({
+        icon: 'alert-circle',
+        tone: 'warning',
+        title: t('survey.notStored'),
+        message: describeError(t, error),
+        confirmLabel: t('common.retry'),
+        cancelLabel: t('form.discard'),
+      });
+      return again ? store(...shot) : null;
+    });
+
+  return store;
+};

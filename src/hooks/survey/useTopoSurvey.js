@@ -1,0 +1,70 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useDialogs} from '../../context/DialogContext.jsx';
+import {useServices} from '../../context/ServicesContext.jsx';
+import {shiftFor} from '../../survey/offsetShot.js';
+import {useAction} from '../useAction.js';
+import {useJob, useJobPoint} from '../useJob.js';
+import {useJobMemory, usePreference} from '../usePreference.js';
+import {useShot} from '../useShot.js';
+import {usePointName} from './usePointName.js';
+
+const UNDO_DEPTH = 20;
+const NONE = [];
+
+export const useTopoSurvey = () => {
+  const {t} = useTranslation();
+  const {points} = useServices();
+  const {toast} = useDialogs();
+  const {deriver} = useJob();
+  const shot = useShot();
+  const series = usePointName();
+  const [code, setCode] = usePreference('code', '');
+  const [offset, setOffset] = useState(null);
+  const [recentIds, setRecentIds] = useJobMemory('recentShots', NONE);
+  const last = useJobPoint(recentIds[0]);
+
+  const offsetFields = (position, {observation}) => ({
+    shift: shiftFor(offset, {
+      position,
+      previous: last && deriver.position(last.observation),
+      referenceAzimuthRad: deriver.referenceAzimuth(observation),
+    }),
+  });
+
+  const [measure] = useAction(async () => {
+    const name = series.name.trim();
+    const point = await shot.take((...measured) => ({
+      name,
+      code: code.trim(),
+      ...(offset && offsetFields(...measured)),
+    }));
+    if (!point) return;
+    setOffset(null);
+    // Undo deletes, so it is not for a point that existed before this shot.
+    if (point.createdAt === point.updatedAt) {
+      setRecentIds([point.id, ...recentIds].slice(0, UNDO_DEPTH));
+    } else {
+      setRecentIds(NONE);
+    }
+    await series.advancePast(point);
+  });
+
+  const [redo] = useAction(async (point, ids) => {
+    await points.restore(point);
+    setRecentIds(ids);
+    await series.advancePast(point);
+  });
+
+  const [undo] = useAction(async () => {
+    await points.remove(last);
+    setRecentIds(recentIds.slice(1));
+    series.setName(last.name);
+    toast(t('point.deleted', {name: last.name}), {
+      label: t('point.restore'),
+      onPress: () => redo(last, recentIds),
+    });
+  });
+
+  return {shot, series, code, setCode, offset, setOffset, last, measure, undo};
+};

@@ -1,0 +1,69 @@
+import {useDeferredValue, useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {EmptyState, List, Screen, SearchBar, Toolbar} from '../../components/index.js';
+import KeyedPointModal from '../../components/points/KeyedPointModal.jsx';
+import PointRow from '../../components/points/PointRow.jsx';
+import {usePointFindings} from '../../hooks/points/usePointFindings.js';
+import {useAccess} from '../../hooks/useAccess.js';
+import {useJob, useJobPoints} from '../../hooks/useJob.js';
+import {matchingPoints} from '../../utils/describePoint.js';
+import {formatCount} from '../../utils/format.js';
+
+const PointsScreen = ({navigation}) => {
+  const {t} = useTranslation();
+  const {canAdd} = useAccess(useJob().job.projectId);
+  const {points, loaded} = useJobPoints();
+  const findingsOf = usePointFindings();
+  const [query, setQuery] = useState('');
+  const [keying, setKeying] = useState(false);
+  const typed = useDeferredValue(query);
+  const shown = useMemo(() => matchingPoints(points, typed), [points, typed]);
+  const keyIn = canAdd && {icon: 'add', label: t('point.keyIn'), onPress: () => setKeying(true)};
+
+  return (
+    <Screen
+      scroll={false}
+      title={t('job.points')}
+      subtitle={t('point.count', {count: points.length, shown: formatCount(points.length)})}
+      actions={[
+        points.length > 0 && keyIn,
+        {
+          icon: 'share-social',
+          label: t('job.export'),
+          onPress: () => navigation.navigate('Export'),
+        },
+      ]}>
+      {points.length > 0 ? (
+        <Toolbar>
+          <SearchBar label={t('point.search')} value={query} onChangeText={setQuery} />
+        </Toolbar>
+      ) : null}
+      <List
+        items={shown}
+        loading={!loaded}
+        renderRow={(point) => (
+          <PointRow
+            point={point}
+            marked={findingsOf(point).length > 0}
+            onPress={() => navigation.navigate('Point', {pointId: point.id})}
+          />
+        )}
+        empty={
+          points.length > 0 ? (
+            <EmptyState icon="search" tone="muted" title={t('common.noMatches')} />
+          ) : (
+            <EmptyState
+              icon="location"
+              title={t('point.emptyTitle')}
+              message={t('point.noneIn.all')}
+              action={keyIn}
+            />
+          )
+        }
+      />
+      {keying ? <KeyedPointModal onClose={() => setKeying(false)} /> : null}
+    </Screen>
+  );
+};
+
+export default PointsScreen;

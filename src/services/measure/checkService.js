@@ -1,0 +1,64 @@
+import {createStore} from 'zustand/vanilla';
+import {visitsOf} from '../../survey/checks/brackets.js';
+import {dueCheck} from '../../survey/checks/dueCheck.js';
+import {evaluateCheck} from '../../survey/checks/evaluateCheck.js';
+import {isCheck} from '../../survey/observations.js';
+import {rulesOf} from '../../survey/rules/profiles.js';
+
+/** The open job's check shots, kept apart so that asking about them never walks its points. */
+export const createCheckService = ({uid, session, corrections}) => {
+  const state = createStore(() => ({checks: []}));
+  const checks = new Map();
+  let lastWorkAt = 0;
+
+  const ownGnssVisits = (point) =>
+    point.createdBy === uid
+      ? visitsOf(point).filter(({observation}) => observation.source === 'gnss')
+      : [];
+
+  const handleChange = ({changed, removed, reset}) => {
+    if (reset) {
+      checks.clear();
+      lastWorkAt = 0;
+    }
+    for (const {at} of changed.flatMap(ownGnssVisits)) lastWorkAt = Math.max(lastWorkAt, at);
+    const added = changed.filter(isCheck);
+    added.forEach((point) => checks.set(point.id, point));
+    const gone = removed.filter((id) => checks.delete(id));
+    if (reset || added.length + gone.length > 0) {
+      state.setState({checks: [...checks.values()].sort((a, b) => b.createdAt - a.createdAt)});
+    }
+  };
+
+  const evaluate = (point) => {
+    const {job, frame} = session.state.getState();
+    const getPoint = (id) => session.points.get(id);
+    return evaluateCheck(point, {frame, getPoint, rules: rulesOf(job)});
+  };
+
+  /**
+   * `{reason, occasion}` if this user should measure a known point before going on, or null.
+   * `occasion` differs for each new demand, so that the app asks once for each.
+   */
+  const due = () => {
+    const {job, memory, loaded} = session.state.getState();
+    if (!loaded || !rulesOf(job).demandsChecks) return null;
+    const [last] = state.getState().checks.flatMap(ownGnssVisits);
+    const {streamId} = corrections.state.getState();
+    const reason = dueCheck({
+      lastCheck: last && {
+        at: last.at,
+        streamId: last.observation.streamId,
+        passed: evaluate(last.point)?.passed,
+      },
+      lastWorkAt,
+      exceededAt: memory.get('precisionExceededAt'),
+      streamId,
+      now: Date.now(),
+    });
+    const occasion = [reason, last?.at, streamId, new Date().toDateString()].join();
+    return reason && {reason, occasion};
+  };
+
+  return {state, evaluate, due, dispose: session.subscribe(handleChange)};
+};

@@ -1,0 +1,65 @@
+import {createStore} from 'zustand/vanilla';
+import {needsLocalization} from '../../survey/frame/index.js';
+import {HEIGHTS, parseHeight} from '../../survey/heights.js';
+import {rulesOf} from '../../survey/rules/profiles.js';
+import {unmetRules} from '../../survey/rules/unmetRules.js';
+
+const NOWHERE = {position: null, unmet: []};
+
+/** Where the pole tip is now, in the open job's frame, and the rules that a shot would break. */
+export const createLiveService = ({session, instruments, gnss, totalStation}) => {
+  const state = createStore(() => NOWHERE);
+
+  const poleHeight = () => {
+    const {job, memory} = session.state.getState();
+    const {active} = instruments.state.getState();
+    return parseHeight(memory.get(HEIGHTS[active].key) ?? job.antennaHeightM, active);
+  };
+
+  const SOURCES = {
+    gnss: (heightM) => {
+      const observation = gnss.liveObservation(heightM);
+      if (!observation || needsLocalization(session.state.getState().frame)) return null;
+      const {solution, hPrecM, vPrecM} = gnss.state.getState().epoch;
+      return {observation, solution, hPrecM, vPrecM};
+    },
+    ts: (targetHeightM) => {
+      const last = totalStation.state.getState().lastObservation;
+      return last && {observation: {...last, targetHeightM}, solution: 'ts'};
+    },
+  };
+
+  const locate = () => {
+    const {job, deriver} = session.state.getState();
+    if (!deriver) return NOWHERE;
+    const heightM = poleHeight();
+    const shot = SOURCES[instruments.state.getState().active](heightM ?? '0');
+    const place = shot && deriver.position(shot.observation);
+    if (place?.n == null) return NOWHERE;
+    const {observation, ...quality} = shot;
+    const heights = heightM == null && {h: null, elev: null};
+    return {
+      position: {...place, ...heights, ...quality, source: observation.source},
+      unmet: unmetRules(shot, rulesOf(job)),
+    };
+  };
+
+  const update = () => state.setState(locate(), true);
+
+  let forgetMemory;
+  const handleSession = (now, before) => {
+    if (now.memory !== before.memory) {
+      forgetMemory?.();
+      forgetMemory = now.memory?.state.subscribe(update);
+    }
+    if (now.deriver !== before.deriver || now.job !== before.job) update();
+  };
+
+  const unsubscribers = [
+    session.state.subscribe(handleSession),
+    ...[instruments, gnss, totalStation].map((source) => source.state.subscribe(update)),
+    () => forgetMemory?.(),
+  ];
+
+  return {state, poleHeight, dispose: () => unsubscribers.forEach((unsubscribe) => unsubscribe())};
+};

@@ -1,0 +1,68 @@
+import {createDeriver, keyedCrsId} from '../../survey/frame/index.js';
+import {freeName} from '../../survey/names.js';
+import {mapping, runInSlices} from '../../survey/slices.js';
+
+const OBSERVED = ['observation', 'repeats', 'useMean', 'shift'];
+
+const byId = (records) => new Map(records.map((record) => [record.id, record]));
+
+export const createPointService = ({store, frames, session}) => {
+  const coordinatesOf = (point) => session.state.getState().deriver.results(point);
+
+  /** A new point of the open job, ready to be a `create` of `store.commit`. */
+  const prepare = (draft) => {
+    const point = {id: store.newId(), jobId: session.state.getState().job.id, code: '', ...draft};
+    return {kind: 'topo', ...point, ...coordinatesOf(point)};
+  };
+
+  /** The store change that applies `patch`, with new coordinates if it touches what was observed. */
+  const revision = (point, patch) => ({
+    collection: 'points',
+    id: point.id,
+    patch: OBSERVED.some((field) => field in patch)
+      ? {...patch, ...coordinatesOf({...point, ...patch})}
+      : patch,
+  });
+
+  const named = async (jobId, name) => (await store.findPointsByName(jobId, name))[0] ?? null;
+
+  /** Any job with all its points derived, for work on more than the open one. */
+  const load = async (jobId, options) => {
+    const job = await store.get('jobs', jobId);
+    const [frame, records, setups] = await Promise.all([
+      frames.resolve(job),
+      store.list('points', jobId),
+      store.list('setups', jobId).then(byId),
+    ]);
+    const stored = byId(records);
+    const deriver = createDeriver({
+      frame,
+      getPoint: (id) => stored.get(id),
+      getSetup: (id) => setups.get(id),
+    });
+    const points = await runInSlices(
+      mapping(records, (record) => deriver.derive(record)),
+      options,
+    );
+    return {job, frame, deriver, points};
+  };
+
+  const edit = async (point, patch) => (await store.commit([revision(point, patch)]))[0];
+
+  return {
+    prepare,
+    revision,
+    named,
+    load,
+    edit,
+    remove: (point) => edit(point, {deleted: true}),
+    restore: (point) => edit(point, {deleted: false}),
+    freeName: (jobId, name) => freeName(name, (each) => named(jobId, each)),
+
+    /** A reading for coordinates that were typed or computed in the open job. */
+    keyedReading: ({n, e, elev}) => {
+      const crsId = keyedCrsId(session.state.getState().frame);
+      return {solution: 'keyed', observation: {source: 'keyed', crsId, n, e, elev}};
+    },
+  };
+};

@@ -1,0 +1,138 @@
+import {createStore} from 'zustand/vanilla';
+import {createDeriver} from '../../survey/frame/index.js';
+import {Problem} from '../../survey/problem.js';
+import {createEmitter} from '../emitter.js';
+import {loadPreferences} from '../preferencesService.js';
+import {createDerivedPoints} from './derivedPoints.js';
+
+const CLOSED = {job: null, frame: null, deriver: null, memory: null, loaded: false, error: null};
+
+/**
+ * The one job that is open. It is ready to measure in before its points have loaded, and its
+ * points follow every change to its frame, its setups and the store.
+ */
+export const createSessionService = ({store, frames, projects, prefs, storage}) => {
+  const state = createStore(() => ({...CLOSED, version: 0}));
+  const changes = createEmitter();
+  let views = null;
+  let unsubscribers = [];
+  let consulted = new Set();
+
+  const publish = (change) => {
+    changes.emit({changed: [], removed: [], reset: false, ...change});
+    state.setState(({version}) => ({version: version + 1}));
+  };
+
+  const updateLoaded = () => {
+    const loaded = Boolean(views?.points.state.getState().loaded);
+    if (loaded && derived.isIdle() && !state.getState().loaded) state.setState({loaded});
+  };
+
+  const derived = createDerivedPoints({
+    derive: (id) => {
+      const record = views.points.records.get(id);
+      return record && state.getState().deriver.derive(record);
+    },
+    onChange: publish,
+    onIdle: updateLoaded,
+  });
+
+  const forgetPoints = () => {
+    derived.clear();
+    publish({reset: true});
+  };
+
+  // A deriver remembers the setups that it solved, so it is replaced when one of them changes, or
+  // a point that it consulted to solve one.
+  const deriveAll = ({job, frame} = state.getState()) => {
+    const moved = frame.tag !== state.getState().frame?.tag;
+    const {points, setups} = views;
+    consulted = new Set();
+    const getPoint = (id) => {
+      consulted.add(id);
+      return points.records.get(id);
+    };
+    const deriver = createDeriver({frame, getPoint, getSetup: (id) => setups.records.get(id)});
+    if (moved) derived.clear();
+    state.setState({job, frame, deriver, ...(moved && {loaded: false})});
+    if (moved) publish({reset: true});
+    derived.refresh([...points.records.keys(), ...derived.points.keys()]);
+  };
+
+  const handlePoints = ({changed, removed}) => {
+    const ids = changed.map(({id}) => id).concat(removed);
+    if (ids.some((id) => consulted.has(id))) deriveAll();
+    else derived.refresh(ids);
+  };
+
+  // Nobody may go on working in a job that could not be read whole.
+  const fail = (error) => state.setState({error});
+
+  let latestResolve = 0;
+  const followJob = async () => {
+    const current = state.getState();
+    const job = views.jobs.records.get(current.job.id) ?? current.job;
+    const turn = ++latestResolve;
+    const frame = await frames.resolve(job);
+    if (turn !== latestResolve) return;
+    if (frame.tag === state.getState().frame.tag) state.setState({job});
+    else deriveAll({job, frame});
+  };
+
+  const release = () => {
+    latestResolve += 1;
+    unsubscribers.forEach((unsubscribe) => unsubscribe());
+    Object.values(views ?? {}).forEach((view) => view.release());
+    [views, unsubscribers] = [null, []];
+  };
+
+  const close = () => {
+    release();
+    state.setState(CLOSED);
+    forgetPoints();
+  };
+
+  const open = async (jobId) => {
+    const job = await store.get('jobs', jobId);
+    if (!job || job.deleted) throw new Problem('job.gone');
+    const current = state.getState().job;
+    if (current?.id === jobId && current.projectId === job.projectId) return;
+
+    const [frame, memory] = await Promise.all([
+      frames.resolve(job),
+      loadPreferences(storage, `memory/${jobId}`),
+      prefs.set({lastJobId: jobId}),
+    ]);
+    const setups = store.view('setups', jobId);
+    await setups.whenLoaded();
+
+    release();
+    views = {setups, points: store.view('points', jobId), jobs: store.view('jobs', job.projectId)};
+    derived.clear();
+    state.setState({job, frame, memory, loaded: false});
+    forgetPoints();
+    deriveAll();
+    unsubscribers = [
+      views.points.subscribe(handlePoints),
+      views.setups.subscribe(() => deriveAll()),
+      views.jobs.subscribe(() => followJob().catch(fail)),
+      frames.state.subscribe(() => followJob().catch(fail)),
+    ];
+    views.points.whenLoaded().catch(fail);
+    if (job.projectId) projects.open(job.projectId);
+  };
+
+  const whenLoaded = () =>
+    new Promise((resolve) => {
+      const settle = ({loaded}) => {
+        if (!loaded) return;
+        unsubscribe();
+        resolve();
+      };
+      const unsubscribe = state.subscribe(settle);
+      settle(state.getState());
+    });
+
+  const {points, list} = derived;
+  return {state, points, list, subscribe: changes.subscribe, open, whenLoaded, dispose: close};
+};

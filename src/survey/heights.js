@@ -1,0 +1,15 @@
+import {parseTypedNumber} from './typed.js';
+
+/** By instrument: where the job remembers the typed height, and the metres that it may span. */
+export const HEIGHTS = {
+  gnss: {key: 'poleHeightM', min: 0, max: 10},
+  // A prism can hang from a soffit.
+  ts: {key: 'targetHeightM', min: -10, max: 10},
+};
+
+/** The height in metres, or null where what was typed is not a plausible one. */
+export const parseHeight = (typed, source) => {
+  const {min, max} = HEIGHTS[source];
+  const height = parseTypedNumber(typed);
+  return height != null && height >= min && height <= max ? height : null;
+};

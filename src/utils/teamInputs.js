@@ -1,6 +1,7 @@
 // What the account and project forms accept. The Cloud Functions check by the same rules.
 import {string} from 'yup';
-import {message, REQUIRED, requiredText} from './validation.js';
+import {crsById} from '../survey/crs/catalogue.js';
+import {message, optionalText, REQUIRED, requiredText} from './validation.js';
 
 export const ROLES = ['member', 'lead'];
 
@@ -22,6 +23,15 @@ export const displayNameInput = requiredText(60);
 
 export const projectNameInput = requiredText(80);
 
-export const crsIdInput = requiredText(256);
+export const crsIdInput = requiredText(256).test(
+  'known',
+  REQUIRED,
+  (id) => !id || Boolean(crsById(id)),
+);
 
 export const roleInput = string().required(REQUIRED).oneOf(ROLES);
+
+// A closing digit would run into the point's number.
+export const namePrefixInput = optionalText(8).matches(/^([^\s,;"']*[^\s,;"'\d])?$/, {
+  message: message('settings.prefixInvalid'),
+});

@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {object} from 'yup';
-import {Banner, FormScreen} from '../../components/index.js';
-import DisplayNameField from '../../components/team/DisplayNameField.jsx';
+import {Banner, FormScreen, TextField} from '../../components/index.js';
 import EmailField from '../../components/team/EmailField.jsx';
 import FormRefusal from '../../components/team/FormRefusal.jsx';
 import PasswordField from '../../components/team/PasswordField.jsx';
@@ -33,7 +32,14 @@ const SignUpScreen = ({route}) => {
   return (
     <FormScreen form={form} title={t('account.signUp')} submitLabel={t('account.signUp')}>
       <FormRefusal />
-      <DisplayNameField />
+      <TextField
+        name="displayName"
+        label={t('account.displayName')}
+        hint={t('account.displayNameHint')}
+        icon="person-outline"
+        autoCapitalize="words"
+        autoComplete="name"
+      />
       <EmailField />
       <PasswordField
         autoComplete="new-password"

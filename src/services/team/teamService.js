@@ -1,3 +1,5 @@
+import {deleteAccount} from './deleteAccount.js';
+
 const mayJoin = ({user, unreachable, sessionLost}) =>
   Boolean(user?.certified && user.emailVerified) && !unreachable && !sessionLost;
 
@@ -8,6 +10,14 @@ export const createTeamService = (services) => {
   const changeTeam = (name) => async (args) => {
     await cloud.call(name, args);
     await services.projects.refresh();
+  };
+
+  const removeMember = changeTeam('removeMember');
+
+  /** Unsent work goes first, since the server would refuse it afterwards. */
+  const leave = async (projectId, {signal} = {}) => {
+    await services.sync.whenSent(projectId, {signal});
+    await removeMember({projectId, userId: uid});
   };
 
   const claimInvites = async () => {
@@ -32,16 +42,16 @@ export const createTeamService = (services) => {
   const claimQuietly = () => claimInvites().catch(() => {});
   claimQuietly();
 
-  const removeMember = changeTeam('removeMember');
   return {
     refresh,
     rename,
+    deleteAccount: (password) => deleteAccount(services, password),
     invite: (invite) => cloud.call('inviteMember', invite),
     listInvites: (projectId) => cloud.call('listInvites', {projectId}),
     cancelInvite: (invite) => cloud.call('cancelInvite', invite),
     setRole: changeTeam('setMemberRole'),
     removeMember,
-    leave: (projectId) => removeMember({projectId, userId: uid}),
+    leave,
     dispose: account.state.subscribe((now, before) => {
       if (mayJoin(now) && !mayJoin(before)) claimQuietly();
     }),

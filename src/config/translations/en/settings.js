@@ -21,11 +21,11 @@ export const onboarding = {
 export const settings = {
   account: 'Account',
   appearance: 'Appearance',
+  changeName: 'Change your name',
   field: 'In the field',
   keepAwake: 'Keep screen on',
   keepAwakeDetail: 'While a survey screen is open',
   language: 'Language',
-  nameSaved: 'Name saved',
   noPrefix: 'None',
   prefix: 'Point-name prefix',
   prefixHint: 'Give each crew its own, such as A or B, so that offline names do not collide.',

@@ -15,7 +15,6 @@ export const account = {
   deleteTitle: 'Delete this account?',
   deleteUnsent_one: '{{count}} change has not reached the server and would be lost.',
   deleteUnsent_other: '{{count}} changes have not reached the server and would be lost.',
-  deleted: 'Account deleted',
   disabled: 'This account has been switched off. Ask your administrator.',
   displayName: 'Your name',
   displayNameHint: 'Teammates see it on your points and in reports.',
@@ -95,7 +94,7 @@ export const home = {
   continue: 'Continue surveying',
   continueJob: 'Continue surveying {{name}}',
   sync: 'Sync',
-  unsent: 'Unsent',
+  localJob: 'Local job',
 };
 
 export const projects = {
@@ -178,8 +177,7 @@ export const members = {
     'No e-mail is sent. They join as soon as this address has a verified, certified account.',
   invited: '{{email}} invited',
   lastLead: '{{project}} needs a lead. Make another member a lead first.',
-  makeLead: 'Make lead',
-  makeMember: 'Make member',
+  make: {lead: 'Make lead', member: 'Make member'},
   menu: 'Options for {{name}}',
   onlyLeads: 'Leads invite members and change roles.',
   pendingInvites: 'Pending invites',
@@ -199,6 +197,7 @@ export const members = {
   stepDown: 'Step down',
   stepDownMessage: 'Only another lead can make you a lead again.',
   stepDownTitle: 'Give up your lead role?',
+  teamFull: 'A project holds at most {{max}} members and pending invites. Remove one first.',
   total_one: '{{count}} member',
   total_other: '{{count}} members',
   you: '{{name}} (you)',

@@ -21,11 +21,11 @@ export const onboarding = {
 export const settings = {
   account: '계정',
   appearance: '화면',
+  changeName: '이름 바꾸기',
   field: '현장',
   keepAwake: '화면 켜짐 유지',
   keepAwakeDetail: '측량 화면이 열려 있는 동안',
   language: '언어',
-  nameSaved: '이름을 저장했습니다',
   noPrefix: '없음',
   prefix: '측점명 접두어',
   prefixHint: '팀마다 A, B처럼 다르게 정하면 오프라인에서도 측점명이 겹치지 않습니다.',

@@ -13,7 +13,6 @@ export const account = {
   deleteMessage: '{{email}} 계정을 삭제합니다. 되돌릴 수 없습니다.',
   deleteTitle: '계정을 삭제할까요?',
   deleteUnsent_other: '서버에 전송되지 않은 변경 {{count}}건이 사라집니다.',
-  deleted: '계정을 삭제했습니다',
   disabled: '사용이 중지된 계정입니다. 관리자에게 문의하세요.',
   displayName: '이름',
   displayNameHint: '측점과 보고서에 관측자로 표시됩니다.',
@@ -92,7 +91,7 @@ export const home = {
   continue: '이어서 측량',
   continueJob: '{{name}} 이어서 측량',
   sync: '동기화',
-  unsent: '미전송',
+  localJob: '로컬 작업',
 };
 
 export const projects = {
@@ -172,8 +171,7 @@ export const members = {
     '메일은 발송되지 않습니다. 이 주소의 계정이 이메일 인증과 승인을 마치면 바로 참여합니다.',
   invited: '{{email}} 주소를 초대했습니다',
   lastLead: '{{project}}에는 책임자가 있어야 합니다. 다른 구성원을 먼저 책임자로 지정하세요.',
-  makeLead: '책임자로 지정',
-  makeMember: '구성원으로 변경',
+  make: {lead: '책임자로 지정', member: '구성원으로 변경'},
   menu: '{{name}} 메뉴',
   onlyLeads: '구성원 초대와 역할 변경은 책임자가 합니다.',
   pendingInvites: '대기 중인 초대',
@@ -193,6 +191,7 @@ export const members = {
   stepDown: '내려놓기',
   stepDownMessage: '다시 책임자가 되려면 다른 책임자가 지정해야 합니다.',
   stepDownTitle: '책임자 역할을 내려놓을까요?',
+  teamFull: '구성원과 대기 중인 초대는 합쳐서 {{max}}명까지입니다. 먼저 하나를 정리하세요.',
   total_other: '구성원 {{count}}명',
   you: '{{name}} (나)',
 };

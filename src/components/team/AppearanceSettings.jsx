@@ -1,0 +1,37 @@
+import {useTranslation} from 'react-i18next';
+import {LANGUAGES} from '../../config/i18n.js';
+import {useSetting} from '../../hooks/usePreference.js';
+import {Card, Section} from '../index.js';
+import ChoiceRow from './ChoiceRow.jsx';
+
+const LANGUAGE_OPTIONS = Object.entries(LANGUAGES).map(([value, label]) => ({value, label}));
+
+const AppearanceSettings = () => {
+  const {t} = useTranslation();
+  const [language, setLanguage] = useSetting('language', null);
+  const [theme, setTheme] = useSetting('theme', null);
+  const system = {value: null, label: t('settings.system')};
+  const themes = ['light', 'dark'].map((value) => ({value, label: t(`settings.themes.${value}`)}));
+  return (
+    <Section title={t('settings.appearance')}>
+      <Card flush>
+        <ChoiceRow
+          icon="language"
+          title={t('settings.language')}
+          options={[system, ...LANGUAGE_OPTIONS]}
+          value={language}
+          onChange={setLanguage}
+        />
+        <ChoiceRow
+          icon="contrast"
+          title={t('settings.theme')}
+          options={[system, ...themes]}
+          value={theme}
+          onChange={setTheme}
+        />
+      </Card>
+    </Section>
+  );
+};
+
+export default AppearanceSettings;

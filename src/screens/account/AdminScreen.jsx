@@ -1,0 +1,101 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  Banner,
+  Button,
+  ChipGroup,
+  EmptyState,
+  List,
+  Pill,
+  Screen,
+  SearchBar,
+  Toolbar,
+} from '../../components/index.js';
+import NoMatches from '../../components/team/NoMatches.jsx';
+import PersonRow from '../../components/team/PersonRow.jsx';
+import {useAccounts} from '../../hooks/team/useAccounts.js';
+import {useSearch} from '../../hooks/team/useSearch.js';
+import {describeError} from '../../utils/describeError.js';
+
+const uidOf = ({uid}) => uid;
+
+const nameAndEmail = ({displayName, email}) => `${displayName} ${email}`;
+
+const AccountRow = ({account, onToggle}) => {
+  const {t} = useTranslation();
+  const {certified, admin, emailVerified} = account;
+  return (
+    <PersonRow
+      person={account}
+      tone={certified ? 'brand' : 'muted'}
+      accessory={
+        <Button
+          variant={certified ? 'danger' : 'tinted'}
+          title={certified ? t('admin.withdraw') : t('admin.certify')}
+          onPress={() => onToggle(account)}
+        />
+      }>
+      {admin ? <Pill tone="info" label={t('admin.admin')} /> : null}
+      {emailVerified ? null : <Pill tone="warning" label={t('admin.unverified')} />}
+    </PersonRow>
+  );
+};
+
+const AdminScreen = () => {
+  const {t} = useTranslation();
+  const {accounts, error, isPending, isRefetching, refetch, toggle} = useAccounts();
+  const [status, setStatus] = useState('pending');
+  const {found, searching, searchBar} = useSearch(accounts[status], nameAndEmail);
+
+  const statuses = Object.entries(accounts).map(([value, {length}]) => ({
+    value,
+    label: t(`admin.${value}Filter`, {total: length}),
+  }));
+  const empty =
+    searching || status === 'certified' ? (
+      <NoMatches />
+    ) : (
+      <EmptyState
+        icon="checkmark-done"
+        title={t('admin.nobodyWaiting')}
+        message={t('admin.nobodyWaitingMessage')}
+      />
+    );
+
+  return (
+    <Screen
+      scroll={false}
+      title={t('admin.title')}
+      actions={[
+        {icon: 'refresh', label: t('account.checkAgain'), disabled: isRefetching, onPress: refetch},
+      ]}>
+      <Toolbar>
+        <ChipGroup
+          hideLabel
+          label={t('admin.title')}
+          options={statuses}
+          value={status}
+          onChange={setStatus}
+        />
+        {searchBar ? <SearchBar {...searchBar} /> : null}
+        {error ? (
+          <Banner
+            tone="danger"
+            title={t('admin.loadFailed')}
+            message={describeError(t, error)}
+            action={{label: t('common.retry'), onPress: refetch}}
+          />
+        ) : null}
+      </Toolbar>
+      <List
+        items={found}
+        keyOf={uidOf}
+        loading={isPending}
+        empty={error ? null : empty}
+        renderRow={(account) => <AccountRow account={account} onToggle={toggle} />}
+      />
+    </Screen>
+  );
+};
+
+export default AdminScreen;

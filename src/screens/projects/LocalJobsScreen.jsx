@@ -1,0 +1,25 @@
+import {useTranslation} from 'react-i18next';
+import {EmptyState, Header, ScreenFrame} from '../../components/index.js';
+import JobList from '../../components/team/JobList.jsx';
+
+const LocalJobsScreen = () => {
+  const {t} = useTranslation();
+  return (
+    <ScreenFrame>
+      <Header title={t('jobList.local')} subtitle={t('jobList.localDetail')} />
+      <JobList
+        projectId={null}
+        empty={
+          <EmptyState
+            icon="phone-portrait-outline"
+            tone="info"
+            title={t('jobList.localEmptyTitle')}
+            message={t('jobList.localEmptyMessage')}
+          />
+        }
+      />
+    </ScreenFrame>
+  );
+};
+
+export default LocalJobsScreen;

@@ -1,0 +1,61 @@
+import {useTranslation} from 'react-i18next';
+import {Card, ListRow, Screen, Section} from '../../components/index.js';
+import AppearanceSettings from '../../components/team/AppearanceSettings.jsx';
+import FieldSettings from '../../components/team/FieldSettings.jsx';
+import ProfileCard from '../../components/team/ProfileCard.jsx';
+import {useUser} from '../../context/AccountContext.jsx';
+import {useSignOut} from '../../hooks/team/useAccountActions.js';
+
+const SettingsScreen = ({navigation}) => {
+  const {t} = useTranslation();
+  const {admin} = useUser();
+  const [handleSignOut] = useSignOut();
+  const open = (route) => () => navigation.navigate(route);
+  return (
+    <Screen title={t('settings.title')}>
+      <ProfileCard />
+      {admin ? (
+        <Card flush>
+          <ListRow
+            icon="shield-checkmark"
+            title={t('admin.title')}
+            subtitle={t('admin.subtitle')}
+            onPress={open('Admin')}
+          />
+        </Card>
+      ) : null}
+      <FieldSettings />
+      <AppearanceSettings />
+      <Section title={t('settings.support')}>
+        <Card flush>
+          <ListRow icon="help-buoy" tone="info" title={t('help.title')} onPress={open('Help')} />
+          <ListRow
+            icon="information-circle"
+            tone="info"
+            title={t('about.title')}
+            onPress={open('About')}
+          />
+        </Card>
+      </Section>
+      <Section title={t('settings.account')}>
+        <Card flush>
+          <ListRow
+            icon="log-out"
+            tone="muted"
+            chevron={false}
+            title={t('account.signOut')}
+            onPress={handleSignOut}
+          />
+          <ListRow
+            icon="trash"
+            tone="danger"
+            title={t('account.delete')}
+            onPress={open('DeleteAccount')}
+          />
+        </Card>
+      </Section>
+    </Screen>
+  );
+};
+
+export default SettingsScreen;

@@ -1,1 +1,3 @@
-export const totalStationServices = {};
+import {createTotalStationService} from './totalStationService.js';
+
+export const totalStationServices = {totalStation: createTotalStationService};

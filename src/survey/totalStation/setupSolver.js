@@ -6,6 +6,8 @@ import {shotPosition, sightAzimuth} from './station.js';
 
 const unsolved = (problem) => ({station: null, problem, tag: 'unsolved'});
 
+const CIRCULAR = unsolved(new Problem('setupProblem.circular'));
+
 const tagOf = ({n, e, elev, h, instrumentHeightM, orientationRad, grid}) => {
   const lengths = [n, e, elev, h, instrumentHeightM].map((value) => value?.toFixed(6));
   const summary = [...lengths, orientationRad.toFixed(10), grid.scale.toFixed(10)].join();
@@ -38,11 +40,10 @@ export const createSetupSolver = ({getSetup, getPoint, locate, ...surroundings})
     const setup = living(getSetup(setupId));
     return setup ? pointIdsOf(setup) : [];
   };
-  const setupsUnder = (setupId) =>
-    pointsUnder(setupId).flatMap((pointId) => setupIdsOf(living(getPoint(pointId))));
+  const setupsBehind = (pointIds) => pointIds.flatMap((id) => setupIdsOf(living(getPoint(id))));
+  const setupsUnder = (setupId) => setupsBehind(pointsUnder(setupId));
 
-  /** `{station, problem, tag}` for any setup, stored or not. */
-  const attempt = (setup) => {
+  const solveAlone = (setup) => {
     try {
       if (!living(setup)) throw new Problem('setupProblem.missingSetup');
       const station = solveSetup(setup, {...surroundings, locate: locateLiving});
@@ -57,11 +58,10 @@ export const createSetupSolver = ({getSetup, getPoint, locate, ...surroundings})
   // While a setup waits it counts as circular, which is what anything that reaches it again is.
   const solve = (setupId) => {
     if (solutions.has(setupId)) return solutions.get(setupId);
-    const circular = unsolved(new Problem('setupProblem.circular'));
     const waiting = [setupId];
     while (waiting.length > 0) {
       const id = waiting[waiting.length - 1];
-      solutions.set(id, circular);
+      solutions.set(id, CIRCULAR);
       const earlier = setupsUnder(id);
       const next = earlier.find((other) => !solutions.has(other));
       if (next != null) {
@@ -69,20 +69,24 @@ export const createSetupSolver = ({getSetup, getPoint, locate, ...surroundings})
         continue;
       }
       const failed = earlier.map((other) => solutions.get(other)).find(({problem}) => problem);
-      solutions.set(waiting.pop(), failed ?? attempt(getSetup(id)));
+      solutions.set(waiting.pop(), failed ?? solveAlone(getSetup(id)));
     }
     return solutions.get(setupId);
   };
 
-  /** Whether a setup rests on a point, itself or through earlier setups. */
-  const restsOn = (setupId, pointId) => {
-    const reached = new Set([setupId]);
-    for (const id of reached) {
-      if (pointsUnder(id).includes(pointId)) return true;
-      setupsUnder(id).forEach((earlier) => reached.add(earlier));
-    }
-    return false;
+  const withEarlier = (setupIds) => {
+    const reached = new Set(setupIds);
+    for (const id of reached) setupsUnder(id).forEach((earlier) => reached.add(earlier));
+    return reached;
   };
+
+  /** Whether a setup rests on a point, itself or through earlier setups. */
+  const restsOn = (setupId, pointId) =>
+    [...withEarlier([setupId])].some((id) => pointsUnder(id).includes(pointId));
+
+  /** What `solve` would give for a new or changed setup, before it is stored. */
+  const attempt = (setup) =>
+    withEarlier(setupsBehind(pointIdsOf(setup))).has(setup.id) ? CIRCULAR : solveAlone(setup);
 
   const fromStation = (compute) => (observation) => {
     const {station} = solve(observation.setupId);
@@ -93,6 +97,7 @@ export const createSetupSolver = ({getSetup, getPoint, locate, ...surroundings})
     solve,
     attempt,
     restsOn,
+    setupOf: (setupId) => living(getSetup(setupId)),
     locate: locateLiving,
     position: fromStation(shotPosition),
     sightAzimuth: fromStation(sightAzimuth),

@@ -1,0 +1,48 @@
+import {useTranslation} from 'react-i18next';
+import {formatDms, formatFixed} from '../../utils/format.js';
+import {Button, Card, DetailRow, SheetModal, Stack, Text} from '../index.js';
+
+const FOOT_M = 0.3048;
+
+// Shown in the instrument's own units, so that the figures match its display digit for digit.
+const angleText = (degrees, units) => {
+  if (units.includes('gon')) return `${formatFixed(degrees / 0.9, 4)} gon`;
+  if (units.includes('mil')) return `${formatFixed((degrees * 6400) / 360, 3)} mil`;
+  return formatDms(degrees);
+};
+
+const lengthText = (metres, units) =>
+  units.includes('feet') ? `${formatFixed(metres / FOOT_M, 3)} ft` : `${formatFixed(metres, 3)} m`;
+
+const ConfirmReadingModal = ({faces, answer, cancel}) => {
+  const {t} = useTranslation();
+  return (
+    <SheetModal
+      title={t('ts.confirmTitle')}
+      onClose={cancel}
+      footer={<Button variant="secondary" title={t('ts.noMatch')} onPress={() => answer(null)} />}>
+      <Text variant="small" tone="muted">
+        {t('ts.confirmMessage')}
+      </Text>
+      {faces.map((face) => (
+        <Card key={face.units}>
+          <Stack gap="xs">
+            <DetailRow label={t('ts.hz')} value={angleText(face.hzDeg, face.units)} />
+            <DetailRow label={t('ts.zenith')} value={angleText(face.zenithDeg, face.units)} />
+            <Button
+              variant="tinted"
+              title={
+                face.slopeM == null
+                  ? t('ts.anglesMatch')
+                  : t('ts.slopeMatches', {distance: lengthText(face.slopeM, face.units)})
+              }
+              onPress={() => answer(face)}
+            />
+          </Stack>
+        </Card>
+      ))}
+    </SheetModal>
+  );
+};
+
+export default ConfirmReadingModal;

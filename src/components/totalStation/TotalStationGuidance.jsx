@@ -1,0 +1,57 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {useStakeGuidance} from '../../hooks/totalStation/useStakeGuidance.js';
+import {formatDms, formatMetres} from '../../utils/format.js';
+import {Figure, IconButton, Row} from '../index.js';
+
+const sizeOf = (value) => (value == null ? null : Math.abs(value));
+
+/** The angle to turn to `target`, and after a reading how far the pole must go in and across. */
+const TotalStationGuidance = ({target}) => {
+  const {t} = useTranslation();
+  const {pointing, outM, rightM, ready, busy, read, turn, cancel} = useStakeGuidance(target);
+  const turnDeg = pointing?.turnDeg;
+  const angle =
+    turnDeg == null
+      ? {label: t('ts.turnToHz'), value: formatDms(pointing?.hzDeg)}
+      : {
+          label: turnDeg < 0 ? t('ts.turnLeft') : t('ts.turnRight'),
+          value: formatDms(sizeOf(turnDeg)),
+        };
+  const along =
+    outM == null
+      ? {label: t('coordinate.distance'), value: formatMetres(pointing?.levelM)}
+      : {label: outM < 0 ? t('ts.goIn') : t('ts.goOut'), value: formatMetres(sizeOf(outM))};
+  return (
+    <Row gap="xs">
+      <Figure variant="strong" style={styles.angle} {...angle} />
+      <Figure variant="strong" style={styles.length} {...along} />
+      <Figure
+        variant="strong"
+        style={styles.length}
+        label={rightM < 0 ? t('ts.goLeft') : t('ts.goRight')}
+        value={formatMetres(sizeOf(rightM))}
+      />
+      {turn ? (
+        <IconButton
+          variant="filled"
+          icon="refresh"
+          label={t('ts.turnToTarget')}
+          disabled={!ready || busy}
+          onPress={turn}
+        />
+      ) : null}
+      <IconButton
+        variant="filled"
+        icon={busy ? 'stop' : 'scan'}
+        label={busy ? t('ts.stop') : t('ts.read')}
+        disabled={!ready}
+        onPress={busy ? cancel : read}
+      />
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({angle: {flex: 3}, length: {flex: 2}});
+
+export default TotalStationGuidance;

@@ -1,0 +1,64 @@
+import {Problem} from '../../survey/problem.js';
+import {setupAgrees} from '../../survey/totalStation/checks.js';
+
+const LONG_BREAK_MS = 4 * 3600_000;
+const NOTE_USE_EVERY_MS = 60_000;
+
+/**
+ * The setup that shots are taken from. It is remembered across restarts, and holds only in its own
+ * job. It maintains `setup`, `station`, `problem`, `agrees` and `ready` in `state`.
+ */
+export const createActiveSetup = ({session, prefs, state}) => {
+  const chosen = () => prefs.get('tsSetup');
+  let solver = null;
+
+  const refresh = () => {
+    const {job, deriver} = session.state.getState();
+    const before = state.getState();
+    const isHere = job && deriver && job.id === chosen()?.jobId;
+    const setup = isHere ? deriver.setups.setupOf(chosen().setupId) : null;
+    if (setup === before.setup && deriver?.setups === solver) return;
+    solver = deriver?.setups;
+    const {station = null, problem = null} = setup ? solver.solve(setup.id) : {};
+    state.setState({
+      setup,
+      station,
+      problem,
+      agrees: !station || setupAgrees({setup, station, locate: solver.locate}, job),
+      lastObservation: setup?.id === before.setup?.id ? before.lastObservation : null,
+    });
+  };
+
+  const keepReady = ({online, station, ready}) => {
+    if (ready !== (online && station != null)) state.setState({ready: !ready});
+  };
+
+  const stops = [
+    state.subscribe(() => keepReady(state.getState())),
+    session.state.subscribe(refresh),
+    prefs.state.subscribe(refresh),
+  ];
+  refresh();
+
+  const choose = (setup) =>
+    prefs.set({tsSetup: setup && {jobId: setup.jobId, setupId: setup.id, usedAt: Date.now()}});
+
+  return {
+    choose,
+
+    require: () => {
+      const {setup, problem} = state.getState();
+      if (!setup || problem) throw problem ?? new Problem('tsFault.noSetup');
+      return setup;
+    },
+
+    /** When it was last used, if that is long enough ago for the tripod to have been moved. */
+    idleSince: () => (Date.now() - chosen().usedAt > LONG_BREAK_MS ? chosen().usedAt : null),
+
+    noteUse: async (setup) => {
+      if (Date.now() - chosen().usedAt > NOTE_USE_EVERY_MS) await choose(setup);
+    },
+
+    dispose: () => stops.forEach((stop) => stop()),
+  };
+};

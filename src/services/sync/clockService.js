@@ -1,4 +1,5 @@
-const KEY = 'clock';
+import {CLOCK_KEY} from './store/keys.js';
+
 const TOLERANCE_MS = 2000;
 const FRESH_FOR_MS = 60_000;
 const TIMEOUT_MS = 15_000;
@@ -6,7 +7,7 @@ const TIMEOUT_MS = 15_000;
 /** The server's time, as far as this device knows it. */
 export const createClockService = async ({platform, ledger, cloud}) => {
   const {now: deviceNow = () => Date.now()} = platform;
-  let known = (await ledger.get(KEY)) ?? {offsetMs: 0, serverTime: 0};
+  let known = (await ledger.get(CLOCK_KEY)) ?? {offsetMs: 0, serverTime: 0};
   let asking = null;
   let askedAt = null;
 
@@ -18,7 +19,7 @@ export const createClockService = async ({platform, ledger, cloud}) => {
     // An offset that still fits is kept, so that a slow answer never reorders two shots.
     const fits = known.offsetMs >= least - TOLERANCE_MS && known.offsetMs <= most + TOLERANCE_MS;
     known = {offsetMs: fits ? known.offsetMs : least, serverTime};
-    await ledger.set(KEY, known);
+    await ledger.set(CLOCK_KEY, known);
   };
 
   /** A time that the server has passed: a recent one if it answers, else the last that it gave. */

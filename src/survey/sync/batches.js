@@ -1,3 +1,6 @@
+/** The most records that a device sends at once. */
+export const MAX_WRITES = 250;
+
 /** Cuts `items` into runs of at most `count` items and, unless one alone is heavier, `weight`. */
 export function* batches(items, {count, weight = Infinity, weigh = () => 0}) {
   let batch = [];

@@ -2,6 +2,7 @@ import {flag, id, integer, list} from '../records/fields.js';
 
 export const FORMAT = 1;
 export const MAX_OPS = 20;
+export const MAX_OP_LENGTH = 200;
 
 /** What every record carries beside its declared fields. The server's copy adds `syncedAt`. */
 export const ENVELOPE = {
@@ -37,6 +38,9 @@ export const firstRevision = (values, {op, by, at}) => ({
   formatVersion: FORMAT,
 });
 
+/** A record that the server never had, as it stands, with the edits that led there forgotten. */
+export const asFirstRevision = (record, op) => ({...record, rev: 1, ops: [op]});
+
 export const nextRevision = (record, {patch, op, by, at}) => ({
   ...record,
   ...patch,
@@ -60,6 +64,7 @@ export const follows = (record, stored, uid) =>
   record.updatedBy === uid &&
   record.formatVersion === FORMAT &&
   typeof record.ops[0] === 'string' &&
+  record.ops[0].length <= MAX_OP_LENGTH &&
   authorOf(record.ops[0]) === uid &&
   !stored.ops.includes(record.ops[0]) &&
   isSame(record.ops.slice(1), stored.ops.slice(0, MAX_OPS - 1)) &&

@@ -35,7 +35,7 @@ const openFiles = (contents, beforeWrite) => {
   };
   return {
     write,
-    read: async (path) => contents.get(path)?.slice() ?? null,
+    read: async (path, {start, end} = {}) => contents.get(path)?.slice(start, end) ?? null,
     size: async (path) => contents.get(path)?.length ?? null,
     append: (path, bytes) =>
       write(path, Buffer.concat([contents.get(path) ?? new Uint8Array(), bytes])),

@@ -3,8 +3,9 @@ import {createStore} from 'zustand/vanilla';
 import {Problem} from '../../../survey/problem.js';
 import {accessTo} from '../../../survey/sync/access.js';
 import {isSame} from '../../../survey/sync/envelope.js';
+import {PROJECTS_KEY} from '../store/keys.js';
 
-const KEY = 'projects';
+const SYNC_TIME_STEP_MS = 30_000;
 const BLANK = {members: [], removed: false, pending: false, lastSyncedAt: null};
 
 /**
@@ -12,8 +13,8 @@ const BLANK = {members: [], removed: false, pending: false, lastSyncedAt: null};
  * are read-only, and `refusal` is why the server would not create one.
  */
 export const createProjectsService = async (services) => {
-  const {uid, ledger, account} = services;
-  const saved = await ledger.get(KEY);
+  const {uid, ledger, clock, account} = services;
+  const saved = await ledger.get(PROJECTS_KEY);
   const state = createStore(() => ({projects: saved ?? [], loaded: saved !== null}));
 
   const find = (id) => state.getState().projects.find((project) => project.id === id);
@@ -27,7 +28,7 @@ export const createProjectsService = async (services) => {
       if (isSame(before, after)) return;
       const others = state.getState().projects.filter((project) => project !== before);
       const projects = [...others, after].sort((a, b) => a.name.localeCompare(b.name));
-      tx.set(KEY, projects);
+      tx.set(PROJECTS_KEY, projects);
       tx.onStored(() => state.setState({projects}));
     });
 
@@ -48,8 +49,17 @@ export const createProjectsService = async (services) => {
     await update(id, {name, renamed: true});
   };
 
+  const markSynced = async (id) => {
+    const {pending, lastSyncedAt} = find(id);
+    const now = clock.now();
+    if (!pending && Math.abs(now - lastSyncedAt) > SYNC_TIME_STEP_MS) {
+      await update(id, {lastSyncedAt: now});
+    }
+  };
+
   return {
     state,
+    markSynced,
     find,
     update,
     create,

@@ -104,3 +104,9 @@ export const rowsFor = (changes, {tx, stamp, accessTo}) => {
   const records = changes.map((change) => (change.create ? add(change) : edit(change)));
   return {rows: [...rows.values()], records};
 };
+
+/** A verdict's row, and a history row for each version of a point that it replaced. */
+export const rowsOfVerdict = ({row, replaced = []}, stamp) => {
+  const points = row.collection === 'points' ? replaced : [];
+  return [row, ...points.map((point) => createdRow(historyOf(point, 'conflict'), stamp))];
+};

@@ -1,5 +1,6 @@
 import {jobOf, scopeOf} from '../../../survey/sync/collections.js';
 import {
+  CLASH_COUNT_KEY,
   CLASHES_KEY,
   countKey,
   HELD_KEY,
@@ -26,6 +27,8 @@ export const standingOf = ({edits, hold}) => {
 const appendRowKey = (tx, key, {collection, record}) =>
   append(tx, key, rowKey(collection, record.id));
 
+const add = (tx, key, step) => tx.set(key, (tx.get(key) ?? 0) + step);
+
 const lists = {
   keyOf: ({collection, record}) => listKey(collection, scopeOf(collection, record)),
   enter: (tx, key, {record}) => append(tx, key, record.id),
@@ -34,8 +37,8 @@ const lists = {
 const counts = {
   keyOf: ({collection, record}) =>
     !record.deleted && countKey(collection, scopeOf(collection, record)),
-  enter: (tx, key) => tx.set(key, (tx.get(key) ?? 0) + 1),
-  leave: (tx, key) => tx.set(key, tx.get(key) - 1),
+  enter: (tx, key) => add(tx, key, 1),
+  leave: (tx, key) => add(tx, key, -1),
 };
 
 const lookups = {
@@ -48,11 +51,14 @@ const lookups = {
     const ids = tx.get(key) ?? [];
     ids.push(record.id);
     tx.set(key, ids);
-    if (collection === 'points' && ids.length === 2) append(tx, CLASHES_KEY, key);
+    if (collection !== 'points' || ids.length !== 2) return;
+    append(tx, CLASHES_KEY, key);
+    add(tx, CLASH_COUNT_KEY, 1);
   },
   leave: (tx, key, {record}) => {
     const ids = tx.get(key).filter((id) => id !== record.id);
     tx.set(key, ids.length > 0 ? ids : null);
+    if (ids.length === 1) add(tx, CLASH_COUNT_KEY, -1);
   },
 };
 
@@ -84,7 +90,7 @@ const addToTally = (tx, row, step) => {
 /** Brings every index in line with `steps`, each a row as it was and is: `{before, after}`. */
 export const updateIndexes = async (tx, steps) => {
   const moves = [];
-  const keys = new Set([TALLY_KEY, CLASHES_KEY]);
+  const keys = new Set([TALLY_KEY, CLASHES_KEY, CLASH_COUNT_KEY]);
   for (const {before, after} of steps) {
     for (const index of INDEXES) {
       const from = (before && index.keyOf(before)) || null;

@@ -3,7 +3,7 @@ import {Problem} from '../../../survey/problem.js';
 import {FORMAT, isSame} from '../../../survey/sync/envelope.js';
 import {createEmitter} from '../../emitter.js';
 import {updateIndexes} from './indexes.js';
-import {FORMAT_KEY, rowKey, TALLY_KEY} from './keys.js';
+import {CLASH_COUNT_KEY, FORMAT_KEY, rowKey, TALLY_KEY} from './keys.js';
 import {openTable} from './table.js';
 
 /**
@@ -17,14 +17,14 @@ import {openTable} from './table.js';
  */
 export const createLedger = async ({storage}) => {
   const table = await openTable(storage);
-  let [format, tally] = await table.read([FORMAT_KEY, TALLY_KEY]);
+  let [format, tally, clashes] = await table.read([FORMAT_KEY, TALLY_KEY, CLASH_COUNT_KEY]);
   if (format > FORMAT) throw new Problem('store.newerFormat');
-  const state = createStore(() => ({tally: tally ?? []}));
+  const state = createStore(() => ({tally: tally ?? [], clashes: clashes ?? 0}));
   const changes = createEmitter();
 
   const announce = (tx, steps) => {
     format = FORMAT;
-    state.setState({tally: tx.get(TALLY_KEY) ?? []});
+    state.setState({tally: tx.get(TALLY_KEY) ?? [], clashes: tx.get(CLASH_COUNT_KEY) ?? 0});
     changes.emit(steps);
   };
 

@@ -8,8 +8,12 @@ const PAGE = {count: KEYS_PER_CALL, weight: 600_000, weigh: ([, text]) => text.l
 // Android writes a row of any size, and then cannot read one over 2 MB.
 const MAX_ROW_CHARACTERS = 1_800_000;
 
-export const storageFailure = (error) =>
-  error instanceof Problem ? error : new Problem('store.cannotWrite', {detail: error.message});
+/** Throws a failed write as something that the user can act on. */
+export const failToStore = (error) => {
+  throw error instanceof Problem
+    ? error
+    : new Problem('store.cannotWrite', {detail: error.message});
+};
 
 function* serialized(rows) {
   for (const [key, value] of rows) {
@@ -82,11 +86,7 @@ export const openTable = async (storage) => {
       },
       onStored: (callback) => callbacks.push(callback),
     });
-    try {
-      if (written.size > 0) await write(written, options);
-    } catch (error) {
-      throw storageFailure(error);
-    }
+    if (written.size > 0) await write(written, options).catch(failToStore);
     // Apart from the transaction, so that a listener's fault never makes a stored shot look lost.
     callbacks.forEach((callback) => Promise.resolve().then(callback));
     await sweep(removed);

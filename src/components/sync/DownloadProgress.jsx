@@ -1,0 +1,32 @@
+import {useTranslation} from 'react-i18next';
+import {useSyncState} from '../../hooks/sync/useSyncState.js';
+import {useProject} from '../../hooks/useProjects.js';
+import {formatCount, joinParts} from '../../utils/format.js';
+import {ProgressBar, Stack, Text} from '../index.js';
+
+/** How far the download of a project, or of one of its files, has come. Nothing if none runs. */
+const DownloadProgress = ({style}) => {
+  const {t} = useTranslation();
+  const records = useSyncState(({downloads}) => downloads.find(({done, total}) => done < total));
+  const file = useSyncState((state) => state.file);
+  const project = useProject(records?.projectId);
+  if (!records && !file) return null;
+
+  const label = t('sync.downloading', {name: (project ?? file).name});
+  const count =
+    records &&
+    t('sync.downloadCount', {done: formatCount(records.done), total: formatCount(records.total)});
+  return (
+    <Stack gap="xs" style={style}>
+      <Text variant="small" tone="muted">
+        {joinParts(label, count)}
+      </Text>
+      <ProgressBar
+        label={label}
+        progress={records ? records.done / records.total : file.progress}
+      />
+    </Stack>
+  );
+};
+
+export default DownloadProgress;

@@ -1,0 +1,132 @@
+import {
+  documentId,
+  getCountFromServer,
+  getDocsFromServer,
+  limit,
+  onSnapshot,
+  orderBy,
+  query,
+  startAfter,
+  Timestamp,
+  where,
+} from 'firebase/firestore';
+import {batches, MAX_WRITES} from '../../../survey/sync/batches.js';
+import {withServerCopy} from '../../../survey/sync/edits.js';
+import {cursorKey, rowKey} from '../store/keys.js';
+import {recordOf, recordsRef} from './remote.js';
+
+/** A write's timestamp is taken before it commits, so only what is this old is complete. */
+export const CURSOR_LAG_MS = 5 * 60_000;
+
+// A record with a write on its way is left out of a page, so a page must outnumber those.
+const PAGE_SIZE = 2 * MAX_WRITES;
+
+// A shot can be stored between any two slices.
+const SLICE = {count: 200};
+
+const storeDocuments = async (ledger, collection, documents) => {
+  const settled = documents.filter(({metadata}) => !metadata.hasPendingWrites);
+  for (const slice of batches(settled, SLICE)) {
+    await ledger.transact(async (tx) => {
+      const keys = slice.map(({id}) => rowKey(collection, id));
+      await tx.load(keys);
+      const rows = slice.map((one, i) =>
+        withServerCopy(collection, tx.get(keys[i]), recordOf(one)),
+      );
+      await tx.putRows(rows.filter(Boolean));
+    });
+  }
+};
+
+/**
+ * Pulls one collection of a project. Its cursor is `{since, after}`: the device has every record
+ * synced up to the time `since` and, within a download, up to the document `after`.
+ */
+export const createCollectionPull = ({platform, ledger}, {projectId, collection, signal}) => {
+  const records = recordsRef(platform.firebase.db, projectId, collection);
+  const key = cursorKey(projectId, collection);
+  let cursor;
+  let queue = Promise.resolve();
+  let isCurrent = false;
+  let newestSeen = 0;
+
+  const pastCursor = () => where('syncedAt', '>', Timestamp.fromMillis(cursor.since));
+
+  const moveCursor = async (to) => {
+    await ledger.set(key, to);
+    cursor = to;
+  };
+
+  // A batch shares one timestamp, so a position needs the document's id too.
+  const remaining = (horizon) => {
+    const upToHorizon = where('syncedAt', '<=', Timestamp.fromMillis(horizon));
+    const all = query(
+      records,
+      pastCursor(),
+      upToHorizon,
+      orderBy('syncedAt'),
+      orderBy(documentId()),
+    );
+    if (!cursor.after) return all;
+    const {seconds, nanoseconds, id} = cursor.after;
+    return query(all, startAfter(new Timestamp(seconds, nanoseconds), id));
+  };
+
+  /** Downloads in pages, each of which moves the cursor, whatever is older than the lag. */
+  const catchUp = async (serverTime, onProgress) => {
+    cursor = (await ledger.get(key)) ?? {since: 0};
+    const horizon = serverTime - CURSOR_LAG_MS;
+    if (horizon - cursor.since < CURSOR_LAG_MS) return;
+    let total = 0;
+    for (let done = 0; !signal.aborted;) {
+      const {docs} = await getDocsFromServer(query(remaining(horizon), limit(PAGE_SIZE)));
+      if (docs.length === 0) return moveCursor({since: horizon});
+      if (done === 0 && docs.length > MAX_WRITES) {
+        total = (await getCountFromServer(remaining(horizon))).data().count;
+      }
+      await storeDocuments(ledger, collection, docs);
+      const {seconds, nanoseconds} = docs.at(-1).get('syncedAt');
+      await moveCursor({...cursor, after: {seconds, nanoseconds, id: docs.at(-1).id}});
+      done += docs.length;
+      onProgress({done, total: Math.max(done, total)});
+    }
+  };
+
+  // Once a step fails, none after it runs, so the cursor never passes what was not stored.
+  const inOrder = (step) => (queue = queue.then(step));
+
+  /** Moves the cursor up to a time that the listener is known to have heard everything until. */
+  const confirm = async (serverTime) => {
+    const since = serverTime - CURSOR_LAG_MS;
+    if (!isCurrent || signal.aborted) return;
+    await inOrder(() => since > cursor.since && moveCursor({since}));
+  };
+
+  /** Stores every change from now on. `serverTime` must have been given before this call. */
+  const listen = (serverTime, {onCurrent, onError}) => {
+    const handleSnapshot = async (snapshot) => {
+      const documents = snapshot
+        .docChanges({includeMetadataChanges: true})
+        .filter(({type}) => type !== 'removed')
+        .map(({doc}) => doc);
+      const fromServer = !snapshot.metadata.fromCache;
+      isCurrent = fromServer;
+      for (const one of documents) {
+        newestSeen = Math.max(newestSeen, one.get('syncedAt')?.toMillis() ?? 0);
+      }
+      const storing = inOrder(() => storeDocuments(ledger, collection, documents));
+      await Promise.all([storing, confirm(serverTime)]);
+      if (fromServer) await onCurrent();
+    };
+    if (signal.aborted) return;
+    const stop = onSnapshot(
+      query(records, pastCursor()),
+      {includeMetadataChanges: true},
+      (snapshot) => handleSnapshot(snapshot).catch(onError),
+      onError,
+    );
+    signal.addEventListener('abort', stop);
+  };
+
+  return {catchUp, listen, confirm, lagsBehind: () => newestSeen > cursor?.since};
+};

@@ -1,0 +1,58 @@
+import {pushFiles} from '../files/pushFiles.js';
+import {pushProject} from '../projects/pushProject.js';
+import {pushRecords} from './pushRecords.js';
+import {createBackoff} from './retries.js';
+
+const STEPS = [pushProject, pushRecords, pushFiles];
+
+/** The one worker that drains an account's outboxes. Call `wake` whenever there may be work. */
+export const createPushWorker = (services, {isConnected, onFailure}) => {
+  const {projects} = services;
+  const backoff = createBackoff();
+  let running = false;
+  let woken = false;
+
+  const mayRun = (step, {removed, refusal, pending}) =>
+    isConnected() && !removed && !refusal && (!pending || step === pushProject);
+
+  // Projects and lanes take turns, and one that fails holds up no other.
+  const drain = async () => {
+    const turns = projects.state
+      .getState()
+      .projects.flatMap(({id}) => STEPS.map((step) => ({id, step})));
+    let failure = null;
+    for (let busy = true; busy;) {
+      busy = false;
+      for (const turn of turns) {
+        if (turn.failed || !mayRun(turn.step, projects.find(turn.id))) continue;
+        try {
+          if (!(await turn.step(services, turn.id))) continue;
+          busy = true;
+          await projects.markSynced(turn.id);
+        } catch (error) {
+          turn.failed = true;
+          failure = error;
+        }
+      }
+    }
+    return failure;
+  };
+
+  const wake = async () => {
+    woken = true;
+    if (running) return;
+    running = true;
+    backoff.cancel();
+    let failure = null;
+    while (woken && isConnected()) {
+      woken = false;
+      failure = await drain();
+    }
+    running = false;
+    if (failure && isConnected()) backoff.schedule(wake);
+    else backoff.reset();
+    onFailure(isConnected() ? failure : null);
+  };
+
+  return {wake};
+};

@@ -1,0 +1,73 @@
+import {
+  collection as collectionAt,
+  doc,
+  documentId,
+  getDocsFromServer,
+  query,
+  serverTimestamp,
+  waitForPendingWrites,
+  where,
+  writeBatch,
+} from 'firebase/firestore';
+import {Problem} from '../../../survey/problem.js';
+import {batches} from '../../../survey/sync/batches.js';
+import {isUnreachable} from '../../cloudService.js';
+
+const IDS_PER_QUERY = 30;
+const REFUSALS = ['permission-denied', 'invalid-argument', 'failed-precondition', 'not-found'];
+
+export const isDenied = (error) => error.code === 'permission-denied';
+
+/** The key of why the server said no, or null if the error is not the server's answer. */
+export const refusalOf = (error) => {
+  if (error instanceof Problem) return isUnreachable(error) ? null : error.key;
+  return REFUSALS.includes(error.code) ? 'sync.refused' : null;
+};
+
+/** Firestore's error in the user's terms, where it has any. */
+export const asProblem = (error) => {
+  if (error.code === 'unavailable') return new Problem('cloud.unreachable');
+  return isDenied(error) ? new Problem('cloud.notMember') : error;
+};
+
+export const recordsRef = (db, projectId, collection) =>
+  collectionAt(db, 'projects', projectId, collection);
+
+export const chunkRef = (db, {projectId, id}, index) =>
+  doc(recordsRef(db, projectId, 'files'), id, 'chunks', String(index));
+
+export const recordOf = (snapshot) => {
+  const {syncedAt, ...record} = snapshot.data();
+  return record;
+};
+
+/** Sets `{collection, record}` writes, all or none. Offline, it waits. */
+export const writeRecords = async (db, writes) => {
+  const batch = writeBatch(db);
+  for (const {collection, record} of writes) {
+    const ref = doc(recordsRef(db, record.projectId, collection), record.id);
+    batch.set(ref, {...record, syncedAt: serverTimestamp()});
+  }
+  await batch.commit();
+};
+
+// An answer that shows a write of ours that is still on its way proves nothing.
+const readSettled = async (db, wanted) => {
+  const snapshot = await getDocsFromServer(wanted);
+  if (!snapshot.metadata.hasPendingWrites) return snapshot.docs;
+  await waitForPendingWrites(db);
+  return readSettled(db, wanted);
+};
+
+/** The server's own copies of those of `ids` that it has. */
+export const readRecords = async (db, projectId, collection, ids) => {
+  const answers = await Promise.all(
+    [...batches(ids, {count: IDS_PER_QUERY})].map((some) =>
+      readSettled(
+        db,
+        query(recordsRef(db, projectId, collection), where(documentId(), 'in', some)),
+      ),
+    ),
+  );
+  return answers.flat().map(recordOf);
+};

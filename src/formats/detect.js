@@ -12,7 +12,7 @@ const REFUSED = [
 
 const SIGNS = [
   ['tribrach', /^\s*\{"format":"tribrach-raw"/],
-  ['dxf', /^AutoCAD Binary DXF|(?:^|[\r\n]) {0,8}0 {0,8}[\r\n]{1,3} {0,8}SECTION\s/],
+  ['dxf', /(?:^|[\r\n]) {0,8}0 {0,8}[\r\n]{1,3} {0,8}SECTION\s/],
   ['landxml', /<(?:\w{1,16}:)?LandXML[\s>]/],
   ['sourceTable', /^SOURCETABLE 200|^(?:STR(?:;[^;\r\n]*){12}|ENDSOURCETABLE)/m],
   ['geoid', /^(?:ncols[ \t]+\d|begin_of_head)/im],
@@ -72,6 +72,7 @@ export const detectFormat = (bytes) => {
   const magic = decodeText(bytes.subarray(0, 16), 'latin1');
   const refusal = REFUSED.find(([pattern]) => pattern.test(magic));
   if (refusal) throw new Problem(refusal[1]);
+  if (magic.startsWith('AutoCAD Binary D')) return 'dxf';
   if (isGtx(bytes)) return 'geoid';
 
   const head = decodeText(bytes.subarray(0, HEAD_BYTES));

@@ -15,5 +15,7 @@ export const unguardedText = (cell) =>
   cell[0] === "'" && FORMULA.test(cell) ? cell.slice(1) : cell;
 
 /** Rows of finished cells as a file. Without the byte-order mark, Korean Excel assumes CP949. */
-export const csvBytes = (rows) =>
-  encodeText(`\ufeff${rows.map((cells) => cells.join(',')).join('\r\n')}\r\n`);
+export const csvBytes = (rows, {markPlainText = true} = {}) => {
+  const text = `${rows.map((cells) => cells.join(',')).join('\r\n')}\r\n`;
+  return encodeText(markPlainText || /[^\s -~]/.test(text) ? `\ufeff${text}` : text);
+};

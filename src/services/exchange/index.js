@@ -1,3 +1,9 @@
 import {createDocumentsService} from './documentsService.js';
+import {createReferenceService} from './referenceService.js';
+import {createWhereaboutsService} from './whereaboutsService.js';
 
-export const exchangeServices = {documents: createDocumentsService};
+export const exchangeServices = {
+  documents: createDocumentsService,
+  references: createReferenceService,
+  whereabouts: createWhereaboutsService,
+};

@@ -1,0 +1,24 @@
+import {useTranslation} from 'react-i18next';
+import {Banner, Card, ListRow, Pill} from '../index.js';
+import {STATUS_TONES, TRANSPORT_ICONS} from './looks.js';
+
+const LinkCard = ({status, device}) => {
+  const {t} = useTranslation();
+  const tone = STATUS_TONES[status];
+  return (
+    <Card flush>
+      <ListRow
+        icon={TRANSPORT_ICONS[device.transport]}
+        tone={tone}
+        title={device.name}
+        subtitle={t(`link.transport.${device.transport}`)}
+        trailing={<Pill tone={tone} label={t(`link.status.${status}`)} />}
+      />
+      {status === 'reconnecting' ? (
+        <Banner flush tone="warning" message={t('link.reconnectingHelp')} />
+      ) : null}
+    </Card>
+  );
+};
+
+export default LinkCard;

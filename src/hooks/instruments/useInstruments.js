@@ -1,0 +1,32 @@
+import {useEffect, useState} from 'react';
+import {useStore} from 'zustand';
+import {useShallow} from 'zustand/react/shallow';
+import {useServices} from '../../context/ServicesContext.jsx';
+
+const SKY_REFRESH_MS = 1000;
+
+const whole = (state) => state;
+
+/** `{status, device}` of the `gnss` or `ts` link. */
+export const useLinkState = (kind) => useStore(useServices().instruments[kind].state);
+
+/** `select(epoch)`, where the epoch is null in silence. Select little: epochs come at 20 Hz. */
+export const useEpoch = (select) =>
+  useStore(
+    useServices().gnss.state,
+    useShallow(({epoch}) => select(epoch)),
+  );
+
+export const useCorrections = (select = whole) => useStore(useServices().corrections.state, select);
+
+export const useReceiver = () => useStore(useServices().receiver.state);
+
+export const useSky = () => {
+  const {gnss} = useServices();
+  const [sky, setSky] = useState(gnss.sky);
+  useEffect(() => {
+    const timer = setInterval(() => setSky(gnss.sky()), SKY_REFRESH_MS);
+    return () => clearInterval(timer);
+  }, [gnss]);
+  return sky;
+};

@@ -50,7 +50,7 @@ module.exports = {
     {files: ['test/**'], excludedFiles: ['test/e2e/**'], env: {jest: true}},
     {files: ['src/config/translations/**'], rules: {'max-lines': 'off'}},
     {
-      files: ['src/**', 'App.jsx', 'index.js'],
+      files: ['src/**', 'App.jsx', './index.js'],
       rules: {
         'no-restricted-globals': [
           'error',

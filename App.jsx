@@ -1,5 +1,5 @@
 import {useCallback, useState} from 'react';
-import {I18nextProvider} from 'react-i18next';
+import {initReactI18next} from 'react-i18next';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import DialogHost from './src/components/dialogs/DialogHost.jsx';
@@ -38,17 +38,15 @@ const Providers = ({platform}) => {
 
 /** `platform` is everything that touches the device; docs/architecture.md lists its parts. */
 const App = ({platform}) => {
-  const [i18n] = useState(() => createI18n(platform.locale));
+  useState(() => createI18n(platform.locale, [initReactI18next]));
   return (
-    <I18nextProvider i18n={i18n}>
-      <ErrorBoundary renderFailure={renderFailure}>
-        <GestureHandlerRootView>
-          <SafeAreaProvider>
-            <Providers platform={platform} />
-          </SafeAreaProvider>
-        </GestureHandlerRootView>
-      </ErrorBoundary>
-    </I18nextProvider>
+    <ErrorBoundary renderFailure={renderFailure}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <Providers platform={platform} />
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </ErrorBoundary>
   );
 };
 

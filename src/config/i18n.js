@@ -5,8 +5,9 @@ import * as ko from './translations/ko/index.js';
 export const LANGUAGES = {en: 'English', ko: '한국어'};
 
 /** A ready translator. The app, the report and the inspector each make their own. */
-export const createI18n = (language) => {
+export const createI18n = (language, plugins = []) => {
   const i18n = createInstance();
+  plugins.forEach((plugin) => i18n.use(plugin));
   i18n.init({
     lng: language,
     fallbackLng: 'en',

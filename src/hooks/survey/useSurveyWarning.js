@@ -2,23 +2,19 @@ import {useRoute} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 import {useServices} from '../../context/ServicesContext.jsx';
+import {hasOldCorrections, MAX_CORRECTION_AGE_S} from '../../instruments/gnss/warnings.js';
+import {hasPosition} from '../../instruments/nmea/epoch.js';
 import {describeRule} from '../../utils/describeRule.js';
+import {useEpoch, useLinkState} from '../instruments/useInstruments.js';
 import {useAccess} from '../useAccess.js';
 import {useJob} from '../useJob.js';
 import {useActiveInstrument} from '../useLivePosition.js';
 import {useJobMemory} from '../usePreference.js';
 
-const OLD_CORRECTIONS_S = 10;
-
-const useReceiverTrouble = () => {
-  const {instruments, gnss} = useServices();
-  const status = useStore(instruments.gnss.state, (link) => link.status);
-  const stream = useStore(gnss.state, ({epoch}) => {
-    if (!epoch) return 'silent';
-    if (epoch.lat == null) return 'noFix';
-    return epoch.correctionAgeS > OLD_CORRECTIONS_S ? 'oldCorrections' : null;
-  });
-  return status === 'connected' ? stream : status;
+const troubleWith = (epoch) => {
+  if (!epoch) return 'silent';
+  if (!hasPosition(epoch)) return 'noFix';
+  return hasOldCorrections(epoch) ? 'oldCorrections' : null;
 };
 
 const useDueCheck = () => {
@@ -31,22 +27,23 @@ const useDueCheck = () => {
 /** The most pressing thing between the user and a good shot, and the route that mends it. */
 export const useSurveyWarning = () => {
   const {t} = useTranslation();
-  const {instruments, live} = useServices();
+  const {live} = useServices();
   const checking = useRoute().name === 'CheckShot';
   const {canAdd} = useAccess(useJob().job.projectId);
   const active = useActiveInstrument();
-  const lost = useStore(instruments[active].state, ({status}) => status === 'reconnecting');
-  const trouble = useReceiverTrouble();
+  const {status} = useLinkState(active);
+  const streamTrouble = useEpoch(troubleWith);
+  const trouble = status === 'connected' ? streamTrouble : status;
   const due = useDueCheck();
   const unmet = useStore(live.state, (state) => state.unmet[0] && describeRule(t, state.unmet[0]));
 
   if (!canAdd) return {tone: 'danger', message: t('job.readOnly')};
-  if (lost) return {tone: 'danger', message: t('survey.trouble.reconnecting')};
+  if (status === 'reconnecting') return {tone: 'danger', message: t('survey.trouble.reconnecting')};
   if (active === 'ts') return null;
   if (trouble) {
     return {
       tone: 'warning',
-      message: t(`survey.trouble.${trouble}`, {seconds: OLD_CORRECTIONS_S}),
+      message: t(`survey.trouble.${trouble}`, {seconds: MAX_CORRECTION_AGE_S}),
       label: t(trouble === 'idle' ? 'survey.connect' : 'survey.open'),
       route: trouble === 'oldCorrections' ? 'Corrections' : 'Instrument',
     };

@@ -1,1 +1,21 @@
-export const surveyRoutes = {};
+import CheckResultScreen from '../../screens/checks/CheckResultScreen.jsx';
+import CheckShotScreen from '../../screens/checks/CheckShotScreen.jsx';
+import ControlScreen from '../../screens/checks/ControlScreen.jsx';
+import JobScreen from '../../screens/job/JobScreen.jsx';
+import DeletedPointsScreen from '../../screens/points/DeletedPointsScreen.jsx';
+import PointScreen from '../../screens/points/PointScreen.jsx';
+import PointsScreen from '../../screens/points/PointsScreen.jsx';
+import RulesScreen from '../../screens/survey/RulesScreen.jsx';
+import TopoSurveyScreen from '../../screens/survey/TopoSurveyScreen.jsx';
+
+export const surveyRoutes = {
+  Job: JobScreen,
+  Topo: TopoSurveyScreen,
+  Rules: RulesScreen,
+  Points: PointsScreen,
+  Point: PointScreen,
+  DeletedPoints: DeletedPointsScreen,
+  CheckShot: CheckShotScreen,
+  CheckResult: CheckResultScreen,
+  Control: ControlScreen,
+};

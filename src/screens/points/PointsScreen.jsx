@@ -18,6 +18,7 @@ const PointsScreen = ({navigation}) => {
   const [keying, setKeying] = useState(false);
   const typed = useDeferredValue(query);
   const shown = useMemo(() => matchingPoints(points, typed), [points, typed]);
+  const go = (route) => () => navigation.navigate(route);
   const keyIn = canAdd && {icon: 'add', label: t('point.keyIn'), onPress: () => setKeying(true)};
 
   return (
@@ -27,11 +28,8 @@ const PointsScreen = ({navigation}) => {
       subtitle={t('point.count', {count: points.length, shown: formatCount(points.length)})}
       actions={[
         points.length > 0 && keyIn,
-        {
-          icon: 'share-social',
-          label: t('job.export'),
-          onPress: () => navigation.navigate('Export'),
-        },
+        {icon: 'share-social-outline', label: t('job.export'), onPress: go('Export')},
+        {icon: 'trash-outline', label: t('point.deletedPoints'), onPress: go('DeletedPoints')},
       ]}>
       {points.length > 0 ? (
         <Toolbar>

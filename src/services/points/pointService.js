@@ -1,5 +1,6 @@
 import {createDeriver, keyedCrsId} from '../../survey/frame/index.js';
 import {freeName} from '../../survey/names.js';
+import {isCheck} from '../../survey/observations.js';
 import {mapping, runInSlices} from '../../survey/slices.js';
 
 const OBSERVED = ['observation', 'repeats', 'useMean', 'shift'];
@@ -25,6 +26,8 @@ export const createPointService = ({store, frames, session}) => {
   });
 
   const named = async (jobId, name) => (await store.findPointsByName(jobId, name))[0] ?? null;
+
+  const freeNameIn = (jobId, name) => freeName(name, (each) => named(jobId, each));
 
   /** Any job with all its points derived, for work on more than the open one. */
   const load = async (jobId, options) => {
@@ -56,8 +59,14 @@ export const createPointService = ({store, frames, session}) => {
     load,
     edit,
     remove: (point) => edit(point, {deleted: true}),
-    restore: (point) => edit(point, {deleted: false}),
-    freeName: (jobId, name) => freeName(name, (each) => named(jobId, each)),
+    freeName: freeNameIn,
+
+    /** A point whose name was given to another meanwhile comes back under the next free one. */
+    restore: async (point) =>
+      edit(point, {
+        deleted: false,
+        name: isCheck(point) ? point.name : await freeNameIn(point.jobId, point.name),
+      }),
 
     /** A reading for coordinates that were typed or computed in the open job. */
     keyedReading: ({n, e, elev}) => {

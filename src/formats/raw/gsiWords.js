@@ -5,7 +5,8 @@ import {ANGLE_UNITS, LENGTH_UNITS, withPoint} from './units.js';
 // sixteen characters of data.
 const HEADER = 7;
 const UNIT_AT = 5;
-const WORD = /\d\d[\d. ]{4}[+-](?:.{8}(?= +\d\d[\d. ]{4}[+-]|\s*$)|.{16}(?= |$))/g;
+const WORD_START = /^\d\d[\d. ]{4}[+-]/;
+const BETWEEN_WORDS = /\s+\*?(?=\d\d[\d. ]{4}[+-])/;
 const NOT_MEASURED = /^[+-]0*(?:-+|\.+)$/;
 
 const {dms, degrees, gon, mil} = ANGLE_UNITS;
@@ -20,18 +21,13 @@ const LENGTHS = {
   8: [metres, 5],
 };
 
-/** The words of a line, by index. A line with anything else in it is refused as damaged. */
+/** The words of a line, by index. Those with a three-digit index, such as 531, are left out. */
 export const gsiWords = (line) => {
+  const text = line[0] === '*' ? line.slice(1) : line;
+  if (!WORD_START.test(text)) throw new Problem('rawFile.damagedLine');
   const words = new Map();
-  let length = line[0] === '*' ? 0 : -1;
-  for (const word of line.match(WORD) ?? []) {
-    const index = Number(word.slice(0, 2));
-    const isLongIndex = word[2] !== '.' && index !== 11 && index !== 41;
-    if (!isLongIndex) words.set(index, word);
-    length += word.length + 1;
-  }
-  if (length !== line.length && /[^* ]/.test(line.replace(WORD, ''))) {
-    throw new Problem('rawFile.damagedLine');
+  for (const word of text.split(BETWEEN_WORDS)) {
+    if (word[0] !== '5' || word[2] === '.') words.set(Number(word.slice(0, 2)), word);
   }
   return words;
 };
@@ -41,7 +37,8 @@ const measure = (units) => (word) => {
   const digits = word.slice(HEADER - 1);
   if (NOT_MEASURED.test(digits)) return null;
   const unit = units[word[UNIT_AT]];
-  if (!unit) throw new Problem('rawFile.unknownUnit', {unit: word.slice(0, HEADER - 1)});
+  const isWhole = word.length === HEADER + 8 || word.length === HEADER + 16;
+  if (!unit || !isWhole) throw new Problem('rawFile.damagedLine');
   return unit[0](withPoint(digits, unit[1]));
 };
 

@@ -61,3 +61,9 @@ export const packedDigits = (degrees, secondPlaces = 0) => {
     pad(steps % (60 * perSecond), 2 + secondPlaces),
   ].join('');
 };
+
+/** A setting that a file declares. One that is unknown refuses the whole file. */
+export const declared = (choices, value) => {
+  if (Object.hasOwn(choices, value)) return choices[value];
+  throw new Problem('rawFile.unknownUnit', {unit: String(value).slice(0, 24)});
+};

@@ -140,8 +140,27 @@ export const setup = {
 };
 
 export const rawFile = {
-  badAngle: '{{value}} is not degrees, minutes and seconds',
-  badNumber: '“{{value}}” is not a number',
-  damagedLine: 'The record is cut short or damaged',
-  unknownUnit: 'The unit or setting “{{unit}}” is not one that can be read',
+  assumedStation:
+    'The file has no coordinates, so station {{name}} is put at N 0, E 0, elevation 0. Edit that point after the import, and its shots follow.',
+  azimuthDiffers:
+    'At station {{name}}, the file’s backsight azimuth does not match its coordinates. The coordinates were used. Check that north and east are not swapped.',
+  badAngle: '{{value}} is not degrees, minutes and seconds.',
+  badNumber: '“{{value}}” is not a number.',
+  circleAsAzimuth:
+    'Station {{name}} has no known backsight, so its horizontal angles are taken as azimuths. You can correct that under Station setup.',
+  damagedLine: 'A record is cut short or damaged.',
+  damagedSetup: 'The station, backsight or height record before this shot cannot be read.',
+  longName: 'A point name is longer than {{max}} characters.',
+  noDistance: '{{name}} has angles but no distance.',
+  noGridValues:
+    'GNSS point {{name}} has no grid coordinates. Export the file with them, or as CSV.',
+  noName: 'A record has no point name.',
+  noOrientation: 'Station {{name}} has no known backsight or azimuth.',
+  noPoints: 'This instrument file holds no coordinates and no shots.',
+  noStation: 'The file does not say where the instrument stood for this shot.',
+  noUnits: 'The file does not state its units. It was read as metres and degrees.',
+  tooLarge: 'This file has more than 500,000 records. Export it in parts.',
+  unknownStation: 'Station {{name}} has no coordinates in this file.',
+  unknownUnit:
+    'The file declares a unit or setting that cannot be read: “{{unit}}”. Export it in metres and degrees.',
 };

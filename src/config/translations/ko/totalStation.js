@@ -137,8 +137,25 @@ export const setup = {
 };
 
 export const rawFile = {
-  badAngle: '{{value}}은(는) 도분초 값이 아닙니다',
-  badNumber: '“{{value}}”은(는) 숫자가 아닙니다',
-  damagedLine: '레코드가 잘렸거나 손상되었습니다',
-  unknownUnit: '읽을 수 없는 단위 또는 설정입니다: “{{unit}}”',
+  assumedStation:
+    '파일에 좌표가 없어 기계점 {{name}}을(를) N 0, E 0, 표고 0에 두었습니다. 가져온 뒤 그 점을 수정하면 관측점도 따라 움직입니다.',
+  azimuthDiffers:
+    '기계점 {{name}}에서 파일의 후시 방위각이 좌표와 맞지 않아 좌표를 사용했습니다. X와 Y가 바뀌지 않았는지 확인하세요.',
+  badAngle: '{{value}}은(는) 도분초 값이 아닙니다.',
+  badNumber: '“{{value}}”은(는) 숫자가 아닙니다.',
+  circleAsAzimuth:
+    '기계점 {{name}}에 기지 후시가 없어 수평각을 방위각으로 보았습니다. 기계 설치에서 수정할 수 있습니다.',
+  damagedLine: '레코드가 잘렸거나 손상되었습니다.',
+  damagedSetup: '이 관측 앞의 기계점, 후시 또는 높이 레코드를 읽을 수 없습니다.',
+  longName: '점명이 {{max}}자를 넘습니다.',
+  noDistance: '{{name}}에는 각도만 있고 거리가 없습니다.',
+  noGridValues: 'GNSS 점 {{name}}에 평면 좌표가 없습니다. 좌표를 포함하거나 CSV로 내보내세요.',
+  noName: '레코드에 점명이 없습니다.',
+  noOrientation: '기계점 {{name}}에 기지 후시나 방위각이 없습니다.',
+  noPoints: '이 장비 파일에는 좌표도 관측값도 없습니다.',
+  noStation: '이 관측의 기계점이 파일에 없습니다.',
+  noUnits: '파일에 단위가 없어 m와 도 단위로 읽었습니다.',
+  tooLarge: '레코드가 500,000개를 넘습니다. 나누어 내보내세요.',
+  unknownStation: '기계점 {{name}}의 좌표가 파일에 없습니다.',
+  unknownUnit: '파일의 단위 또는 설정 “{{unit}}”을(를) 읽을 수 없습니다. m와 도 단위로 내보내세요.',
 };

@@ -113,6 +113,23 @@ service cloud.firestore {
         }
       }
 
+      match /drawings/{id} {
+        allow read: if isMember();
+        allow create: if isMember() && isFirstRevision(sent(), id) && isValid(sent());
+        allow update: if isMember() && isNextRevision(sent(), resource.data) && isValid(sent());
+
+        function isValid(d) {
+          return hasOnly(d, [
+              'jobId', 'name', 'fileId', 'crsId', 'count'
+            ])
+            && isId(d.jobId)
+            && isText(d.name, 120)
+            && isId(d.fileId)
+            && (d.get('crsId', null) == null || isText(d.crsId, 160))
+            && d.count is int;
+        }
+      }
+
       match /files/{id} {
         allow read: if isMember();
         allow create: if isMember() && isFirstRevision(sent(), id) && isValid(sent());

@@ -1,1 +1,3 @@
-export const createMapStandIns = () => ({});
+import DrawnImagery from './DrawnImagery.jsx';
+
+export const createMapStandIns = () => ({basemap: {Map: DrawnImagery, credit: 'Stand-in'}});

@@ -2,6 +2,9 @@ import iconv from 'iconv-lite';
 
 const FIRST_UTF8_VERSION = 'AC1021';
 
+/** On offer for a file that names the wrong code page, or none. */
+export const CODE_PAGES = ['CP949', 'UTF-8', 'CP1252', 'CP1250', 'CP1251', 'CP932', 'CP936'];
+
 const UNITS_BY_CODE = {1: 'in', 2: 'ft', 4: 'mm', 5: 'cm', 6: 'm', 7: 'km', 21: 'usft'};
 
 /** A key of DRAWING_UNITS, or null. Templates often leave this wrong, so the user confirms it. */

@@ -1,1 +1,9 @@
-export const planRoutes = {};
+import DrawingImportScreen from '../../screens/plan/DrawingImportScreen.jsx';
+import DrawingsScreen from '../../screens/plan/DrawingsScreen.jsx';
+import PlanScreen from '../../screens/plan/PlanScreen.jsx';
+
+export const planRoutes = {
+  Plan: PlanScreen,
+  Drawings: DrawingsScreen,
+  DrawingImport: DrawingImportScreen,
+};

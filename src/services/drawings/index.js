@@ -1,1 +1,4 @@
-export const drawingServices = {};
+import {createDrawingService} from './drawingService.js';
+import {createPlanService} from './planService.js';
+
+export const drawingServices = {drawings: createDrawingService, plan: createPlanService};

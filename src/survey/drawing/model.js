@@ -1,5 +1,5 @@
 // A drawing is a few flat arrays, so that a large one costs little memory and loads at once:
-//   layers    [{name, colour, visible}]
+//   layers    [{name, colour, visible, concealed}]
 //   shapes    Int32Array, a row of SHAPE for each line, point, text or block anchor
 //   vertices  Float64Array, a row of x, y, z and bulge for each vertex
 //   texts     the strings, with a row of height, angle and alignment each in `textLayouts`
@@ -41,13 +41,22 @@ export const alignment = (column, row) => row * 3 + column;
 
 export const shapeCount = (drawing) => drawing.shapes.length / SHAPE_SIZE;
 
+/** How many model-space entities a drawing holds. An insert counts once, whatever is in it. */
+export const entityCount = ({shapes}) => {
+  let count = 0;
+  for (let i = SHAPE.flags; i < shapes.length; i += SHAPE_SIZE) count += shapes[i] & PART ? 0 : 1;
+  return count;
+};
+
+export const vertexAt = (vertices, index) => {
+  const at = index * VERTEX_SIZE;
+  return {x: vertices[at], y: vertices[at + 1], z: vertices[at + 2], bulge: vertices[at + 3]};
+};
+
 /** One shape as an object, with its vertices as `{x, y, z, bulge}`. */
 export const shapeAt = ({shapes, vertices, layers, texts}, index) => {
   const row = shapes.subarray(index * SHAPE_SIZE);
-  const vertexAt = (_, i) => {
-    const [x, y, z, bulge] = vertices.subarray((row[SHAPE.first] + i) * VERTEX_SIZE);
-    return {x, y, z, bulge};
-  };
+  const vertex = (_, i) => vertexAt(vertices, row[SHAPE.first] + i);
   return {
     type: TYPE_NAMES[row[SHAPE.type]],
     layer: layers[row[SHAPE.layer]].name,
@@ -56,7 +65,7 @@ export const shapeAt = ({shapes, vertices, layers, texts}, index) => {
     traced: (row[SHAPE.flags] & TRACED) !== 0,
     part: (row[SHAPE.flags] & PART) !== 0,
     text: texts[row[SHAPE.text]] ?? null,
-    vertices: Array.from({length: row[SHAPE.count]}, vertexAt),
+    vertices: Array.from({length: row[SHAPE.count]}, vertex),
   };
 };
 

@@ -1,4 +1,5 @@
 import {Problem} from '../survey/problem.js';
+import {sniffRaw} from './raw/index.js';
 import {decodeText} from './text.js';
 
 const HEAD_BYTES = 65536;
@@ -79,6 +80,7 @@ export const detectFormat = (bytes) => {
   if (!head.trim()) throw new Problem('fileKind.empty');
   const signed = SIGNS.find(([, pattern]) => pattern.test(head));
   if (signed) return signed[0];
+  if (sniffRaw(head)) return 'raw';
   if (NMEA.test(head)) return 'nmea';
   if (isRtcm(bytes)) return 'rtcm';
   if (isBinary(head) || MARKUP.test(head)) throw new Problem('fileKind.unknown');

@@ -17,6 +17,8 @@ export const ENCODINGS = [
 const SUPERSETS = {'ISO-8859-1': 'windows-1252', 'ISO-8859-2': 'windows-1250'};
 
 const SAMPLE_BYTES = 4096;
+const SLICE_BYTES = 16384;
+const SLICE_ITEMS = 64;
 
 const asBuffer = (bytes) => Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
 
@@ -42,3 +44,30 @@ export const decodeText = (bytes, encoding = detectEncoding(bytes)) =>
   iconv.decode(asBuffer(bytes), encoding);
 
 export const encodeText = (text, encoding = 'UTF-8') => iconv.encode(text, encoding);
+
+const splitAtReturns = (text) => (text.endsWith('\r') ? text.slice(0, -1) : text).split('\r');
+
+/** Sliceable work that hands each line of a file, without its end, to `onLine`. */
+export function* forEachLine(bytes, encoding, onLine) {
+  const decoder = iconv.getDecoder(encoding);
+  let rest = '';
+  for (let at = 0; at < bytes.length; at += SLICE_BYTES) {
+    const lines = decoder.write(asBuffer(bytes.subarray(at, at + SLICE_BYTES))).split('\n');
+    lines[0] = rest + lines[0];
+    rest = lines.pop();
+    lines.forEach((line) => splitAtReturns(line).forEach(onLine));
+    yield at / bytes.length;
+  }
+  splitAtReturns(rest + (decoder.end() ?? '')).forEach(onLine);
+}
+
+/** Sliceable work that gives `head`, the text of each item, and `tail` as UTF-8. */
+export function* encodeEach(items, toText, {head = '', tail = ''} = {}) {
+  const chunks = [encodeText(head)];
+  for (let at = 0; at < items.length; at += SLICE_ITEMS) {
+    const texts = items.slice(at, at + SLICE_ITEMS).map((item, i) => toText(item, at + i));
+    chunks.push(encodeText(texts.join('')));
+    yield at / items.length;
+  }
+  return Buffer.concat(chunks.concat([encodeText(tail)]));
+}

@@ -115,3 +115,10 @@ export const guessLayout = ({rows, number}) => {
     unit: unitIn(titles?.[columns.n]) ?? unitBelow ?? 'm',
   };
 };
+
+/** Gives `role` a column, or none. A role that had that column takes this role's old one. */
+export const withColumn = (layout, role, column) => {
+  const {columns} = layout;
+  const rival = Object.keys(columns).find((other) => column != null && columns[other] === column);
+  return {...layout, columns: {...columns, ...(rival && {[rival]: columns[role]}), [role]: column}};
+};

@@ -1,8 +1,12 @@
 import Papa from 'papaparse';
+import {Problem} from '../../survey/problem.js';
+import {forEachLine} from '../text.js';
 import {findNotation, looksLikeNumber, readNumber} from './numbers.js';
 
 /** In order of preference, where several split a file equally well. A space means any run of them. */
 export const SEPARATORS = ['\t', ';', ',', '|', ' '];
+
+export const MAX_ROWS = 250_000;
 
 const SAMPLE_LINES = 200;
 const HEADER_WITHIN_ROWS = 60;
@@ -49,29 +53,40 @@ const findSeparator = (lines) => {
   return SEPARATORS[scores.indexOf(Math.max(...scores))];
 };
 
-/**
- * Sliceable work that gives `{rows: [{line, cells}], separator, number(cell)}`. Lines count from 1,
- * cells are trimmed, and empty rows are left out. `number` reads a cell the way this file writes
- * numbers, as a decimal string or null.
- */
-export function* readTable(text) {
-  // Fixed-width exports pad with NUL, and DOS ends a file with Ctrl-Z.
-  const lines = text
-    .replaceAll('\0', '')
-    .replaceAll('\x1a', '')
-    .normalize('NFC')
-    .split(/\r\n?|\n/);
+// Fixed-width exports pad with NUL, DOS ends a file with Ctrl-Z, and macOS takes Hangul apart.
+const tidyLine = (line) =>
+  /[^\t -~]/.test(line) ? line.replaceAll('\0', '').replaceAll('\x1a', '').normalize('NFC') : line;
+
+function* tableOf(lines) {
   const separator = findSeparator(lines);
   const rows = [];
   for (let index = 0, count = 1; index < lines.length; count += 1) {
     const {span, cells} = rowAt(lines, index, separator);
     if (cells.some(Boolean) && !NOT_A_ROW.test(lines[index])) rows.push({line: index + 1, cells});
+    if (rows.length > MAX_ROWS) throw new Problem('pointFile.tooMany', {limit: MAX_ROWS});
     index += span;
     if (count % 256 === 0) yield index / lines.length;
   }
   const sample = rows.slice(0, SAMPLE_LINES).flatMap(({cells}) => cells.slice(0, 64));
   const notation = findNotation(sample);
   return {rows, separator, number: (cell) => readNumber(cell, notation)};
+}
+
+/**
+ * Sliceable work that gives `{rows: [{line, cells}], separator, number(cell)}`. Lines count from 1,
+ * cells are trimmed, and empty rows are left out. `number` reads a cell the way this file writes
+ * numbers, as a decimal string or null.
+ */
+export const readTable = (text) => tableOf(text.split(/\r\n?|\n/).map(tidyLine));
+
+/** `readTable` for a file that may be too large to decode in one go. */
+export function* readTableFile(bytes, encoding) {
+  const lines = [];
+  yield* forEachLine(bytes, encoding, (line) => {
+    if (lines.push(tidyLine(line)) <= 4 * MAX_ROWS) return;
+    throw new Problem('pointFile.tooMany', {limit: MAX_ROWS});
+  });
+  return yield* tableOf(lines);
 }
 
 /** A column's name without case, spaces, punctuation or what is in brackets: `Elev. (m)` → `elev`. */

@@ -14,8 +14,10 @@ export const csvText = (text) => {
 export const unguardedText = (cell) =>
   cell[0] === "'" && FORMULA.test(cell) ? cell.slice(1) : cell;
 
-/** Rows of finished cells as a file. Without the byte-order mark, Korean Excel assumes CP949. */
-export const csvBytes = (rows, {markPlainText = true} = {}) => {
-  const text = `${rows.map((cells) => cells.join(',')).join('\r\n')}\r\n`;
-  return encodeText(markPlainText || /[^\s -~]/.test(text) ? `\ufeff${text}` : text);
-};
+/** Without it, Korean Excel takes a UTF-8 file for CP949. */
+export const BYTE_ORDER_MARK = '\ufeff';
+
+export const csvLine = (cells) => `${cells.join(',')}\r\n`;
+
+/** Rows of finished cells as a file. */
+export const csvBytes = (rows) => encodeText(BYTE_ORDER_MARK + rows.map(csvLine).join(''));

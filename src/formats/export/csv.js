@@ -1,8 +1,8 @@
 import {poleHeightOf} from '../../survey/observations.js';
-import {mapping} from '../../survey/slices.js';
 import {formatDateTime} from '../../utils/dates.js';
 import {formatDegrees, formatMetres} from '../../utils/format.js';
-import {csvBytes, csvText} from '../csv/writeCsv.js';
+import {BYTE_ORDER_MARK, csvLine, csvText} from '../csv/writeCsv.js';
+import {encodeEach} from '../text.js';
 
 const orEmpty = (format) => (value) => (value == null ? '' : format(value));
 const metres = orEmpty(formatMetres);
@@ -36,14 +36,17 @@ export const usualColumns = (points) => {
   return ['name', 'n', 'e', 'elev', 'code', ...(needsH ? ['h'] : [])];
 };
 
+const isAscii = ({name, code, note}) => !/[^\s -~]/.test(name + code + note);
+
 const SWAPPED = {n: 'e', e: 'n'};
 
 export function* writeCsv(points, {columns = usualColumns(points), eastFirst, header = true, t}) {
   const order = CSV_COLUMNS.map((column) => (eastFirst && SWAPPED[column]) || column);
   const chosen = order.filter((column) => columns.includes(column));
   const writers = chosen.map((column) => CELLS[column]);
-  const rows = yield* mapping(points, (point) => writers.map((write) => write(point)));
-  if (header) rows.unshift(chosen.map((column) => t(`column.${column}`)));
+  const toLine = (point) => csvLine(writers.map((write) => write(point)));
   // CAD programs, which want no header, would take the byte-order mark into the first name.
-  return {bytes: csvBytes(rows, {markPlainText: header})};
+  const mark = header || !points.every(isAscii) ? BYTE_ORDER_MARK : '';
+  const titles = header ? csvLine(chosen.map((column) => t(`column.${column}`))) : '';
+  return {bytes: yield* encodeEach(points, toLine, {head: mark + titles})};
 }

@@ -1,6 +1,5 @@
-import {mapping} from '../../survey/slices.js';
 import {formatFixed} from '../../utils/format.js';
-import {encodeText} from '../text.js';
+import {encodeEach} from '../text.js';
 
 const rounded = (value, places = 3) => (value == null ? null : Number(formatFixed(value, places)));
 
@@ -24,7 +23,7 @@ const feature = ({name, code, note, solution, n, e, elev, h, lat, lon}) => ({
 
 /** GeoJSON by RFC 7946, whose third coordinate is the height above the ellipsoid. */
 export function* writeGeoJson(points) {
-  const features = yield* mapping(points, (point) => JSON.stringify(feature(point)));
-  const text = `{"type":"FeatureCollection","features":[\n${features.join(',\n')}\n]}\n`;
-  return {bytes: encodeText(text)};
+  const toText = (point, index) => `${index > 0 ? ',' : ''}\n${JSON.stringify(feature(point))}`;
+  const ends = {head: '{"type":"FeatureCollection","features":[', tail: '\n]}\n'};
+  return {bytes: yield* encodeEach(points, toText, ends)};
 }

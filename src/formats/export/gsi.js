@@ -1,6 +1,5 @@
-import {mapping} from '../../survey/slices.js';
 import {formatMetres} from '../../utils/format.js';
-import {encodeText} from '../text.js';
+import {encodeEach} from '../text.js';
 import {instrumentNames, instrumentText} from './instrumentNames.js';
 
 const word = (header, data, sign = '+') => `${header}${sign}${data.padStart(16, '0')} `;
@@ -16,7 +15,7 @@ const gsiName = (name) => instrumentText(name).replace(/^0+(?=.)/, '');
 /** Leica GSI-16 in millimetres: word 81 is the easting, 82 the northing, and 71 the code. */
 export function* writeGsi(points) {
   const {nameOf, renamed} = instrumentNames(points, gsiName);
-  const lines = yield* mapping(points, ({name, code, n, e, elev}, index) =>
+  const toLine = ({name, code, n, e, elev}, index) =>
     [
       word(`*11${String((index % 9999) + 1).padStart(4, '0')}`, nameOf(name)),
       lengthWord(81, e),
@@ -24,7 +23,6 @@ export function* writeGsi(points) {
       elev == null ? '' : lengthWord(83, elev),
       code ? word('71....', instrumentText(code)) : '',
       '\r\n',
-    ].join(''),
-  );
-  return {bytes: encodeText(lines.join('')), renamed};
+    ].join('');
+  return {bytes: yield* encodeEach(points, toLine), renamed};
 }

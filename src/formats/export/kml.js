@@ -1,6 +1,5 @@
-import {mapping} from '../../survey/slices.js';
 import {formatFixed, formatMetres} from '../../utils/format.js';
-import {encodeText} from '../text.js';
+import {encodeEach} from '../text.js';
 
 const ENTITIES = {'<': '&lt;', '>': '&gt;', '&': '&amp;', '"': '&quot;'};
 
@@ -28,10 +27,8 @@ const placemark = ({name, code, note, n, e, elev, h, lat, lon}) => {
 
 /** KML 2.2. Its altitude is above sea level, so it takes the elevation. */
 export function* writeKml(points, {title}) {
-  const placemarks = yield* mapping(points, placemark);
-  const text = `<?xml version="1.0" encoding="UTF-8"?>
+  const head = `<?xml version="1.0" encoding="UTF-8"?>
 <kml xmlns="http://www.opengis.net/kml/2.2"><Document><name>${xml(title)}</name>
-${placemarks.join('')}</Document></kml>
 `;
-  return {bytes: encodeText(text)};
+  return {bytes: yield* encodeEach(points, placemark, {head, tail: '</Document></kml>\n'})};
 }

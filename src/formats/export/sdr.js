@@ -1,7 +1,6 @@
 import {format} from 'date-fns/format';
-import {mapping} from '../../survey/slices.js';
 import {formatMetres} from '../../utils/format.js';
-import {encodeText} from '../text.js';
+import {encodeEach} from '../text.js';
 import {instrumentNames, instrumentText} from './instrumentNames.js';
 
 /** Degrees, metres, millibars, Celsius, north before east, and angles to the right. */
@@ -20,10 +19,11 @@ export function* writeSdr(points, {title, now}) {
   const head = [
     `00NM${field('SDR33 V04-04.02')}0000${field(format(now, 'dd-MMM-yy HH:mm'))}${UNITS}`,
     `10NM${field(instrumentText(title))}${JOB_FLAGS}`,
-  ];
-  const lines = yield* mapping(points, ({name, code, n, e, elev}) => {
+    '',
+  ].join('\r\n');
+  const toLine = ({name, code, n, e, elev}) => {
     const position = [n, e, elev].map(lengthField).join('');
-    return `08KI${nameOf(name).padStart(16)}${position}${field(instrumentText(code))}`;
-  });
-  return {bytes: encodeText(`${head.concat(lines).join('\r\n')}\r\n`), renamed};
+    return `08KI${nameOf(name).padStart(16)}${position}${field(instrumentText(code))}\r\n`;
+  };
+  return {bytes: yield* encodeEach(points, toLine, {head}), renamed};
 }

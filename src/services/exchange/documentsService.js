@@ -4,11 +4,7 @@ import {Problem} from '../../survey/problem.js';
 
 const MEGABYTE = 2 ** 20;
 
-export const MAX_FILE_BYTES = 20 * MEGABYTE;
-
-export const requireSize = (size, maxBytes = MAX_FILE_BYTES) => {
-  if (size > maxBytes) throw new Problem('documents.tooLarge', {limit: maxBytes / MEGABYTE});
-};
+const MAX_FILE_BYTES = 20 * MEGABYTE;
 
 /** Files that come from, and go to, other apps. */
 export const createDocumentsService = ({platform}) => {
@@ -16,11 +12,13 @@ export const createDocumentsService = ({platform}) => {
   const state = createStore(() => ({picked: null}));
 
   /** Resolves to `{name, bytes}`, or to null where the user chose nothing. */
-  const pick = async ({maxBytes} = {}) => {
+  const pick = async ({maxBytes = MAX_FILE_BYTES, maxBytesByExtension = {}} = {}) => {
     const file = await platform.pickDocument();
     if (!file) return null;
     try {
-      requireSize(file.size, maxBytes);
+      const extension = file.name.split('.').pop().toLowerCase();
+      const limit = new Map(Object.entries(maxBytesByExtension)).get(extension) ?? maxBytes;
+      if (file.size > limit) throw new Problem('documents.tooLarge', {limit: limit / MEGABYTE});
       return {name: file.name, bytes: await file.read()};
     } finally {
       await file.release?.();

@@ -1,0 +1,119 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {object} from 'yup';
+import ReferencePointsModal from '../../components/exchange/ReferencePointsModal.jsx';
+import {
+  Button,
+  EmptyState,
+  FormModal,
+  IconButton,
+  List,
+  ListRow,
+  MenuModal,
+  Page,
+  TextField,
+} from '../../components/index.js';
+import {useOpenFile} from '../../hooks/exchange/useOpenFile.js';
+import {useSetActions} from '../../hooks/exchange/useReferenceSet.js';
+import {useAccess} from '../../hooks/useAccess.js';
+import {useForm} from '../../hooks/useForm.js';
+import {useMemberName} from '../../hooks/useMembers.js';
+import {useRecords} from '../../hooks/useRecords.js';
+import {MAX_SET_NAME} from '../../survey/records/exchange.js';
+import {crsLabel} from '../../utils/crsLabel.js';
+import {joinParts} from '../../utils/format.js';
+import {requiredText} from '../../utils/validation.js';
+
+const NAME_SCHEMA = object({name: requiredText(MAX_SET_NAME)});
+
+const RenameModal = ({set, onClose}) => {
+  const {t} = useTranslation();
+  const {rename} = useSetActions();
+  const form = useForm({
+    schema: NAME_SCHEMA,
+    initialValues: {name: set.name},
+    onSubmit: ({name}) => rename(set.id, name).then(onClose),
+  });
+  return (
+    <FormModal form={form} title={t('reference.rename')} onClose={onClose}>
+      <TextField autoFocus name="name" label={t('common.name')} />
+    </FormModal>
+  );
+};
+
+const ReferenceTab = ({projectId}) => {
+  const {t} = useTranslation();
+  const {records, loaded} = useRecords('referenceSets', projectId);
+  const {canAdd, canEdit} = useAccess(projectId);
+  const nameOf = useMemberName(projectId);
+  const {remove} = useSetActions();
+  const [onPress, busy] = useOpenFile(projectId);
+  const [{sheet, set: chosen}, setOpen] = useState({});
+  const handleClose = () => setOpen({});
+  const upload = {icon: 'cloud-upload-outline', busy, onPress};
+
+  const renderSet = (set) => {
+    const ofPoints = set.kind === 'points';
+    const content = ofPoints ? t('pointFile.points', {count: set.count}) : t('reference.drawing');
+    return (
+      <ListRow
+        icon={ofPoints ? 'location-outline' : 'layers-outline'}
+        title={set.name}
+        subtitle={joinParts(content, crsLabel(t, set.crsId), nameOf(set.createdBy))}
+        onPress={ofPoints ? () => setOpen({sheet: 'points', set}) : undefined}
+        accessory={
+          canEdit(set) ? (
+            <IconButton
+              icon="ellipsis-vertical"
+              label={t('reference.menu', {name: set.name})}
+              onPress={() => setOpen({sheet: 'menu', set})}
+            />
+          ) : null
+        }
+      />
+    );
+  };
+
+  return (
+    <Page
+      scroll={false}
+      footer={canAdd && records.length > 0 && <Button title={t('reference.upload')} {...upload} />}>
+      <List
+        items={records}
+        loading={!loaded}
+        renderRow={renderSet}
+        empty={
+          <EmptyState
+            icon="layers-outline"
+            title={t('reference.empty')}
+            message={t('reference.emptyMessage')}
+            action={canAdd && {label: t('reference.upload'), ...upload}}
+          />
+        }
+      />
+      {sheet === 'points' ? <ReferencePointsModal set={chosen} onClose={handleClose} /> : null}
+      {sheet === 'rename' ? <RenameModal set={chosen} onClose={handleClose} /> : null}
+      {sheet === 'menu' ? (
+        <MenuModal
+          title={chosen.name}
+          onClose={handleClose}
+          items={[
+            {
+              icon: 'create-outline',
+              label: t('reference.rename'),
+              onPress: () => setOpen({sheet: 'rename', set: chosen}),
+            },
+            {
+              icon: 'trash-outline',
+              tone: 'danger',
+              label: t('common.remove'),
+              onPress: () => remove(chosen),
+            },
+          ]}
+        />
+      ) : null}
+    </Page>
+  );
+};
+
+export default ReferenceTab;

@@ -22,6 +22,11 @@ export const canRepeat = (point, fresh) =>
   (point.repeats?.length ?? 0) < MAX_REPEATS &&
   deltas(point, fresh).distance.lte(SAME_MARK_M);
 
+/** Whether `fresh` is near enough to `point`, poor as that may be, to be the same spot. */
+export const canReplace = (point, fresh) =>
+  point.n == null ||
+  deltas(point, fresh).distance.lte(SAME_MARK_M + 3 * Number(point.hPrecM ?? SAME_MARK_M));
+
 const worst = (sigmas) => (sigmas.includes(null) ? null : storedMetres(Decimal.max(...sigmas)));
 
 const horizontalSigma = ({sigmaN, sigmaE}) =>

@@ -8,6 +8,14 @@ export const SIDES = {left: -90, right: 90, ahead: 0, behind: 180};
 // Over less than this, centimetres of noise swing the direction by degrees.
 const SHORTEST_TRAVEL_M = 0.5;
 
+const storedAngle = (radians) => storedDegrees(toDegrees(wrapAzimuth(radians)));
+
+/** The same offset on the ground, for an observation whose reference direction differs. */
+export const turnedShift = (shift, turnRad) => ({
+  ...shift,
+  angleDeg: storedAngle(toRadians(shift.angleDeg) + turnRad),
+});
+
 /**
  * The `shift` of an offset shot. `offset` is `{side, azimuthDeg, distanceM, dH}`: a side is taken
  * from the line from `previous` to `position`, and with none the grid azimuth is used.
@@ -21,6 +29,5 @@ export const shiftFor = (offset, {position, previous, referenceAzimuthRad}) => {
     }
     azimuthRad = azimuthBetween(previous, position) + toRadians(SIDES[side]);
   }
-  const angleDeg = storedDegrees(toDegrees(wrapAzimuth(azimuthRad - referenceAzimuthRad)));
-  return {angleDeg, distanceM, dH: dH ?? '0'};
+  return {angleDeg: storedAngle(azimuthRad - referenceAzimuthRad), distanceM, dH: dH ?? '0'};
 };

@@ -1,7 +1,6 @@
 import {useState} from 'react';
 import {useServices} from '../../context/ServicesContext.jsx';
 import {checkAgainst} from '../../survey/checks/evaluateCheck.js';
-import {rulesOf} from '../../survey/rules/profiles.js';
 import {useJob} from '../useJob.js';
 import {useShot} from '../useShot.js';
 import {useChecks} from './useChecks.js';
@@ -9,7 +8,7 @@ import {useChecks} from './useChecks.js';
 /** A check on a known point. It starts on the one last checked, since a day closes where it opened. */
 export const useCheckShot = () => {
   const {checks: service, uid} = useServices();
-  const {job, frame} = useJob();
+  const {frame} = useJob();
   const shot = useShot();
   const checks = useChecks();
 
@@ -23,7 +22,6 @@ export const useCheckShot = () => {
     shot,
     checks,
     known,
-    rules: rulesOf(job),
     setKnown: (point) => setChosen({...point, check: checkAgainst(point, frame)}),
     measure: () => shot.take({name: known.name, kind: 'check', check: known.check}),
   };

@@ -1,20 +1,20 @@
 import {useMemo} from 'react';
 import {useServices} from '../../context/ServicesContext.jsx';
-import {createRuleCheck} from '../../survey/rules/pointFindings.js';
 import {useJob, useJobPoints} from '../useJob.js';
+
+const NONE = [];
 
 /**
  * Returns `findingsOf(point)` for the open job. A closing check that is still to come is no mark
  * against a point while the work goes on; Before you leave asks for it.
  */
 export const usePointFindings = () => {
-  const {session} = useServices();
-  const context = useJob();
+  const {checks} = useServices();
+  const open = useJob();
   const {points, loaded} = useJobPoints();
-  const complete = loaded ? points : null;
+  const complete = loaded ? points : NONE;
   return useMemo(() => {
-    const getPoint = (id) => session.points.get(id);
-    const findingsOf = createRuleCheck({...context, points: complete ?? [], getPoint});
+    const findingsOf = checks.ruleCheck(open, complete);
     return (point) => findingsOf(point).filter(({rule}) => rule !== 'noCheckAfter');
-  }, [context, complete, session]);
+  }, [checks, open, complete]);
 };

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {useDialogs} from '../../context/DialogContext.jsx';
 import {useServices} from '../../context/ServicesContext.jsx';
 import {checkAgainst} from '../../survey/checks/evaluateCheck.js';
-import {canRepeat, isCheck} from '../../survey/observations.js';
+import {canRepeat, canReplace, isCheck} from '../../survey/observations.js';
 import {deltas} from '../../survey/plane.js';
 import {MAX_NAME} from '../../survey/records/points.js';
 import {describeError} from '../../utils/describeError.js';
@@ -11,9 +11,9 @@ import {useAccess} from '../useAccess.js';
 import {useJob} from '../useJob.js';
 
 /**
- * Returns `store(reading, draft, {also, repeat})`, which settles a name that is taken and resolves
- * to the stored point, or to null if the user gives the reading up. With `repeat`, a reading on the
- * point of that name becomes another observation of it without a question.
+ * Returns `store(reading, draft, {also, repeat, replace})`, which settles a name that is taken and
+ * resolves to the stored point, or to null if the user gives the reading up. A reading on the same
+ * spot needs no question where it was meant to `repeat` that point or to `replace` a given one.
  */
 export const useStoreReading = () => {
   const {t} = useTranslation();
@@ -59,16 +59,18 @@ export const useStoreReading = () => {
       confirmLabel: t('survey.store'),
     });
 
-  const settleAndStore = async (reading, draft, {also, repeat} = {}) => {
-    const taken = isCheck(draft) ? null : await points.named(job.id, draft.name);
+  const settleAndStore = async (reading, draft, {also, repeat, replace} = {}) => {
+    const taken = replace ?? (isCheck(draft) ? null : await points.named(job.id, draft.name));
     if (!taken) return measure.storeNew(reading, draft, also);
 
     const existing = deriver.derive(taken);
     const fresh = points.prepare({...reading, ...draft});
+    const meant =
+      (repeat && canRepeat(existing, fresh) && 'repeat') ||
+      (replace && canReplace(existing, fresh) && 'overwrite');
     const choice =
-      repeat && canEdit(existing) && canRepeat(existing, fresh)
-        ? 'repeat'
-        : await askAboutDuplicate(existing, fresh, !also && !draft.section);
+      (canEdit(existing) && meant) ||
+      (await askAboutDuplicate(existing, fresh, !also && !replace && !draft.section));
     switch (choice) {
       case 'rename': {
         const name = (await askForName(draft.name)) ?? draft.name;

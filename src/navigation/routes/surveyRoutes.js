@@ -1,8 +1,10 @@
+import BeforeYouLeaveScreen from '../../screens/checks/BeforeYouLeaveScreen.jsx';
 import CheckResultScreen from '../../screens/checks/CheckResultScreen.jsx';
 import CheckShotScreen from '../../screens/checks/CheckShotScreen.jsx';
 import ControlScreen from '../../screens/checks/ControlScreen.jsx';
 import JobScreen from '../../screens/job/JobScreen.jsx';
 import DeletedPointsScreen from '../../screens/points/DeletedPointsScreen.jsx';
+import MeasureAgainScreen from '../../screens/points/MeasureAgainScreen.jsx';
 import PointScreen from '../../screens/points/PointScreen.jsx';
 import PointsScreen from '../../screens/points/PointsScreen.jsx';
 import RulesScreen from '../../screens/survey/RulesScreen.jsx';
@@ -15,7 +17,9 @@ export const surveyRoutes = {
   Points: PointsScreen,
   Point: PointScreen,
   DeletedPoints: DeletedPointsScreen,
+  MeasureAgain: MeasureAgainScreen,
   CheckShot: CheckShotScreen,
   CheckResult: CheckResultScreen,
   Control: ControlScreen,
+  BeforeYouLeave: BeforeYouLeaveScreen,
 };

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import AnswersModal from '../../components/checks/AnswersModal.jsx';
 import SessionsCard from '../../components/checks/SessionsCard.jsx';
 import {Banner, IconButton, Page, Row} from '../../components/index.js';
+import JobPlan from '../../components/plan/JobPlan.jsx';
 import LiveCoordinates from '../../components/survey/LiveCoordinates.jsx';
 import MeasureButton from '../../components/survey/MeasureButton.jsx';
 import ShotInputs from '../../components/survey/ShotInputs.jsx';
@@ -44,7 +45,9 @@ const ControlScreen = ({route}) => {
           <Page>
             <SessionsCard point={point} />
           </Page>
-        ) : null
+        ) : (
+          <JobPlan follow />
+        )
       }>
       <Progress {...progress} />
       <LiveCoordinates />

@@ -58,6 +58,14 @@ const PointScreen = ({navigation, route}) => {
         <Banner tone="warning" message={findings.map((each) => describeRule(t, each)).join('\n')} />
       ) : null}
       <PositionCard point={point} />
+      {editable && point.solution !== 'keyed' && !isCheck(point) ? (
+        <Button
+          variant="tinted"
+          icon="locate"
+          title={t('point.measureAgain')}
+          onPress={go('MeasureAgain', {pointId})}
+        />
+      ) : null}
       {point.repeats ? <SessionsCard point={point} /> : null}
       <ObservationCard point={point} author={author} />
       <CheckTies point={point} />

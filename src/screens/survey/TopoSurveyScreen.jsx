@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner, IconButton, MenuModal, Row} from '../../components/index.js';
+import JobPlan from '../../components/plan/JobPlan.jsx';
 import EditPointModal from '../../components/points/EditPointModal.jsx';
 import KeyedPointModal from '../../components/points/KeyedPointModal.jsx';
 import LiveCoordinates from '../../components/survey/LiveCoordinates.jsx';
@@ -12,7 +13,7 @@ import {layoutStyles} from '../../css/layoutStyles.js';
 import {useTopoSurvey} from '../../hooks/survey/useTopoSurvey.js';
 import {formatMetres} from '../../utils/format.js';
 
-const PLAN = null;
+const PLAN = <JobPlan follow />;
 
 const TopoSurveyScreen = ({navigation}) => {
   const {t} = useTranslation();

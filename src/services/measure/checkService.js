@@ -2,8 +2,11 @@ import {createStore} from 'zustand/vanilla';
 import {visitsOf} from '../../survey/checks/brackets.js';
 import {dueCheck} from '../../survey/checks/dueCheck.js';
 import {evaluateCheck} from '../../survey/checks/evaluateCheck.js';
+import {leftoverPoints} from '../../survey/checks/leftovers.js';
 import {isCheck} from '../../survey/observations.js';
+import {createRuleCheck} from '../../survey/rules/pointFindings.js';
 import {rulesOf} from '../../survey/rules/profiles.js';
+import {runInSlices} from '../../survey/slices.js';
 
 /** The open job's check shots, kept apart so that asking about them never walks its points. */
 export const createCheckService = ({uid, session, corrections}) => {
@@ -30,9 +33,20 @@ export const createCheckService = ({uid, session, corrections}) => {
     }
   };
 
+  const getPoint = (id) => session.points.get(id);
+
+  const ruleCheck = ({job, frame, deriver}, points) =>
+    createRuleCheck({job, frame, deriver, points, getPoint});
+
+  const leftovers = async () => {
+    await session.whenLoaded();
+    const points = session.list();
+    const findingsOf = ruleCheck(session.state.getState(), points);
+    return runInSlices(leftoverPoints({points, findingsOf, uid, now: Date.now()}));
+  };
+
   const evaluate = (point) => {
     const {job, frame} = session.state.getState();
-    const getPoint = (id) => session.points.get(id);
     return evaluateCheck(point, {frame, getPoint, rules: rulesOf(job)});
   };
 
@@ -60,5 +74,5 @@ export const createCheckService = ({uid, session, corrections}) => {
     return reason && {reason, occasion};
   };
 
-  return {state, evaluate, due, dispose: session.subscribe(handleChange)};
+  return {state, evaluate, due, ruleCheck, leftovers, dispose: session.subscribe(handleChange)};
 };

@@ -20,13 +20,15 @@ const CAUSES = {
   height: () => true,
 };
 
-/**
- * Measured minus known, against the job's limits for observing a point again. Heights are compared
- * as elevations, or else as ellipsoidal heights; `dH` is null where the two share neither.
- */
+/** Heights are compared as elevations, or else as `h`; `dH` is null where the two share neither. */
+export const differencesFrom = (known, measured) => {
+  const found = deltas(known, measured);
+  return {...found, dH: found.dH ?? difference(measured.h, known.h)};
+};
+
+/** Measured minus known, against the job's limits for observing a point again. */
 export const compareWithKnown = (measured, known, {limits}) => {
-  const {dN, dE, distance, dH: dElev} = deltas(known, measured);
-  const dH = dElev ?? difference(measured.h, known.h);
+  const {dN, dE, dH, distance} = differencesFrom(known, measured);
   const planPassed = distance.lte(limits.repeatHM);
   const heightPassed = dH == null || dH.abs().lte(limits.repeatVM);
   return {dN, dE, dH, distance, planPassed, heightPassed, passed: planPassed && heightPassed};

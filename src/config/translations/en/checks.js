@@ -123,3 +123,53 @@ export const control = {
     reinitialized: 'Did you reinitialize between the sessions?',
   },
 };
+
+export const leave = {
+  open: 'Still to do',
+  clear: 'In order',
+  clearTitle: 'Ready to leave',
+  clearMessage: 'Nothing in this job needs you on site.',
+  items: {
+    closingCheck: {
+      open: 'Shots since your last check',
+      advice: 'Close on a known point.',
+      clear: 'No closing check is due',
+    },
+    toRepeat: {
+      open: 'Points to repeat',
+      advice: 'A check beside them failed.',
+      clear: 'No point to repeat',
+    },
+    unchecked: {
+      open: 'Points that lack a check',
+      advice: 'Check, then measure them again.',
+      clear: 'No check was missed',
+    },
+    control: {
+      open: 'Unfinished control',
+      advice: 'Sessions are missing or disagree.',
+      clear: 'No unfinished control',
+    },
+    notFixed: {
+      open: 'Float and single points',
+      advice: 'Measure them again with a fix.',
+      clear: 'No float or single point',
+    },
+    otherRules: {
+      open: 'Points outside the rules',
+      advice: 'Precision, PDOP or correction age.',
+      clear: 'Fixed points meet the rules',
+    },
+    openTargets: {open: 'Open targets', advice: 'Stake them.', clear: 'No open target'},
+    missingSections: {
+      open: 'Missing sections',
+      advice: 'Stations that were passed over.',
+      clear: 'No missing section',
+    },
+    unsent: {
+      open: 'Unsent work',
+      advice: 'Safe here until there is a signal.',
+      clear: 'Nothing waits to be sent',
+    },
+  },
+};

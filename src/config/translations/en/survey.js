@@ -126,6 +126,7 @@ export const point = {
   nameTaken: 'Another point of this job has that name',
   marked: 'marked',
   stake: 'Stake',
+  measureAgain: 'Measure again',
   history: 'History',
   gone: 'This point has been deleted',
   deleteTitle: 'Delete {{name}}?',

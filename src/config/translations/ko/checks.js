@@ -117,3 +117,49 @@ export const control = {
     reinitialized: '세션 사이에 초기화했습니까?',
   },
 };
+
+export const leave = {
+  open: '남은 일',
+  clear: '이상 없음',
+  clearTitle: '철수해도 됩니다',
+  clearMessage: '이 작업에서 현장에 남은 일이 없습니다.',
+  items: {
+    closingCheck: {
+      open: '마지막 점검 뒤의 관측',
+      advice: '기지점에서 마감 점검을 하세요.',
+      clear: '남은 마감 점검 없음',
+    },
+    toRepeat: {open: '재관측할 점', advice: '앞뒤 점검이 불합격입니다.', clear: '재관측할 점 없음'},
+    unchecked: {
+      open: '점검이 빠진 점',
+      advice: '점검한 뒤 다시 측정하세요.',
+      clear: '빠뜨린 점검 없음',
+    },
+    control: {
+      open: '끝나지 않은 기준점',
+      advice: '세션이 모자라거나 교차가 큽니다.',
+      clear: '끝나지 않은 기준점 없음',
+    },
+    notFixed: {
+      open: '유동해·단독측위 점',
+      advice: '고정해로 다시 측정하세요.',
+      clear: '유동해·단독측위 점 없음',
+    },
+    otherRules: {
+      open: '기준을 벗어난 점',
+      advice: '정밀도, PDOP 또는 보정 지연.',
+      clear: '고정해 점 모두 기준 충족',
+    },
+    openTargets: {open: '남은 측설점', advice: '측설을 마치세요.', clear: '남은 측설점 없음'},
+    missingSections: {
+      open: '빠진 횡단',
+      advice: '건너뛴 측점이 있습니다.',
+      clear: '빠진 횡단 없음',
+    },
+    unsent: {
+      open: '보내지 않은 자료',
+      advice: '통신이 될 때까지 이 기기에 보관됩니다.',
+      clear: '보낼 자료 없음',
+    },
+  },
+};

@@ -43,7 +43,7 @@ export const form = {
 
 export const cloud = {
   badRequest: '서버가 요청을 이해하지 못했습니다. 앱을 업데이트한 뒤 다시 시도하세요.',
-  notCertified: '인증된 계정이 필요합니다.',
+  notCertified: '승인된 계정이 필요합니다.',
   notConfigured:
     '이 빌드에는 Firebase 설정이 없습니다. .env에 {{missing}} 값을 넣고 다시 빌드하세요.',
   notLead: '이 프로젝트의 책임자만 할 수 있습니다.',

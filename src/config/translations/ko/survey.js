@@ -124,6 +124,7 @@ export const point = {
   nameTaken: '이 작업에 같은 점명이 있습니다',
   marked: '주의',
   stake: '측설',
+  measureAgain: '재관측',
   history: '변경 이력',
   gone: '삭제된 점입니다',
   deleteTitle: '{{name}} 점을 삭제할까요?',

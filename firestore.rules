@@ -151,7 +151,7 @@ service cloud.firestore {
         function isValid(d) {
           return hasOnly(d, [
               'jobId', 'crsId', 'geoidKind', 'geoidFileId', 'localizationId', 'localization',
-              'previousId', 'reason'
+              'previousId', 'reason', 'retagged'
             ])
             && isId(d.jobId)
             && isText(d.crsId, 100)
@@ -160,7 +160,8 @@ service cloud.firestore {
             && (d.get('localizationId', null) == null || isId(d.localizationId))
             && (d.get('localization', null) == null || isMap(d.localization, 8))
             && (d.get('previousId', null) == null || isId(d.previousId))
-            && d.reason in ['created', 'edited', 'localized', 'recalculated'];
+            && d.reason in ['created', 'edited', 'localized', 'recalculated']
+            && (d.get('retagged', null) == null || isList(d.retagged, 5000));
         }
       }
 
@@ -285,6 +286,10 @@ service cloud.firestore {
             && isText(d.nmea, 400000)
             && d.receivedAt is int;
         }
+      }
+
+      match /recalculations/{id} {
+        allow read: if isMember();
       }
 
       match /referenceSets/{id} {

@@ -1,1 +1,1 @@
-export {};
+export {recalculateProject} from './recalculateProject.js';

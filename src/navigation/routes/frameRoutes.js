@@ -1,1 +1,15 @@
-export const frameRoutes = {};
+import CorrectPointsScreen from '../../screens/frames/CorrectPointsScreen.jsx';
+import GeoidsScreen from '../../screens/frames/GeoidsScreen.jsx';
+import JobEditorScreen from '../../screens/frames/JobEditorScreen.jsx';
+import LocalizationScreen from '../../screens/frames/LocalizationScreen.jsx';
+import MeasurePairScreen from '../../screens/frames/MeasurePairScreen.jsx';
+import RecalculateScreen from '../../screens/frames/RecalculateScreen.jsx';
+
+export const frameRoutes = {
+  CorrectPoints: CorrectPointsScreen,
+  Geoids: GeoidsScreen,
+  JobEditor: JobEditorScreen,
+  Localization: LocalizationScreen,
+  MeasurePair: MeasurePairScreen,
+  Recalculate: RecalculateScreen,
+};

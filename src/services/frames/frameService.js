@@ -1,7 +1,6 @@
 import {createStore} from 'zustand/vanilla';
 import {unpackGrid} from '../../formats/geoid/packed.js';
 import {resolveFrame} from '../../survey/frame/index.js';
-import {Problem} from '../../survey/problem.js';
 
 export const createFrameService = ({store, sharedFiles, geoids}) => {
   /** `version` rises when a job's frame may resolve differently: a geoid has come or gone. */
@@ -15,18 +14,15 @@ export const createFrameService = ({store, sharedFiles, geoids}) => {
     sharedFiles.state.subscribe(() => awaited.size > 0 && announce()),
   ];
 
+  // A job opens without waiting for a download. Sync fetches the file, and then `version` rises.
   const loadGeoid = async ({id, name, sha256, projectId, storagePath}) => {
-    try {
-      if (!grids.has(sha256)) {
-        awaited.add(sha256);
-        grids.set(sha256, unpackGrid(await sharedFiles.read(projectId, storagePath)));
-        awaited.delete(sha256);
-      }
-      return {id, name, sha256, grid: grids.get(sha256)};
-    } catch (error) {
-      if (error instanceof Problem) return null;
-      throw error;
+    if (!grids.has(sha256)) {
+      awaited.add(sha256);
+      if (!(await sharedFiles.has(storagePath))) return null;
+      grids.set(sha256, unpackGrid(await sharedFiles.read(projectId, storagePath)));
+      awaited.delete(sha256);
     }
+    return {id, name, sha256, grid: grids.get(sha256)};
   };
 
   /** The job's frame, with its geoid if that has reached this device. */

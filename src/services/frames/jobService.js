@@ -2,7 +2,7 @@ import {crsById} from '../../survey/crs/index.js';
 import {defaultGeoidKind, frameSettings, JOB_DEFAULTS} from '../../survey/frame/settings.js';
 import {Problem} from '../../survey/problem.js';
 
-export const createJobService = ({store, geoids}) => {
+export const createJobService = ({store, geoids, projects}) => {
   /** Stores a job with its first frame, and resolves to the job. */
   const create = async ({id = store.newId(), projectId = null, ...fields}) => {
     const {crsId, geoidKind = defaultGeoidKind(crsId), geoidFileId} = fields;
@@ -20,5 +20,12 @@ export const createJobService = ({store, geoids}) => {
     return job;
   };
 
-  return {create};
+  /** Every localized job on this device, whatever its project. */
+  const listLocalized = async () => {
+    const projectIds = [null, ...projects.state.getState().projects.map(({id}) => id)];
+    const lists = await Promise.all(projectIds.map((id) => store.list('jobs', id)));
+    return lists.flat().filter((job) => job.localization);
+  };
+
+  return {create, listLocalized};
 };

@@ -48,7 +48,7 @@ export const unproject = (crsId, {n, e, h}) => {
 
 /** The same place in another system. Within one system, the values come back as they were given. */
 export const convertGrid = ({n, e}, fromCrsId, toCrsId) => {
-  if (fromCrsId === toCrsId) return {n, e};
+  if (fromCrsId === toCrsId || n == null) return {n, e};
   const place = unproject(fromCrsId, {n, e});
   return place && project(toCrsId, place);
 };

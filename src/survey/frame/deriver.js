@@ -4,6 +4,9 @@ import {createSetupSolver} from '../totalStation/setupSolver.js';
 import {fromPlane, gnssPosition, keyedPosition, meanPosition} from './observations.js';
 import {groundToGridScale, toJobPosition} from './positions.js';
 
+/** The fields of a point that are a cached result. */
+export const DERIVED_FIELDS = ['n', 'e', 'h', 'elev', 'lat', 'lon', 'noElev', 'frameTag'];
+
 // About 100 m: long enough for micrometres to give a direction, short enough to be straight.
 const NORTHWARD_DEG = 0.001;
 

@@ -1,4 +1,4 @@
-export {createDeriver} from './deriver.js';
+export {createDeriver, DERIVED_FIELDS} from './deriver.js';
 export {tipHeight} from './observations.js';
 export * from './positions.js';
 export {resolveFrame, undulationOf} from './resolve.js';

@@ -16,7 +16,7 @@ const NOWHERE = {n: null, e: null};
 const isSite = ({crsId, localization}) => crsId === SITE_CRS_ID || Boolean(localization?.site);
 
 /** The system that observations are projected in, before the localization. */
-const projectionOf = (settings) => {
+export const projectionOf = (settings) => {
   const {crsId, localization} = settings;
   // A scale held at 1 in one projection is not 1 in another, and site coordinates must not move.
   const keepsBase = crsId === SITE_CRS_ID || (isSite(settings) && localization.holdScale);
@@ -29,16 +29,22 @@ export const undulationOf = ({geoidKind, geoid}, place) => {
   return geoid ? undulationAt(geoid.grid, place) : null;
 };
 
+// With no geoid the vertical shift stands in for N, so only an ellipsoidal height can give it.
+const measuredElevation = (model, {h, elev = null, ...place}) => {
+  if (h != null) return difference(h, undulationOf(model, place));
+  return model.geoidKind === 'none' ? null : elev;
+};
+
 /** A localization's pairs as plane coordinates, ready to be fitted. */
 export const planePairs = (settings, geoid) => {
   const {crsId, geoidKind, localization} = settings;
   const known = (grid) =>
-    isSite(settings) ? grid : convertGrid(grid, localization.controlCrsId, crsId);
+    isSite(settings) ? {n: grid.n, e: grid.e} : convertGrid(grid, localization.controlCrsId, crsId);
   return localization.pairs.map(({measured, grid, ...pair}) => ({
     ...pair,
     measured: {
       ...(project(projectionOf(settings), measured) ?? NOWHERE),
-      elev: difference(measured.h, undulationOf({geoidKind, geoid}, measured)),
+      elev: measuredElevation({geoidKind, geoid}, measured),
     },
     grid: {...(known(grid) ?? NOWHERE), elev: grid.elev},
   }));

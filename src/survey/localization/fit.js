@@ -27,8 +27,9 @@ const isSpread = (places) =>
 /** Why these pairs cannot be fitted, as a key under `localization.cannot`; null if they can. */
 export const fitObstacle = (pairs) => {
   const plan = pairsInPlan(pairs);
-  if (pairs.filter((pair) => pair.used).length < MIN_PAIRS) return 'tooFew';
-  if (plan.length === 0) return null;
+  const placed = pairs.filter((pair) => pair.used && pair.measured.n != null);
+  if (placed.length < MIN_PAIRS) return 'tooFew';
+  if (plan.length === 0) return pairsInHeight(pairs).length > 0 ? null : 'noHeights';
   if (plan.length < MIN_PAIRS) return 'tooFewInPlan';
   const spread = ['measured', 'grid'].every((side) => isSpread(plan.map((pair) => pair[side])));
   return spread ? null : 'samePlace';

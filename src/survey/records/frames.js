@@ -1,12 +1,13 @@
-import {decimal, id, integer, map, oneOf, optional, text} from './fields.js';
+import {decimal, id, integer, list, map, oneOf, optional, text} from './fields.js';
 
 export const MAX_JOB_NAME = 100;
 export const MAX_GEOID_NAME = 100;
 export const MAX_CRS_ID = 100;
+export const GEOID_KINDS = ['national', 'user', 'none'];
 
 const FRAME_SETTINGS = {
   crsId: text(MAX_CRS_ID),
-  geoidKind: oneOf('national', 'user', 'none'),
+  geoidKind: oneOf(...GEOID_KINDS),
   geoidFileId: optional(id),
   localizationId: optional(id),
   localization: optional(map(8)),
@@ -38,6 +39,8 @@ export const frames = {
     ...FRAME_SETTINGS,
     previousId: optional(id),
     reason: oneOf('created', 'edited', 'localized', 'recalculated'),
+    // Present where typed coordinates kept their numbers: the setups and designs that did.
+    retagged: optional(list(5000)),
   },
 };
 
@@ -56,5 +59,18 @@ export const geoidFiles = {
     columns: integer,
     sha256: text(64),
     storagePath: id,
+  },
+};
+
+/** How a project's latest recalculation stands. It has one, which each run takes over. */
+export const recalculations = {
+  scope: 'project',
+  write: 'server',
+  fields: {
+    runId: id,
+    crsId: text(MAX_CRS_ID),
+    status: oneOf('running', 'done', 'failed'),
+    pointsDone: integer,
+    pointsTotal: integer,
   },
 };

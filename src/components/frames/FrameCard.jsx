@@ -1,0 +1,55 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {useAccess} from '../../hooks/useAccess.js';
+import {useJob} from '../../hooks/useJob.js';
+import {useMemberName} from '../../hooks/useMembers.js';
+import {useRecord} from '../../hooks/useRecords.js';
+import {crsLabel} from '../../utils/crsLabel.js';
+import {formatAgo} from '../../utils/dates.js';
+import {joinParts} from '../../utils/format.js';
+import {geoidLabel} from '../../utils/geoidLabel.js';
+import {Card, ListRow} from '../index.js';
+
+/** The open job's frame, each part leading to where it is changed, and the way back. */
+const FrameCard = ({onUndo}) => {
+  const {t, i18n} = useTranslation();
+  const navigation = useNavigation();
+  const {job, frame} = useJob();
+  const nameOf = useMemberName(job.projectId);
+  const latest = useRecord('frames', job.frameId);
+  const canUndo = useAccess(job.projectId).canEdit(job) && latest?.previousId;
+  const pairs = frame.localization?.pairs.filter((pair) => pair.used);
+  return (
+    <Card flush>
+      <ListRow
+        icon="globe"
+        title={t('correct.system')}
+        subtitle={joinParts(crsLabel(t, job.crsId), geoidLabel(t, frame))}
+        onPress={() => navigation.navigate('JobEditor', {jobId: job.id})}
+      />
+      <ListRow
+        icon="move"
+        title={t('localization.title')}
+        subtitle={
+          pairs ? t('localization.pairCount', {count: pairs.length}) : t('correct.notLocalized')
+        }
+        onPress={() => navigation.navigate('Localization')}
+      />
+      {canUndo ? (
+        <ListRow
+          icon="arrow-undo"
+          tone="warning"
+          title={t('correct.undo')}
+          subtitle={joinParts(
+            t(`correct.reason.${latest.reason}`),
+            nameOf(latest.createdBy),
+            formatAgo(latest.createdAt, i18n.language),
+          )}
+          onPress={onUndo}
+        />
+      ) : null}
+    </Card>
+  );
+};
+
+export default FrameCard;

@@ -1,0 +1,62 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useDialogs} from '../../context/DialogContext.jsx';
+import {useServices} from '../../context/ServicesContext.jsx';
+import {useAccess} from '../../hooks/useAccess.js';
+import {useAction} from '../../hooks/useAction.js';
+import {joinParts} from '../../utils/format.js';
+import {formatSpacing, geoidExtent} from '../../utils/geoidLabel.js';
+import {IconButton, ListRow, MenuModal} from '../index.js';
+
+/** An installed grid. `shareWith` is the project that it may be copied to, if any. */
+const GeoidRow = ({file, shareWith}) => {
+  const {t} = useTranslation();
+  const {geoids} = useServices();
+  const {confirm} = useDialogs();
+  const {canEdit} = useAccess(file.projectId);
+  const [menuOpen, setMenuOpen] = useState(false);
+  const [handleShare] = useAction(() => geoids.share(file, shareWith));
+  const [handleRemove] = useAction(async () => {
+    const agreed = await confirm({
+      tone: 'danger',
+      icon: 'trash',
+      title: t('geoids.removeTitle', {name: file.name}),
+      message: t(`geoids.removeMessage.${file.kind}`),
+      confirmLabel: t('common.remove'),
+    });
+    if (agreed) await geoids.remove(file);
+  });
+
+  const home = t(file.projectId ? 'geoids.inProject' : 'geoids.onDevice');
+  const canShare = shareWith && !file.projectId;
+  return (
+    <>
+      <ListRow
+        icon={file.projectId ? 'people' : 'phone-portrait'}
+        title={file.name}
+        subtitle={`${geoidExtent(file)}\n${joinParts(formatSpacing(file.spacing, file.lonSpacing), home)}`}
+        accessory={
+          canEdit(file) ? (
+            <IconButton
+              icon="ellipsis-vertical"
+              label={t('geoids.options', {name: file.name})}
+              onPress={() => setMenuOpen(true)}
+            />
+          ) : null
+        }
+      />
+      {menuOpen ? (
+        <MenuModal
+          title={file.name}
+          onClose={() => setMenuOpen(false)}
+          items={[
+            canShare && {icon: 'people', label: t('geoids.share'), onPress: handleShare},
+            {icon: 'trash', tone: 'danger', label: t('common.remove'), onPress: handleRemove},
+          ]}
+        />
+      ) : null}
+    </>
+  );
+};
+
+export default GeoidRow;

@@ -1,0 +1,65 @@
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {boolean, mixed, object, string} from 'yup';
+import {useDialogs} from '../../context/DialogContext.jsx';
+import {useServices} from '../../context/ServicesContext.jsx';
+import {hasDatumShift} from '../../survey/crs/index.js';
+import {crsLabel} from '../../utils/crsLabel.js';
+import {REQUIRED} from '../../utils/validation.js';
+import {useForm} from '../useForm.js';
+import {useProject} from '../useProjects.js';
+import {useRecords} from '../useRecords.js';
+import {geoidChoice} from './geoidChoice.js';
+
+// A run reports after every few hundred points. One that has been silent this long has died.
+const SILENCE_MS = 120_000;
+
+const schema = object({
+  crsId: string().required(REQUIRED),
+  changeGeoid: boolean(),
+  geoid: mixed().when('changeGeoid', {is: true, then: geoidChoice}),
+});
+
+/** The project's latest run, with a silent one counted as failed; null if it has had none. */
+const useLatestRun = (projectId) => {
+  const {clock} = useServices();
+  const [run = null] = useRecords('recalculations', projectId).records;
+  const [silent, setSilent] = useState(null);
+  useEffect(() => {
+    if (run?.status !== 'running') return undefined;
+    const timer = setTimeout(() => setSilent(run), run.updatedAt + SILENCE_MS - clock.now());
+    return () => clearTimeout(timer);
+  }, [run, clock]);
+  return run && run === silent ? {...run, status: 'failed'} : run;
+};
+
+export const useRecalculation = (projectId) => {
+  const {t} = useTranslation();
+  const {recalculation} = useServices();
+  const {confirm} = useDialogs();
+  const project = useProject(projectId);
+
+  const form = useForm({
+    schema,
+    initialValues: {
+      crsId: project?.defaultCrsId,
+      changeGeoid: false,
+      geoid: {geoidKind: 'national', geoidFileId: null},
+    },
+    onSubmit: async (values, {resetForm}) => {
+      const {crsId, changeGeoid, geoid} = values;
+      const caution = hasDatumShift(crsId) ? `\n\n${t('amend.besselIsRough')}` : '';
+      const agreed = await confirm({
+        icon: 'calculator',
+        title: t('recalculate.confirmTitle', {crs: crsLabel(t, crsId)}),
+        message: t('recalculate.confirmMessage') + caution,
+        confirmLabel: t('recalculate.start'),
+      });
+      if (!agreed) return;
+      await recalculation.run(projectId, {crsId, geoid: changeGeoid ? geoid : null});
+      resetForm({values});
+    },
+  });
+
+  return {project, form, run: useLatestRun(projectId), jobs: useRecords('jobs', projectId).records};
+};

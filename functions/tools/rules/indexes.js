@@ -17,6 +17,6 @@ export const indexes = () => {
     const fields = ['syncedAt', ...(scope === 'job' ? ['jobId'] : []), ...queried];
     return [unindexed(name), ...fields.map((field) => indexed(name, field))];
   });
-  const lines = [unindexed('chunks'), ...overrides].map((entry) => `    ${JSON.stringify(entry)}`);
-  return `{\n  "indexes": [],\n  "fieldOverrides": [\n${lines.join(',\n')}\n  ]\n}\n`;
+  const fieldOverrides = [unindexed('chunks'), ...overrides];
+  return `${JSON.stringify({indexes: [], fieldOverrides}, null, 2)}\n`;
 };

@@ -1,9 +1,12 @@
 import {useTranslation} from 'react-i18next';
+import {useStore} from 'zustand';
+import {useServices} from '../../context/ServicesContext.jsx';
 import {Banner, Card, ListRow, Pill} from '../index.js';
 import {STATUS_TONES, TRANSPORT_ICONS} from './looks.js';
 
 const LinkCard = ({status, device}) => {
   const {t} = useTranslation();
+  const {refused} = useStore(useServices().background.state);
   const tone = STATUS_TONES[status];
   return (
     <Card flush>
@@ -17,6 +20,7 @@ const LinkCard = ({status, device}) => {
       {status === 'reconnecting' ? (
         <Banner flush tone="warning" message={t('link.reconnectingHelp')} />
       ) : null}
+      {refused ? <Banner flush tone="warning" message={t('link.noBackground')} /> : null}
     </Card>
   );
 };

@@ -4,6 +4,7 @@ import {Button, ChipGroup, Screen} from '../../components/index.js';
 import DeviceChooser from '../../components/instruments/DeviceChooser.jsx';
 import LinkCard from '../../components/instruments/LinkCard.jsx';
 import ReceiverDetails from '../../components/instruments/ReceiverDetails.jsx';
+import TotalStationSettings from '../../components/totalStation/TotalStationSettings.jsx';
 import {useDialogs} from '../../context/DialogContext.jsx';
 import {useServices} from '../../context/ServicesContext.jsx';
 import {useLinkState} from '../../hooks/instruments/useInstruments.js';
@@ -54,6 +55,7 @@ const InstrumentScreen = () => {
       {kind === 'gnss' && device && status !== 'connecting' ? (
         <ReceiverDetails connected={status === 'connected'} />
       ) : null}
+      {kind === 'ts' ? <TotalStationSettings /> : null}
     </Screen>
   );
 };

@@ -1,3 +1,4 @@
+import {createBackgroundService} from './backgroundService.js';
 import {createCastersService} from './castersService.js';
 import {createCorrectionsService} from './correctionsService.js';
 import {createGnssService} from './gnssService.js';
@@ -10,4 +11,5 @@ export const instrumentServices = {
   gnss: createGnssService,
   casters: createCastersService,
   corrections: createCorrectionsService,
+  background: createBackgroundService,
 };

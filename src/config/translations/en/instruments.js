@@ -30,8 +30,9 @@ export const link = {
     ble: '{{name}} did not answer, or offers no serial service. Check that it is on and in range.',
     tcp: 'Nothing answers at {{name}}. Check the address, and that this device is on the instrument’s network.',
   },
+  noBackground:
+    'Android did not let Tribrach run in the background. Keep the screen on while you work.',
   notification: {
-    channel: 'Instrument link',
     title: 'Tribrach is linked to an instrument',
     text: 'The link and corrections stay on while the screen is off.',
   },

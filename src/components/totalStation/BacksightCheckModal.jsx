@@ -5,11 +5,15 @@ import {useServices} from '../../context/ServicesContext.jsx';
 import {useInstrumentAction} from '../../hooks/totalStation/useInstrumentAction.js';
 import {useForm} from '../../hooks/useForm.js';
 import {useJob} from '../../hooks/useJob.js';
-import {backsightOf, differencesOf, isWithinTolerance} from '../../survey/totalStation/checks.js';
+import {
+  backsightOf,
+  checkDifferences,
+  isWithinTolerance,
+} from '../../survey/totalStation/checks.js';
 import {formatDms} from '../../utils/format.js';
 import {Banner, DetailRow, FormModal, Text} from '../index.js';
 import ReadingFields from './ReadingFields.jsx';
-import {TARGET_HEIGHT} from './schemas.js';
+import {TARGET_HEIGHT} from '../../utils/setupInputs.js';
 import SightDifferences from './SightDifferences.jsx';
 
 const schema = object({targetHeightM: TARGET_HEIGHT});
@@ -34,7 +38,7 @@ const BacksightCheckModal = ({setup, station, onClose}) => {
   });
 
   const differences =
-    check && differencesOf({setup, station, locate: deriver.setups.locate}, check);
+    check && checkDifferences({setup, station, locate: deriver.setups.locate}, check);
   const passes = isWithinTolerance(differences, job);
   return (
     <FormModal

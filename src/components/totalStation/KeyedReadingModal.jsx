@@ -4,7 +4,7 @@ import {useForm} from '../../hooks/useForm.js';
 import {typedNumber} from '../../utils/validation.js';
 import {FormModal, NumberField} from '../index.js';
 import AngleField from './AngleField.jsx';
-import {CIRCLE} from './schemas.js';
+import {CIRCLE} from '../../utils/setupInputs.js';
 
 const KeyedReadingModal = ({anglesOnly, isSecond, answer, cancel}) => {
   const {t} = useTranslation();

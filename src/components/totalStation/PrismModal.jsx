@@ -3,7 +3,7 @@ import {object} from 'yup';
 import {useServices} from '../../context/ServicesContext.jsx';
 import {useForm} from '../../hooks/useForm.js';
 import {FormModal, NumberField, Text} from '../index.js';
-import {PRISM_MM} from './schemas.js';
+import {PRISM_MM} from '../../utils/setupInputs.js';
 
 const schema = object({tsPrismMm: PRISM_MM, tsAppliedMm: PRISM_MM});
 

@@ -7,6 +7,7 @@ import {shotPosition, sightAzimuth} from '../../survey/totalStation/station.js';
 import {faceOf, sameDirection, solveStand} from './stands.js';
 import {circleDegrees} from './units.js';
 
+const ROUNDING_M = 0.001;
 const AGREES_M = 0.01;
 const SAME_MARK_M = 0.1;
 const ORIGIN = {n: '0', e: '0', elev: '0'};
@@ -119,7 +120,7 @@ export function* reduceBook(book, skip) {
 
   const takePoint = (entry, previous) => {
     const point = latest.get(entry.name);
-    const agrees = point && within(point, entry.place, point.isStated ? 0.0005 : AGREES_M);
+    const agrees = point && within(point, entry.place, point.isStated ? ROUNDING_M : AGREES_M);
     const isItsShot = point && previous?.point === point;
     if (!agrees && !isItsShot) return addStated(entry);
     point.code ||= entry.code;

@@ -76,6 +76,7 @@ const createReader = (book) => {
   };
 
   const readShot = (tags, isSetupSight = false) => {
+    if (angle(tags.ZE) < 0) throw new Problem('rawFile.damagedLine');
     book.standAt(tags.OP);
     readHeights(tags);
     const target = {name: tags.FP ?? tags.BP, code: tags.note, isSetupSight};

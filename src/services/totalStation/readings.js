@@ -1,11 +1,9 @@
 import {readFace} from '../../instruments/totalStation/protocols.js';
-import {dec, storedMetres} from '../../survey/decimal.js';
+import {storedMetres} from '../../survey/decimal.js';
 import {Problem} from '../../survey/problem.js';
 import {verifyFaces} from '../../survey/totalStation/checks.js';
 import {inOtherFace} from '../../survey/totalStation/guidance.js';
-
-const metresOf = (millimetres) =>
-  millimetres == null ? null : storedMetres(dec(millimetres).div(1000));
+import {constantFromMillimetres} from '../../survey/totalStation/reduction.js';
 
 const valuesOf = ({hzDeg, zenithDeg, slopeM}) => ({hzDeg, zenithDeg, slopeM});
 
@@ -51,8 +49,10 @@ export const createReadings = ({link, prefs, state, prompts}) => {
 
   /** The prism in use and what the instrument has already added. They cancel unless they differ. */
   const constantsOf = (reportedM) => {
-    const appliedConstantM = reportedM ?? metresOf(prefs.get('tsAppliedMm'));
-    const chosenM = state.getState().reflectorless ? null : metresOf(prefs.get('tsPrismMm'));
+    const appliedConstantM = reportedM ?? constantFromMillimetres(prefs.get('tsAppliedMm'));
+    const chosenM = state.getState().reflectorless
+      ? null
+      : constantFromMillimetres(prefs.get('tsPrismMm'));
     if (chosenM != null && appliedConstantM == null) throw new Problem('tsFault.constantUnknown');
     return {prismConstantM: chosenM ?? appliedConstantM, appliedConstantM};
   };

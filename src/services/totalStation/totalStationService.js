@@ -1,7 +1,6 @@
 import {createStore} from 'zustand/vanilla';
 import {Problem} from '../../survey/problem.js';
 import {MAX_CHECKS} from '../../survey/records/setups.js';
-import {backsightOf} from '../../survey/totalStation/checks.js';
 import {createActiveSetup} from './activeSetup.js';
 import {watchAngles} from './angleWatch.js';
 import {createConnection} from './connection.js';
@@ -24,7 +23,7 @@ const AT_START = {
   lastObservation: null,
 };
 
-export const createTotalStationService = ({instruments, prefs, session, store}) => {
+export const createTotalStationService = ({instruments, prefs, session, store, points}) => {
   const state = createStore(() => AT_START);
   const link = instruments.ts;
   const prompts = createPrompts(state);
@@ -64,29 +63,47 @@ export const createTotalStationService = ({instruments, prefs, session, store}) 
     if (problem) throw problem;
   };
 
+  /** A resected station becomes a point, so that a later setup can sight back to it. */
+  const storeStation = async ({id: setupId, jobId, name}) => {
+    const create = points.prepare({
+      name: (await points.named(jobId, name)) ? await points.freeName(jobId, name) : name,
+      solution: 'ts',
+      observation: {source: 'ts', setupId, atStation: true},
+    });
+    await store.commit([{collection: 'points', create}]);
+  };
+
   /** Stores a new setup in the open job, and measures from it. */
-  const startSetup = async (fields) => {
+  const startSetup = async (fields, {keepStation = false} = {}) => {
     requireSolvable(fields);
     const instrument = link.state.getState().device?.name?.slice(0, 64) ?? null;
     const create = {jobId: session.state.getState().job.id, instrument, ...fields};
     const [setup] = await store.commit([{collection: 'setups', create}]);
     await active.choose(setup);
+    if (keepStation) await storeStation(setup);
     return setup;
+  };
+
+  /** Resolves to a function that undoes the change. */
+  const revise = async (setup, patch) => {
+    const write = (fields) => store.commit([{collection: 'setups', id: setup.id, patch: fields}]);
+    const before = Object.keys(patch).map((field) => [field, setup[field] ?? null]);
+    await write(patch);
+    return () => write(Object.fromEntries(before));
   };
 
   /** One small write. Every point that depends on the setup is derived again by its readers. */
   const correctSetup = async (setup, patch) => {
     requireSolvable({...setup, ...patch});
-    await store.commit([{collection: 'setups', id: setup.id, patch}]);
+    return revise(setup, patch);
   };
 
   /** Reads the active setup's backsight again, and keeps the reading with the setup. */
   const checkBacksight = async (request) => {
-    const {target = null, use = 'all'} = backsightOf(active.require());
-    const check = {...(await read(request)), target, use, at: Date.now()};
+    const check = {...(await read(request)), at: Date.now()};
     const setup = active.require();
     const checks = [...(setup.checks ?? []), check].slice(-MAX_CHECKS);
-    await store.commit([{collection: 'setups', id: setup.id, patch: {checks}}]);
+    await revise(setup, {checks});
     await active.noteUse(setup);
     return check;
   };
@@ -112,7 +129,7 @@ export const createTotalStationService = ({instruments, prefs, session, store}) 
     startSetup,
     correctSetup,
     checkBacksight,
-    endSetup: () => active.choose(null),
+    removeSetup: (setup) => revise(setup, {deleted: true}),
     setCircle,
     turnTo: command('turnTo', () => ({angles: null})),
     search: (options) => command('search', () => ({angles: null}))(null, options),

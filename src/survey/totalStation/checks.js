@@ -39,6 +39,12 @@ export const differencesOf = ({setup, station, locate}, sight) => {
   return differences && sight.use === 'plan' ? {...differences, dHeightM: null} : differences;
 };
 
+/** A check is held against whatever the backsight is now, so it follows a corrected one. */
+export const checkDifferences = (solved, check) => {
+  const {target, use} = backsightOf(solved.setup);
+  return differencesOf(solved, {...check, target, use});
+};
+
 /** Which of a sight's differences are past the job's tolerances. */
 export const excessesOf = (differences, {hTolM, vTolM}) => ({
   dDistanceM: Math.abs(differences?.dDistanceM) > hTolM,
@@ -52,7 +58,8 @@ export const isWithinTolerance = (differences, job) =>
 /** Whether every sight in use, and the latest backsight check, is within the job's tolerances. */
 export const setupAgrees = (solved, job) => {
   const {sights, checks} = solved.setup;
-  return [...sights.filter(({use}) => use !== 'none'), ...(checks ?? []).slice(-1)].every((sight) =>
-    isWithinTolerance(differencesOf(solved, sight), job),
-  );
+  return [
+    ...sights.filter(({use}) => use !== 'none').map((sight) => differencesOf(solved, sight)),
+    ...(checks ?? []).slice(-1).map((check) => checkDifferences(solved, check)),
+  ].every((differences) => isWithinTolerance(differences, job));
 };

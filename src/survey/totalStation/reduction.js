@@ -1,3 +1,4 @@
+import {dec, storedMetres} from '../decimal.js';
 import {toRadians, wrapAzimuth, wrapTurn} from '../plane.js';
 
 // A reading is `{hzDeg, zenithDeg, slopeM, targetHeightM, prismConstantM, appliedConstantM}`, with
@@ -6,6 +7,9 @@ import {toRadians, wrapAzimuth, wrapTurn} from '../plane.js';
 
 const EARTH_RADIUS_M = 6_371_000;
 const REFRACTION = 0.13;
+
+export const constantFromMillimetres = (millimetres) =>
+  millimetres == null ? null : storedMetres(dec(millimetres).div(1000));
 
 export const isFaceRight = ({zenithDeg}) => Number(zenithDeg) > 180;
 

@@ -15,8 +15,12 @@ const markRise = (station, reading, riseM) =>
 export const sightAzimuth = (station, reading) =>
   wrapAzimuth(meanReading(reading).hzRad + station.orientationRad);
 
-/** The foot of the pole as `{n, e, elev, h}`, or null for a reading with no distance. */
+/**
+ * The foot of the pole as `{n, e, elev, h}`, or null for a reading with no distance. A resected
+ * station is stored as a point with the reading `{atStation: true}`.
+ */
 export const shotPosition = (station, reading) => {
+  if (reading.atStation) return asMark(station);
   const {hzRad, zenithRad, slopeM} = meanReading(reading);
   if (slopeM == null || zenithRad == null) return null;
   const {levelM, riseM} = station.earth(zenithRad, slopeM);

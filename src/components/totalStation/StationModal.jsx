@@ -1,0 +1,29 @@
+import {useTranslation} from 'react-i18next';
+import {useForm} from '../../hooks/useForm.js';
+import {FormModal, NumberField} from '../index.js';
+import {stationFields, stationSchema, stationValues} from '../../utils/setupInputs.js';
+import StationFields from './StationFields.jsx';
+
+const StationModal = ({setup, onChange, onClose}) => {
+  const {t} = useTranslation();
+  const form = useForm({
+    schema: stationSchema(setup.method),
+    initialValues: stationValues(setup),
+    onSubmit: (values) => {
+      onChange(stationFields(values));
+      onClose();
+    },
+  });
+  return (
+    <FormModal
+      form={form}
+      title={t('setup.station')}
+      submitLabel={t('common.apply')}
+      onClose={onClose}>
+      <StationFields method={setup.method} />
+      <NumberField name="fixedScale" label={t('setup.scale')} hint={t('setup.scaleHint')} />
+    </FormModal>
+  );
+};
+
+export default StationModal;

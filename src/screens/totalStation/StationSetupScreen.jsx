@@ -1,0 +1,138 @@
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  Banner,
+  Card,
+  List,
+  ListRow,
+  Pill,
+  Screen,
+  Section,
+  Stack,
+  Text,
+} from '../../components/index.js';
+import BacksightCheckModal from '../../components/totalStation/BacksightCheckModal.jsx';
+import TotalStationPrompts from '../../components/totalStation/TotalStationPrompts.jsx';
+import {useServices} from '../../context/ServicesContext.jsx';
+import {layoutStyles} from '../../css/layoutStyles.js';
+import {useShotCounts} from '../../hooks/totalStation/useShotCounts.js';
+import {useTotalStation} from '../../hooks/totalStation/useTotalStation.js';
+import {useAccess} from '../../hooks/useAccess.js';
+import {useAction} from '../../hooks/useAction.js';
+import {useJob} from '../../hooks/useJob.js';
+import {useRecords} from '../../hooks/useRecords.js';
+import {formatDateTime} from '../../utils/dates.js';
+import {describeError} from '../../utils/describeError.js';
+import {joinParts} from '../../utils/format.js';
+
+const METHOD_ICONS = {known: 'location', resection: 'git-network'};
+const BEFORE_FIRST_NAME = 'ST0';
+
+const SetupRow = ({setup, count, navigation}) => {
+  const {t} = useTranslation();
+  const {problem} = useJob().deriver.setups.solve(setup.id);
+  return (
+    <ListRow
+      icon="telescope"
+      title={setup.name}
+      subtitle={joinParts(
+        formatDateTime(setup.createdAt),
+        count != null && t('setup.shots', {count}),
+      )}
+      trailing={problem && <Pill tone="danger" label={t('ts.standing.broken')} />}
+      onPress={() => navigation.navigate('Setup', {setupId: setup.id})}
+    />
+  );
+};
+
+const NewSetupChoices = ({navigation}) => {
+  const {t} = useTranslation();
+  const {instruments, points} = useServices();
+  const {job} = useJob();
+  const {online} = useTotalStation('online');
+  const [handleConnect] = useAction(async () => {
+    await instruments.setActive('ts');
+    navigation.navigate('Instrument');
+  });
+  const [handleStart] = useAction(async (method) => {
+    await instruments.setActive('ts');
+    const name = await points.freeName(job.id, BEFORE_FIRST_NAME);
+    navigation.navigate('NewSetup', {method, name});
+  });
+  return (
+    <Section title={t('setup.new')}>
+      {online ? null : (
+        <Banner
+          message={t('setup.connectFirst')}
+          action={{label: t('ts.next.offline'), onPress: handleConnect}}
+        />
+      )}
+      <Card flush>
+        {Object.entries(METHOD_ICONS).map(([method, icon]) => (
+          <ListRow
+            key={method}
+            icon={icon}
+            title={t(`setup.methods.${method}`)}
+            subtitle={t(`setup.methodHints.${method}`)}
+            disabled={!online}
+            onPress={() => handleStart(method)}
+          />
+        ))}
+      </Card>
+    </Section>
+  );
+};
+
+const StationSetupScreen = ({navigation}) => {
+  const {t} = useTranslation();
+  const {job} = useJob();
+  const {canAdd} = useAccess(job.projectId);
+  const {setup, station, problem, ready} = useTotalStation('setup', 'station', 'problem', 'ready');
+  const {records} = useRecords('setups', job.id);
+  const others = useMemo(
+    () => records.filter(({id}) => id !== setup?.id).reverse(),
+    [records, setup],
+  );
+  const countOf = useShotCounts();
+  const [checking, setChecking] = useState(false);
+  const rowOf = (each) => (
+    <SetupRow setup={each} count={countOf(each.id)} navigation={navigation} />
+  );
+
+  const header = (
+    <Stack gap="lg" style={layoutStyles.page}>
+      {setup ? (
+        <Section title={t('setup.current')}>
+          {problem ? <Banner tone="danger" message={describeError(t, problem)} /> : null}
+          <Card flush>
+            {rowOf(setup)}
+            <ListRow
+              icon="checkmark-done"
+              title={t('setup.checkBacksight')}
+              disabled={!ready}
+              onPress={() => setChecking(true)}
+            />
+          </Card>
+        </Section>
+      ) : null}
+      {canAdd ? <NewSetupChoices navigation={navigation} /> : null}
+      {others.length > 0 ? (
+        <Text role="heading" aria-level={2} variant="strong">
+          {t('setup.earlier')}
+        </Text>
+      ) : null}
+    </Stack>
+  );
+
+  return (
+    <Screen title={t('setup.title')} subtitle={job.name} scroll={false}>
+      <List items={others} header={header} renderRow={rowOf} extraData={countOf} />
+      {checking && station ? (
+        <BacksightCheckModal setup={setup} station={station} onClose={() => setChecking(false)} />
+      ) : null}
+      <TotalStationPrompts />
+    </Screen>
+  );
+};
+
+export default StationSetupScreen;

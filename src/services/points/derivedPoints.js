@@ -16,9 +16,10 @@ const merge = (fresh, kept) => {
 
 /**
  * The points of a job as its current frame places them. `refresh(ids)` asks `derive(id)` for each
- * again, a few at once and many in slices, and tells `onChange` what differs.
+ * again, a few at once and many in slices, and tells `onChange` what differs. `onPause` is called
+ * between slices and at the end.
  */
-export const createDerivedPoints = ({derive, onChange, onIdle}) => {
+export const createDerivedPoints = ({derive, onChange, onPause}) => {
   const points = new Map();
   const waiting = new Set();
   const unlisted = new Set();
@@ -55,7 +56,7 @@ export const createDerivedPoints = ({derive, onChange, onIdle}) => {
     } finally {
       working = false;
     }
-    onIdle();
+    onPause();
   }
 
   return {
@@ -66,7 +67,7 @@ export const createDerivedPoints = ({derive, onChange, onIdle}) => {
       for (const id of ids) waiting.add(id);
       if (working) return;
       working = true;
-      runInSlices(drain());
+      runInSlices(drain(), {onProgress: onPause});
     },
 
     clear: () => {

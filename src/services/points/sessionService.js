@@ -24,8 +24,8 @@ export const createSessionService = ({store, frames, projects, prefs, storage}) 
   };
 
   const updateLoaded = () => {
-    const loaded = Boolean(views?.points.state.getState().loaded);
-    if (loaded && derived.isIdle() && !state.getState().loaded) state.setState({loaded});
+    const loaded = Boolean(views?.points.state.getState().loaded) && derived.isIdle();
+    if (loaded !== state.getState().loaded) state.setState({loaded});
   };
 
   const derived = createDerivedPoints({
@@ -34,7 +34,7 @@ export const createSessionService = ({store, frames, projects, prefs, storage}) 
       return record && state.getState().deriver.derive(record);
     },
     onChange: publish,
-    onIdle: updateLoaded,
+    onPause: updateLoaded,
   });
 
   const forgetPoints = () => {

@@ -13,7 +13,7 @@ import SurveyWarning from './SurveyWarning.jsx';
  * The frame of every survey screen: status, warnings, `plan`, and a sheet that holds the children.
  * The sheet scrolls only where large text or the keyboard leaves it too little room.
  */
-const SurveyLayout = ({title, subtitle, actions, plan, children}) => {
+const SurveyLayout = ({title, subtitle, actions, plan, withStatus = true, children}) => {
   const styles = useStyles();
   const wide = useWideLayout();
   useKeepAwake();
@@ -22,8 +22,8 @@ const SurveyLayout = ({title, subtitle, actions, plan, children}) => {
       <Header title={title} subtitle={subtitle} actions={actions} />
       <View style={[layoutStyles.fill, wide && styles.sideBySide]}>
         <View style={styles.view}>
-          <StatusStrip />
-          <SurveyWarning />
+          {withStatus ? <StatusStrip /> : null}
+          {withStatus ? <SurveyWarning /> : null}
           <View style={layoutStyles.fill}>{plan}</View>
         </View>
         <ScrollView

@@ -1,6 +1,7 @@
 import {startBridge} from './bridge.js';
 import {startCaster} from './caster/index.js';
 import {startReceiver} from './receiver/index.js';
+import {startTotalStations} from './totalStation/index.js';
 import {createWorld} from './world.js';
 
 /** Each part's controls by name, such as `receiver.set`. */
@@ -21,7 +22,7 @@ export const startSimulators = async ({origin, ports = {}}) => {
   const world = createWorld();
   const receiver = await startReceiver(world, ports.receiver);
   const caster = await startCaster(world, ports.caster);
-  const stations = {devices: [], controls: {}, stop: () => {}};
+  const stations = await startTotalStations(world);
 
   const devices = [
     {id: 'receiver', name: 'Simulated receiver', transport: 'classic', port: receiver.port},
@@ -34,7 +35,12 @@ export const startSimulators = async ({origin, ports = {}}) => {
       : [caster, ...devices].some((simulator) => simulator.port === port);
 
   const parts = {world, receiver, caster, totalStation: stations.controls};
-  const commands = commandsOf({...parts, radio: {devices: () => devices}});
+  const status = () => ({
+    world: {tip: world.tip(), poleHeightM: world.poleHeightM()},
+    receiver: receiver.status(),
+    caster: caster.status(),
+  });
+  const commands = commandsOf({...parts, all: {status, devices: () => devices}});
   const bridge = await startBridge({origin, isOpen, commands});
 
   const stop = () => Promise.all([bridge, receiver, caster, stations].map((part) => part.stop()));

@@ -24,6 +24,7 @@ export const createWorld = () => {
     tip: () => tip,
     poleHeightM: () => poleHeightM,
     place: ({lat, lon, h}) => {
+      if (!(Math.abs(lat) <= 90 && Math.abs(lon) <= 180)) throw new Error('That is not on Earth.');
       tip = {lat: Number(lat), lon: Number(lon), h: Number(h ?? tip.h)};
     },
     walk: (step) => {

@@ -4,7 +4,10 @@ const KEY = 'preview.bluetooth';
 
 export const bluetoothAccess = () => localStorage.getItem(KEY) ?? 'ready';
 
-export const setBluetoothAccess = (access) => localStorage.setItem(KEY, access);
+export const setBluetoothAccess = (access) => {
+  localStorage.setItem(KEY, access);
+  dispatchEvent(new StorageEvent('storage', {key: KEY}));
+};
 
 /** `listDevices()` resolves to the simulated ones. Every system prompt is answered with yes. */
 export const createBluetoothStandIn = (listDevices) => {

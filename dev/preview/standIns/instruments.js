@@ -16,7 +16,7 @@ const createSecretsStandIn = (runId) => {
 const markForeground = async (on) => document.documentElement.toggleAttribute('data-service', on);
 
 export const createInstrumentStandIns = ({bridgeUrl, runId}) => {
-  const listDevices = () => control(bridgeUrl, 'radio.devices');
+  const listDevices = () => control(bridgeUrl, 'all.devices');
 
   const openRadio = async ({id}, handlers) => {
     const {port} = (await listDevices()).find((device) => device.id === id);

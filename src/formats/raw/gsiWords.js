@@ -23,7 +23,7 @@ const LENGTHS = {
 
 /** The words of a line, by index. Those with a three-digit index, such as 531, are left out. */
 export const gsiWords = (line) => {
-  const text = line[0] === '*' ? line.slice(1) : line;
+  const text = (line[0] === '*' ? line.slice(1) : line).trim();
   if (!WORD_START.test(text)) throw new Problem('rawFile.damagedLine');
   const words = new Map();
   for (const word of text.split(BETWEEN_WORDS)) {

@@ -2,19 +2,13 @@
  * What `readRaw` found, as the fields of point and setup records; `points` keeps its order.
  *
  * Shots take the job's ground-to-grid scale where the file is `onJobGrid`, unless the file has a
- * scale of its own or states results that its readings must go on giving. A point whose index is
- * in `skip` will not be stored, so setups that use it carry its values themselves.
+ * scale of its own or states results that its readings must go on giving.
  */
-export const rawRecords = (raw, {crsId, onJobGrid, newId, skip = new Set()}) => {
+export const rawRecords = (raw, {crsId, onJobGrid, newId}) => {
   const ids = new Map([...raw.setups, ...raw.points].map((item) => [item, newId()]));
-  const skipped = new Set([...skip].map((index) => raw.points[index]));
   const valuesOf = ({n, e, elev}) => ({crsId, n, e, elev});
 
-  const placeOf = (point) =>
-    point && {
-      name: point.name,
-      ...(skipped.has(point) ? valuesOf(point) : {pointId: ids.get(point)}),
-    };
+  const placeOf = (point) => point && {name: point.name, pointId: ids.get(point)};
 
   const setupOf = (setup) => {
     const takesJobScale = onJobGrid && !raw.statesResults && Number(setup.fixedScale) === 1;

@@ -28,7 +28,7 @@ export const createGsiOnlineDriver = ({ask}) => {
     const [, constant] = await ask('GET/I/WI58\r\n', CONSTANT_LINE);
     if (constant === '@W100') throw new Problem('tsFault.busy');
     const {raw, line} = await command(text, timeoutMs);
-    const words = gsiWords(line.trim());
+    const words = gsiWords(line);
     const face = {
       hzDeg: circleDegrees(gsiAngle(words.get(21))),
       zenithDeg: circleDegrees(gsiAngle(words.get(22))),

@@ -12,21 +12,17 @@ import {
   Text,
 } from '../../components/index.js';
 import BacksightCheckModal from '../../components/totalStation/BacksightCheckModal.jsx';
+import NewSetupChoices from '../../components/totalStation/NewSetupChoices.jsx';
 import TotalStationPrompts from '../../components/totalStation/TotalStationPrompts.jsx';
-import {useServices} from '../../context/ServicesContext.jsx';
 import {layoutStyles} from '../../css/layoutStyles.js';
 import {useShotCounts} from '../../hooks/totalStation/useShotCounts.js';
 import {useTotalStation} from '../../hooks/totalStation/useTotalStation.js';
 import {useAccess} from '../../hooks/useAccess.js';
-import {useAction} from '../../hooks/useAction.js';
 import {useJob} from '../../hooks/useJob.js';
 import {useRecords} from '../../hooks/useRecords.js';
 import {formatDateTime} from '../../utils/dates.js';
 import {describeError} from '../../utils/describeError.js';
 import {joinParts} from '../../utils/format.js';
-
-const METHOD_ICONS = {known: 'location', resection: 'git-network'};
-const BEFORE_FIRST_NAME = 'ST0';
 
 const SetupRow = ({setup, count, navigation}) => {
   const {t} = useTranslation();
@@ -42,44 +38,6 @@ const SetupRow = ({setup, count, navigation}) => {
       trailing={problem && <Pill tone="danger" label={t('ts.standing.broken')} />}
       onPress={() => navigation.navigate('Setup', {setupId: setup.id})}
     />
-  );
-};
-
-const NewSetupChoices = ({navigation}) => {
-  const {t} = useTranslation();
-  const {instruments, points} = useServices();
-  const {job} = useJob();
-  const {online} = useTotalStation('online');
-  const [handleConnect] = useAction(async () => {
-    await instruments.setActive('ts');
-    navigation.navigate('Instrument');
-  });
-  const [handleStart] = useAction(async (method) => {
-    await instruments.setActive('ts');
-    const name = await points.freeName(job.id, BEFORE_FIRST_NAME);
-    navigation.navigate('NewSetup', {method, name});
-  });
-  return (
-    <Section title={t('setup.new')}>
-      {online ? null : (
-        <Banner
-          message={t('setup.connectFirst')}
-          action={{label: t('ts.next.offline'), onPress: handleConnect}}
-        />
-      )}
-      <Card flush>
-        {Object.entries(METHOD_ICONS).map(([method, icon]) => (
-          <ListRow
-            key={method}
-            icon={icon}
-            title={t(`setup.methods.${method}`)}
-            subtitle={t(`setup.methodHints.${method}`)}
-            disabled={!online}
-            onPress={() => handleStart(method)}
-          />
-        ))}
-      </Card>
-    </Section>
   );
 };
 
@@ -115,7 +73,7 @@ const StationSetupScreen = ({navigation}) => {
           </Card>
         </Section>
       ) : null}
-      {canAdd ? <NewSetupChoices navigation={navigation} /> : null}
+      {canAdd ? <NewSetupChoices /> : null}
       {others.length > 0 ? (
         <Text role="heading" aria-level={2} variant="strong">
           {t('setup.earlier')}

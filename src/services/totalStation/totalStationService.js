@@ -1,6 +1,7 @@
 import {createStore} from 'zustand/vanilla';
 import {Problem} from '../../survey/problem.js';
 import {MAX_CHECKS} from '../../survey/records/setups.js';
+import {backsightOf} from '../../survey/totalStation/checks.js';
 import {createActiveSetup} from './activeSetup.js';
 import {watchAngles} from './angleWatch.js';
 import {createConnection} from './connection.js';
@@ -100,8 +101,13 @@ export const createTotalStationService = ({instruments, prefs, session, store, p
 
   /** Reads the active setup's backsight again, and keeps the reading with the setup. */
   const checkBacksight = async (request) => {
-    const check = {...(await read(request)), at: Date.now()};
+    const reading = await read(request);
     const setup = active.require();
+    const check = {
+      ...reading,
+      sightIndex: setup.sights.indexOf(backsightOf(setup)),
+      at: Date.now(),
+    };
     const checks = [...(setup.checks ?? []), check].slice(-MAX_CHECKS);
     await revise(setup, {checks});
     await active.noteUse(setup);

@@ -24,7 +24,7 @@ export const setups = {
     azimuth: optional(map(4)),
     // Takes the place of the job's ground-to-grid scale.
     fixedScale: optional(decimal),
-    // Later readings to the backsight, each with its time `at`, oldest first.
+    // Later readings to the backsight, each with its `sightIndex` and time `at`, oldest first.
     checks: optional(list(MAX_CHECKS)),
     instrument: optional(text(64)),
     importId: optional(id),

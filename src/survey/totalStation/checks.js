@@ -39,9 +39,9 @@ export const differencesOf = ({setup, station, locate}, sight) => {
   return differences && sight.use === 'plan' ? {...differences, dHeightM: null} : differences;
 };
 
-/** A check is held against whatever the backsight is now, so it follows a corrected one. */
+/** A check is held against whatever its sight names now, so it follows a correction. */
 export const checkDifferences = (solved, check) => {
-  const {target, use} = backsightOf(solved.setup);
+  const {target, use} = solved.setup.sights[check.sightIndex];
   return differencesOf(solved, {...check, target, use});
 };
 

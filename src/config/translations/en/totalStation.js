@@ -129,6 +129,8 @@ export const setup = {
   checks: 'Backsight checks',
   circle: 'Set the horizontal circle',
   circles: {leave: 'Leave it', zero: 'To zero', azimuth: 'To azimuth'},
+  connect: 'Connect a total station',
+  connectHint: 'Leica, Sokkia or Topcon',
   corrected: 'Setup corrected',
   current: 'Measuring from',
   deleted: 'Setup deleted',

@@ -127,6 +127,8 @@ export const setup = {
   checks: '후시 확인 기록',
   circle: '수평각 설정',
   circles: {leave: '그대로', zero: '0 세트', azimuth: '방위각으로'},
+  connect: '토털스테이션 연결',
+  connectHint: 'Leica, Sokkia, Topcon',
   corrected: '기계 설치를 수정했습니다',
   current: '현재 기계점',
   deleted: '기계 설치를 삭제했습니다',

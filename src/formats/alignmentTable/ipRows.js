@@ -51,5 +51,6 @@ export const designFromIpRows = (rows) => {
   checkRowCount('ips', rows.length);
   const ips = rows.map(readIp);
   const elements = elementsFromIps(ips, rows[0]?.station() ?? 0);
-  return {alignment: newAlignment({ips, elements}), findings: []};
+  const unnamed = ips.map(({name, ...ip}) => ip);
+  return {alignment: newAlignment({ips: unnamed, elements}), findings: []};
 };

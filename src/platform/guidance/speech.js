@@ -4,5 +4,4 @@ export const createSpeech = (Speech) => ({
     await Speech.stop();
     await Speech.speak(text, {language, ducking: true});
   },
-  stop: () => Speech.stop(),
 });

@@ -75,26 +75,6 @@ export const chainElements = (drafts, startStation = 0) => {
   });
 };
 
-const swapped = (point) => ({...point, n: point.e, e: point.n});
-const opposite = (radius) => (radius == null ? null : dec(radius).neg());
-
-/** The alignment that a file means if its first coordinate is the easting. */
-export const swapAxes = (alignment) => ({
-  ...alignment,
-  ips: alignment.ips?.map(swapped) ?? null,
-  elements: chainElements(
-    alignment.elements.map((element) => ({
-      ...element,
-      start: swapped(element.start),
-      azimuthRad: Math.PI / 2 - element.azimuthRad,
-      radius: opposite(element.radius),
-      startRadius: opposite(element.startRadius),
-      endRadius: opposite(element.endRadius),
-    })),
-    alignment.elements[0].startStation,
-  ),
-});
-
 /** An alignment with every table present. */
 export const newAlignment = (parts) => ({
   name: '',

@@ -111,9 +111,16 @@ export const sectionProgress = (road, spacing, sections) => {
   }).sort(byStation);
 };
 
-/** The sections still to do between the first and the last that were begun. */
-export const skippedSections = (progress) => {
+/**
+ * The sections still to do between the first and the last that were begun, at the interval of the
+ * latest shot. `points` come newest first.
+ */
+export const skippedSections = (alignment, points) => {
+  const sections = sectionsByStation(points, alignment.id);
+  const intervalM = sections.values().next().value?.[0].section.intervalM;
+  if (!intervalM) return [];
+  const progress = sectionProgress(roadOf(alignment), {intervalM}, sections);
   const begun = progress.filter(({count}) => count > 0);
-  const [from, to] = [begun[0]?.station, begun[begun.length - 1]?.station];
+  const [from, to] = [begun[0].station, begun[begun.length - 1].station];
   return progress.filter(({station, done}) => !done && station >= from && station <= to);
 };

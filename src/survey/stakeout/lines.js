@@ -33,7 +33,3 @@ export const lineExtract = (line, station, offset) => {
     offset: storedMetres(offset),
   };
 };
-
-/** A flat drawing puts everything at elevation 0, which then means that it has none. */
-export const withoutFlatZero = (vertices) =>
-  vertices.some(({elev}) => Number(elev)) ? vertices : vertices.map((v) => ({...v, elev: null}));

@@ -5,10 +5,8 @@ export const stake = {
   target: 'Target',
   chooseTarget: 'Choose a target',
   chooseHint: 'Choose a target, or tap a point or a vertex of a drawing on the plan.',
-  fromPoints: 'Job or reference point',
   keyIn: 'Key in coordinates',
   nearest: 'Nearest open target',
-  noneOpen: 'Every target is staked',
   next: 'Next: {{name}}',
   vertex: 'Vertex',
   guideMe: 'Guide me there',
@@ -35,7 +33,7 @@ export const stakeList = {
   add: 'Add targets',
   addChosen_one: 'Add {{count}} target',
   addChosen_other: 'Add {{count}} targets',
-  selectAll: 'Select all shown',
+  selectAll: 'Select all',
   remove: 'Remove {{name}} from the list',
   clear: 'Empty the list',
   clearMessage: 'The points and their stake records stay in the job.',
@@ -46,6 +44,10 @@ export const stakeList = {
   noneStakedTitle: 'Nothing staked yet',
   noneStakedMessage: 'Each staked point appears here with its distance and its cut or fill.',
   tooLong: 'A stake list holds at most {{max}} targets. Choose fewer, or empty the list first.',
+  within: '{{metres}} m off',
+  outside: '{{metres}} m off, out of tolerance',
+  noPoints:
+    'Targets come from the job’s points and the project’s reference points. Import or key in some first.',
 };
 
 export const guidance = {
@@ -68,7 +70,6 @@ export const guidance = {
   vibrationDetail: 'Once at 1 m, twice within tolerance',
   speech: 'Spoken prompts',
   speechDetail: 'Keep your eyes on the bubble',
-  speechOn: 'Spoken prompts are on',
   speechFailed:
     'This phone could not speak, so spoken prompts are now off. Install a text-to-speech voice in Android’s settings.',
   move: {
@@ -101,6 +102,8 @@ export const guidance = {
   centimetres_other: '{{count}} centimetres',
   millimetres_one: '{{count}} millimetre',
   millimetres_other: '{{count}} millimetres',
+  tolerance: 'Stakeout tolerance',
+  toleranceOwner: 'The job’s owner or a lead can change this.',
 };
 
 export const lineStake = {
@@ -112,8 +115,10 @@ export const lineStake = {
   to: 'To point',
   samePlace: 'Choose a point in another place',
   reverse: 'Start from the other end',
-  parallel: 'Stake a parallel line',
+  parallel: 'Parallel at',
   along: 'Along',
+  parallelTitle: 'Stake a parallel line',
+  goOn: 'Go on along the line',
 };
 
 export const road = {
@@ -125,9 +130,7 @@ export const road = {
     left: 'L {{metres}}',
     right: 'R {{metres}}',
   },
-  offsetHint: 'Right is positive, left is negative',
-  leftOffset: 'Left offset',
-  rightOffset: 'Right offset',
+  offsetHint: 'Left is negative',
   interval: 'Interval',
   withKeyPoints: 'Stop at key points',
   withKeyPointsDetail: 'Where curves begin and end',
@@ -147,7 +150,7 @@ export const road = {
     across: 'Across the road first',
   },
   design: 'Design {{elev}}',
-  designAtCentre: 'Centre level {{elev}}',
+  designAtCentre: 'CL level {{elev}}',
   youAreAt: 'You are at',
   beyond: {
     start: '{{metres}} m before the start',
@@ -172,6 +175,7 @@ export const road = {
     IP: 'Corner',
     EQ: 'Station equation',
   },
+  staked: 'staked',
 };
 
 export const crossSection = {
@@ -184,7 +188,6 @@ export const crossSection = {
   plot: 'Section plot',
   showPlan: 'Show the plan',
   showPlot: 'Show the section',
-  emptyPlot: 'The section is drawn here as you measure.',
   points_one: '{{count}} point',
   points_other: '{{count}} points',
   toDo: 'To do ({{total}})',
@@ -194,12 +197,12 @@ export const crossSection = {
   measureHere: 'Measure this section',
   farTitle: '{{metres}} m off the section line',
   farMessage: 'You are nearer to {{nearest}} than to {{current}}. Which section is this point for?',
+  short: 'Cross-sections',
 };
 
 export const alignment = {
   title: 'Alignments',
   one: 'Alignment',
-  new: 'New alignment',
   add: 'Add an alignment',
   emptyTitle: 'No alignments yet',
   emptyMessage: 'Import a road’s centreline, key it in, or run one between two points.',
@@ -215,7 +218,6 @@ export const alignment = {
   useLine: 'Use this line',
   importTitle: 'Import alignments',
   chooseFile: 'Choose a file',
-  reading: 'Reading the file',
   import_one: 'Import {{count}} alignment',
   import_other: 'Import {{count}} alignments',
   imported_one: '{{count}} alignment imported',
@@ -224,7 +226,6 @@ export const alignment = {
   onlyThis: 'Only this one',
   leftOut: 'left out',
   ofTotal: 'Alignment {{number}} of {{total}}',
-  refused: '{{name}} cannot be imported',
   axes: 'The file’s first coordinate is',
   saved: 'Alignment saved',
   deleted: 'Alignment deleted',
@@ -287,6 +288,12 @@ export const alignment = {
     decimalAzimuth:
       'An azimuth was read as decimal degrees, {{angle}}. If the table means DDD.MMSS, title its column “Azimuth (dms)”.',
   },
+  switch: 'Switch alignment',
+  details: 'Name, start and grid',
+  drawings: 'Drawings',
+  severalProfiles: 'The file has {{total}} profiles for this alignment. Choose the one to stake.',
+  refused_one: '{{count}} alignment cannot be imported',
+  refused_other: '{{count}} alignments cannot be imported',
 };
 
 export const ipTable = {

@@ -5,10 +5,8 @@ export const stake = {
   target: '목표점',
   chooseTarget: '목표점 선택',
   chooseHint: '목표점을 선택하거나, 평면도에서 점 또는 도면의 꼭짓점을 누르세요.',
-  fromPoints: '작업 점 또는 참조점',
   keyIn: '좌표 입력',
   nearest: '가장 가까운 미측설 점',
-  noneOpen: '모든 목표점을 측설했습니다',
   next: '다음: {{name}}',
   vertex: '꼭짓점',
   guideMe: '안내 시작',
@@ -34,7 +32,7 @@ export const stakeList = {
   done: '완료 ({{total}})',
   add: '목표점 추가',
   addChosen_other: '목표점 {{count}}개 추가',
-  selectAll: '표시된 점 모두 선택',
+  selectAll: '모두 선택',
   remove: '목록에서 {{name}} 빼기',
   clear: '목록 비우기',
   clearMessage: '점과 측설 기록은 작업에 그대로 남습니다.',
@@ -46,6 +44,10 @@ export const stakeList = {
   noneStakedMessage: '측설한 점의 거리 오차와 절토·성토 높이가 여기에 표시됩니다.',
   tooLong:
     '측설 목록에는 목표점을 {{max}}개까지 담을 수 있습니다. 더 적게 선택하거나 목록을 먼저 비우세요.',
+  within: '오차 {{metres}} m',
+  outside: '오차 {{metres}} m, 허용오차 초과',
+  noPoints:
+    '작업의 점과 프로젝트의 참조점을 목표점으로 쓸 수 있습니다. 먼저 점을 가져오거나 입력하세요.',
 };
 
 export const guidance = {
@@ -68,7 +70,6 @@ export const guidance = {
   vibrationDetail: '1 m에서 한 번, 허용오차 이내에서 두 번',
   speech: '음성 안내',
   speechDetail: '기포관에서 눈을 떼지 않아도 됩니다',
-  speechOn: '음성 안내를 켰습니다',
   speechFailed:
     '음성을 낼 수 없어 음성 안내를 껐습니다. Android 설정에서 음성 합성 데이터를 설치하세요.',
   move: {
@@ -98,6 +99,8 @@ export const guidance = {
   metres_other: '{{count}}미터',
   centimetres_other: '{{count}}센티미터',
   millimetres_other: '{{count}}밀리미터',
+  tolerance: '측설 허용오차',
+  toleranceOwner: '작업을 만든 사람이나 책임자가 바꿀 수 있습니다.',
 };
 
 export const lineStake = {
@@ -109,8 +112,10 @@ export const lineStake = {
   to: '종점',
   samePlace: '다른 위치의 점을 선택하세요',
   reverse: '시점과 종점 바꾸기',
-  parallel: '평행선 측설',
+  parallel: '평행 이격',
   along: '선상 거리',
+  parallelTitle: '평행선 측설',
+  goOn: '선을 따라 계속',
 };
 
 export const road = {
@@ -122,9 +127,7 @@ export const road = {
     left: '좌 {{metres}}',
     right: '우 {{metres}}',
   },
-  offsetHint: '우측은 양수, 좌측은 음수',
-  leftOffset: '좌측 이격',
-  rightOffset: '우측 이격',
+  offsetHint: '좌측은 음수',
   interval: '측점 간격',
   withKeyPoints: '주요점 포함',
   withKeyPointsDetail: '곡선의 시점과 종점',
@@ -144,7 +147,7 @@ export const road = {
     across: '좌·중심·우 먼저',
   },
   design: '계획고 {{elev}}',
-  designAtCentre: '중심 계획고 {{elev}}',
+  designAtCentre: '중심고 {{elev}}',
   youAreAt: '현재 위치',
   beyond: {
     start: '시점 {{metres}} m 전',
@@ -169,6 +172,7 @@ export const road = {
     IP: '절점',
     EQ: '파정',
   },
+  staked: '측설 완료',
 };
 
 export const crossSection = {
@@ -181,7 +185,6 @@ export const crossSection = {
   plot: '횡단면도',
   showPlan: '평면도 보기',
   showPlot: '횡단면 보기',
-  emptyPlot: '측정하는 대로 횡단면이 여기에 그려집니다.',
   points_other: '{{count}}점',
   toDo: '미측정 ({{total}})',
   measured: '완료 ({{total}})',
@@ -190,12 +193,12 @@ export const crossSection = {
   measureHere: '이 횡단 측정',
   farTitle: '횡단선에서 {{metres}} m 벗어남',
   farMessage: '{{current}}보다 {{nearest}}에 더 가깝습니다. 어느 횡단의 점입니까?',
+  short: '횡단측량',
 };
 
 export const alignment = {
   title: '선형',
   one: '선형',
-  new: '새 선형',
   add: '선형 추가',
   emptyTitle: '아직 선형이 없습니다',
   emptyMessage: '도로 중심선을 가져오거나, 직접 입력하거나, 두 점을 이어 만드세요.',
@@ -211,14 +214,12 @@ export const alignment = {
   useLine: '이 선 사용',
   importTitle: '선형 가져오기',
   chooseFile: '파일 선택',
-  reading: '파일을 읽는 중',
   import_other: '선형 {{count}}개 가져오기',
   imported_other: '선형 {{count}}개를 가져왔습니다',
   include: '이 선형 가져오기',
   onlyThis: '이 선형만',
   leftOut: '제외',
   ofTotal: '선형 {{number}} / {{total}}',
-  refused: '{{name}}은(는) 가져올 수 없습니다',
   axes: '파일의 첫 번째 좌표',
   saved: '선형을 저장했습니다',
   deleted: '선형을 삭제했습니다',
@@ -279,6 +280,11 @@ export const alignment = {
     decimalAzimuth:
       '방위각을 십진 도({{angle}})로 읽었습니다. DDD.MMSS 형식이라면 열 제목을 “방위각(도분초)”로 바꾸세요.',
   },
+  switch: '선형 바꾸기',
+  details: '이름·시점 측점·좌표계',
+  drawings: '도면',
+  severalProfiles: '이 선형에는 종단이 {{total}}개 있습니다. 측설할 종단을 선택하세요.',
+  refused_other: '선형 {{count}}개는 가져올 수 없습니다',
 };
 
 export const ipTable = {

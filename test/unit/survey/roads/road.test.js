@@ -1,7 +1,8 @@
 import fc from 'fast-check';
-import {endOf, swapAxes} from '../../../../src/survey/roads/elements.js';
+import {endOf} from '../../../../src/survey/roads/elements.js';
 import {findFaults} from '../../../../src/survey/roads/findings.js';
 import {alignmentFromVertices, reverseVertices} from '../../../../src/survey/roads/polyline.js';
+import {withReading} from '../../../../src/survey/roads/reading.js';
 import {roadOf} from '../../../../src/survey/roads/road.js';
 import pointToStation from '../../../vectors/point-to-station.json';
 import stationToPoint from '../../../vectors/station-to-point.json';
@@ -141,13 +142,17 @@ test('gaps and kinks are found with their stations', () => {
   ]);
 });
 
-test('swapping the axes mirrors every point of the road', () => {
+test('a file read as millimetres with its axes swapped shrinks and mirrors every point', () => {
   const alignment = alignmentOf([line(20), spiral(40, null, 90), arc(50, 90)], {
     start: {n: 5, e: 9},
     azimuthRad: 1,
   });
   for (const station of [10, 45, 100]) {
     const {n, e} = plain(roadOf(alignment).pointAt(station));
-    expect(plain(roadOf(swapAxes(alignment)).pointAt(station))).toEqual({n: near(e), e: near(n)});
+    const road = roadOf(withReading(alignment, {crsId: null, swapped: true, metresPerUnit: 0.001}));
+    expect(plain(road.pointAt(station / 1000))).toEqual({
+      n: near(e / 1000, 5),
+      e: near(n / 1000, 5),
+    });
   }
 });

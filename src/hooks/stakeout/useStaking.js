@@ -1,0 +1,55 @@
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useStore} from 'zustand';
+import {useServices} from '../../context/ServicesContext.jsx';
+import {currentStake} from '../../survey/stakeout/stakes.js';
+import {spokenHeight} from '../../utils/describeStake.js';
+import {useAction} from '../useAction.js';
+import {useJob} from '../useJob.js';
+import {useShot} from '../useShot.js';
+import {useGuide} from './useGuide.js';
+import {useSpeech} from './useSpeech.js';
+
+/** What `currentStake` and `currentTarget` need. It is a new object whenever a point changes. */
+export const useStakeContext = () => {
+  const {session} = useServices();
+  const {job, frame} = useJob();
+  const version = useStore(session.state, (state) => state.version);
+  return useMemo(
+    () => ({frame, stakeTolM: job.stakeTolM, getPoint: (id) => session.points.get(id), version}),
+    [frame, job.stakeTolM, session, version],
+  );
+};
+
+/**
+ * Guidance to `aim(position)`, and the Stake button. `result` is the last stake, held for writing
+ * on the peg until `targetKey` changes or `resume` is called. `lineAt(target)` gives the stretch of
+ * a line that its stake record keeps.
+ */
+export const useStaking = ({kind, targetKey, pointName, code = '', aim, lineAt}) => {
+  const {t} = useTranslation();
+  const {stakeout} = useServices();
+  const say = useSpeech();
+  const shot = useShot();
+  const context = useStakeContext();
+  const [held, setHeld] = useState(null);
+  if (held && held.targetKey !== targetKey) setHeld(null);
+
+  const [stake, busy] = useAction(async () => {
+    let record;
+    const also = (point) => {
+      const target = aim(point);
+      const change = stakeout.stakeChange({kind, target, line: lineAt?.(target)}, point);
+      record = change.create;
+      return [change];
+    };
+    const name = await stakeout.stakedName(pointName);
+    if (!(await shot.take({name, code, kind: 'staked'}, {also}))) return;
+    setHeld({targetKey, record});
+    if (record.dH != null) say(spokenHeight(t, record.dH));
+  });
+
+  const result = held && currentStake(held.record, context);
+  const guide = useGuide(kind, aim, {quiet: busy || Boolean(result)});
+  return {guide, shot, stake, busy, result, resume: () => setHeld(null)};
+};

@@ -1,0 +1,34 @@
+import {useTranslation} from 'react-i18next';
+import {Banner, Button, Screen} from '../../components/index.js';
+import JobPlan from '../../components/plan/JobPlan.jsx';
+import {useChosenLine} from '../../hooks/roads/useChosenLine.js';
+import {useLineOverlays} from '../../hooks/roads/useRoadOverlay.js';
+
+const AlignmentFromDrawingScreen = ({navigation}) => {
+  const {t} = useTranslation();
+  const {line, takeEntity, reverse} = useChosenLine();
+  const overlays = useLineOverlays(line);
+  return (
+    <Screen
+      title={t('alignment.fromDrawing')}
+      subtitle={line?.name}
+      scroll={false}
+      actions={[line && {icon: 'swap-horizontal', label: t('lineStake.reverse'), onPress: reverse}]}
+      footer={
+        <Button
+          title={t('alignment.useLine')}
+          disabled={!line}
+          onPress={() => navigation.replace('Alignment', {alignment: line})}
+        />
+      }>
+      <Banner
+        flush
+        message={t('alignment.fromDrawingDetail')}
+        action={{label: t('alignment.drawings'), onPress: () => navigation.navigate('Drawings')}}
+      />
+      <JobPlan overlays={overlays} onPick={({entity}) => entity && takeEntity(entity)} />
+    </Screen>
+  );
+};
+
+export default AlignmentFromDrawingScreen;

@@ -1,0 +1,93 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button, EmptyState, List, ListRow, MenuModal, Screen} from '../../components/index.js';
+import TwoPointsModal from '../../components/roads/TwoPointsModal.jsx';
+import {usePickAlignmentFile} from '../../hooks/roads/useAlignmentImport.js';
+import {useAlignments} from '../../hooks/roads/useAlignments.js';
+import {useChosenLine} from '../../hooks/roads/useChosenLine.js';
+import {useStationStyle} from '../../hooks/roads/useStationStyle.js';
+import {useAccess} from '../../hooks/useAccess.js';
+import {useJob} from '../../hooks/useJob.js';
+import {keyedCrsId} from '../../survey/frame/index.js';
+import {newAlignment} from '../../survey/roads/elements.js';
+import {roadOf} from '../../survey/roads/road.js';
+import {stationLabel} from '../../survey/roads/stationText.js';
+import {joinParts} from '../../utils/format.js';
+
+const AlignmentsScreen = ({navigation, route}) => {
+  const {t} = useTranslation();
+  const {job, frame} = useJob();
+  const {canAdd} = useAccess(job.projectId);
+  const {alignments, loaded} = useAlignments();
+  const [style] = useStationStyle();
+  const pickFile = usePickAlignmentFile();
+  const {takePoints} = useChosenLine();
+  const [modal, setModal] = useState(route.params?.adding && canAdd ? 'menu' : null);
+  const close = () => setModal(null);
+  const edit = (alignment) => alignment && navigation.navigate('Alignment', {alignment});
+
+  const source = (name, icon, onPress) => ({
+    icon,
+    label: t(`alignment.${name}`),
+    detail: t(`alignment.${name}Detail`),
+    onPress,
+  });
+  const name = `${t('alignment.one')} ${alignments.length + 1}`;
+  const sources = [
+    source(
+      'fromFile',
+      'document-text',
+      async () => (await pickFile()) && navigation.navigate('AlignmentImport'),
+    ),
+    source('fromIps', 'keypad', () =>
+      edit(newAlignment({name, crsId: keyedCrsId(frame), ips: []})),
+    ),
+    source('fromDrawing', 'map', () => navigation.navigate('AlignmentFromDrawing')),
+    source('fromPoints', 'analytics', () => setModal('points')),
+  ];
+
+  const renderRow = (alignment) => {
+    const road = roadOf(alignment);
+    const range = [road.start, road.end].map((station) => stationLabel(road, station, style));
+    const subtitle = joinParts(
+      range.join(' – '),
+      alignment.profile.length > 1 && t('alignment.table.profile'),
+    );
+    return (
+      <ListRow
+        icon="trail-sign"
+        title={alignment.name}
+        subtitle={subtitle}
+        onPress={() => edit(alignment)}
+      />
+    );
+  };
+
+  return (
+    <Screen
+      title={t('alignment.title')}
+      scroll={false}
+      footer={
+        canAdd && <Button icon="add" title={t('alignment.add')} onPress={() => setModal('menu')} />
+      }>
+      <List
+        items={alignments}
+        loading={!loaded}
+        renderRow={renderRow}
+        empty={
+          <EmptyState
+            icon="trail-sign"
+            title={t('alignment.emptyTitle')}
+            message={t('alignment.emptyMessage')}
+          />
+        }
+      />
+      {modal === 'menu' && <MenuModal title={t('alignment.add')} items={sources} onClose={close} />}
+      {modal === 'points' && (
+        <TwoPointsModal onChoose={(from, to) => takePoints(from, to).then(edit)} onClose={close} />
+      )}
+    </Screen>
+  );
+};
+
+export default AlignmentsScreen;

@@ -27,7 +27,7 @@ module.exports = {
   plugins: ['import'],
   env: {es2022: true},
   parserOptions: {ecmaVersion: 'latest', sourceType: 'module', ecmaFeatures: {jsx: true}},
-  ignorePatterns: ['android/', 'build/', '.cache/'],
+  ignorePatterns: ['/android/', 'build/', '.cache/'],
   settings: {'import/extensions': ['.js', '.jsx'], 'import/ignore': ['node_modules']},
   rules: {
     curly: ['error', 'multi-line'],

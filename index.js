@@ -1,5 +1,6 @@
 import 'react-native-get-random-values';
 import 'text-encoding-polyfill';
+import 'intl-pluralrules';
 import {AppRegistry} from 'react-native';
 import App from './App.jsx';
 import app from './app.json';

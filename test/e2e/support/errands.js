@@ -31,7 +31,7 @@ export const errandsOf = (phone, sim) => {
     await tap('New project');
     await fill({'Project name': name});
     await tap('Create');
-    await tapRow(name);
+    await control('tab', /^Jobs/).waitFor();
   };
 
   /** From a list of jobs to the new job's menu. */

@@ -27,11 +27,12 @@ export const errandsOf = (phone, sim) => {
   };
 
   /** From Projects to the new project. */
-  const createProject = async (name = 'Riverside') => {
+  const createProject = async (name = 'Riverside', crsId = DEFAULT_CRS_ID) => {
     await tap('New project');
     await fill({'Project name': name});
+    await chooseCrs(crsId);
     await tap('Create');
-    await control('tab', /^Jobs/).waitFor();
+    await tapRow(name);
   };
 
   /** From a list of jobs to the new job's menu. */

@@ -14,7 +14,7 @@ const FitCard = ({fit: {params, maxResidualM}}) => {
     <Card>
       <Stack gap="sm">
         <Row equal>
-          {figure('scale', formatFixed(params.scale, 7))}
+          {figure('scale', formatFixed(params.scale, 6))}
           {figure('rotation', formatDms(toDegrees(params.rotationRad), 1))}
         </Row>
         <Row equal>

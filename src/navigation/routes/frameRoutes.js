@@ -1,3 +1,4 @@
+import CalculationsScreen from '../../screens/calculations/CalculationsScreen.jsx';
 import CorrectPointsScreen from '../../screens/frames/CorrectPointsScreen.jsx';
 import GeoidsScreen from '../../screens/frames/GeoidsScreen.jsx';
 import JobEditorScreen from '../../screens/frames/JobEditorScreen.jsx';
@@ -6,6 +7,7 @@ import MeasurePairScreen from '../../screens/frames/MeasurePairScreen.jsx';
 import RecalculateScreen from '../../screens/frames/RecalculateScreen.jsx';
 
 export const frameRoutes = {
+  Calculations: CalculationsScreen,
   CorrectPoints: CorrectPointsScreen,
   Geoids: GeoidsScreen,
   JobEditor: JobEditorScreen,

@@ -1,21 +1,18 @@
-import {SHAPE_SIZE, TYPE_NAMES, VERTEX_SIZE} from '../../survey/drawing/model.js';
+import {SHAPE, SHAPE_SIZE, TYPE_NAMES, VERTEX_SIZE} from '../../survey/drawing/model.js';
 import {Problem} from '../../survey/problem.js';
-import {MAX_COORDINATE, MAX_VERTICES} from './limits.js';
-
-/** Below this a bulge is rounding noise: it bends a kilometre by less than 0.05 mm. */
-const LEAST_BULGE = 1e-7;
+import {MAX_VERTICES} from './limits.js';
 
 const grown = (array, needed) => {
-  const larger = new array.constructor(Math.ceil(needed * 1.5));
+  const larger = new array.constructor(needed * 2);
   larger.set(array);
   return larger;
 };
 
-/** The arrays of a drawing while they fill. */
-export const createBuilder = () => ({
-  shapes: new Int32Array(0),
+/** The arrays of a drawing while they fill. They start with what most files of that size need. */
+export const createBuilder = (fileBytes) => ({
+  shapes: new Int32Array(fileBytes >> 5),
   shapesEnd: 0,
-  vertices: new Float64Array(0),
+  vertices: new Float64Array(fileBytes >> 4),
   verticesEnd: 0,
   texts: [],
   textLayouts: [],
@@ -34,36 +31,30 @@ export const copyBuilder = (builder) => ({
 
 export const countSkipped = ({skipped}, type) => skipped.set(type, (skipped.get(type) ?? 0) + 1);
 
-const writeVertices = (builder, values) => {
-  const end = builder.verticesEnd + values.length;
-  if (end > MAX_VERTICES * VERTEX_SIZE) throw new Problem('dxf.tooDetailed');
-  if (end > builder.vertices.length) builder.vertices = grown(builder.vertices, end);
-  const {vertices, verticesEnd} = builder;
-  vertices.set(values, verticesEnd);
-  for (let i = verticesEnd; i < end; i += VERTEX_SIZE) {
-    const x = vertices[i];
-    const y = vertices[i + 1];
-    const z = vertices[i + 2];
-    const bulge = vertices[i + 3];
-    if (!(x * x + y * y + z * z + bulge * bulge < MAX_COORDINATE * MAX_COORDINATE)) return false;
-    if (bulge !== 0 && Math.abs(bulge) < LEAST_BULGE) vertices[i + 3] = 0;
-  }
-  builder.verticesEnd = end;
-  return end > verticesEnd;
-};
-
 /** Adds a shape and returns true, or counts it as skipped where its numbers are not sound. */
 export const addShape = (builder, type, values, flags, layer, colour, text = -1) => {
-  const first = builder.verticesEnd / VERTEX_SIZE;
-  if (!writeVertices(builder, values)) {
+  if (values.length === 0 || values.includes(NaN)) {
     countSkipped(builder, TYPE_NAMES[type]);
     return false;
   }
-  const at = builder.shapesEnd;
+  const {shapesEnd: row, verticesEnd: start} = builder;
+  const end = start + values.length;
+  if (end > MAX_VERTICES * VERTEX_SIZE) throw new Problem('dxf.tooDetailed');
+  if (end > builder.vertices.length) builder.vertices = grown(builder.vertices, end);
+  builder.vertices.set(values, start);
+  builder.verticesEnd = end;
+
   builder.shapesEnd += SHAPE_SIZE;
   if (builder.shapesEnd > builder.shapes.length) {
     builder.shapes = grown(builder.shapes, builder.shapesEnd);
   }
-  builder.shapes.set([first, values.length / VERTEX_SIZE, type, flags, layer, colour, text], at);
+  const {shapes} = builder;
+  shapes[row + SHAPE.first] = start / VERTEX_SIZE;
+  shapes[row + SHAPE.count] = values.length / VERTEX_SIZE;
+  shapes[row + SHAPE.type] = type;
+  shapes[row + SHAPE.flags] = flags;
+  shapes[row + SHAPE.layer] = layer;
+  shapes[row + SHAPE.colour] = colour;
+  shapes[row + SHAPE.text] = text;
   return true;
 };

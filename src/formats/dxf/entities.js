@@ -1,6 +1,6 @@
 import {alignment, TYPE} from '../../survey/drawing/model.js';
 import {toRadians, wrapAzimuth} from '../../survey/plane.js';
-import {toNumber, valuesOf} from './records.js';
+import {EMBEDDED, toNumber} from './records.js';
 import {splineFromControls, splineThrough} from './splines.js';
 import {cross, lengthOf, objectSystem, scaled, turn, unit} from './transform.js';
 
@@ -40,26 +40,40 @@ const sweepBetween = (startRad, endRad) => {
 
 const readLine = (record) => {
   const {number} = record;
-  const z0 = heightOf(record, 30);
-  const z1 = heightOf(record, 31);
-  const vertices = [number(10), number(20), z0, 0, number(11), number(21), z1, 0];
+  const z = number(38);
+  const vertices = [
+    number(10),
+    number(20),
+    number(30, z),
+    0,
+    number(11),
+    number(21),
+    number(31, z),
+    0,
+  ];
   return path(TYPE.LINE, vertices, false, null);
 };
 
 const readPoint = (record) =>
   path(TYPE.POINT, [record.number(10), record.number(20), heightOf(record), 0], false, null);
 
+/** A smaller bulge is rounding noise: it bends a kilometre by less than 0.05 mm. */
+export const bulgeOf = (value) => (Math.abs(value) < 1e-7 ? 0 : value);
+
 const readLightPolyline = (record) => {
-  const {tags} = record;
+  const {tags, first, count, codes} = record.raw();
   const z = record.number(38);
   const vertices = [];
   let end = 0;
-  for (let i = 0; i < tags.length; i += 2) {
-    const code = tags[i];
-    if (code === 10) end = vertices.push(toNumber(tags[i + 1]), 0, z, 0);
-    else if (end === 0) continue;
-    else if (code === 20) vertices[end - 3] = toNumber(tags[i + 1]);
-    else if (code === 42) vertices[end - 1] = toNumber(tags[i + 1]);
+  for (let i = 0; i < count; i += 1) {
+    const code = codes[i];
+    if (code === 10) {
+      const x = toNumber(tags[first + 2 * i]);
+      const y = i + 1 < count && codes[i + 1] === 20 ? toNumber(tags[first + 2 * ++i]) : NaN;
+      end = vertices.push(x, y, z, 0);
+    } else if (code === 42 && end > 0) {
+      vertices[end - 1] = bulgeOf(toNumber(tags[first + 2 * i]));
+    }
   }
   return path(TYPE.LWPOLYLINE, vertices, (record.number(70) & 1) === 1, systemOf(record));
 };
@@ -82,7 +96,7 @@ const readArc = (record) => {
   const vertices = [];
   for (let i = 0; i <= pieces; i += 1) {
     const angle = startRad + (sweepRad * i) / pieces;
-    const bulge = i < pieces ? Math.tan(sweepRad / pieces / 4) : 0;
+    const bulge = i < pieces ? bulgeOf(Math.tan(sweepRad / pieces / 4)) : 0;
     vertices.push(x + radius * Math.cos(angle), y + radius * Math.sin(angle), z, bulge);
   }
   return path(TYPE.ARC, vertices, false, systemOf(record));
@@ -109,7 +123,7 @@ const readEllipse = (record) => {
 };
 
 const readSpline = (record) => {
-  const numbers = (code) => valuesOf(record.tags, code).map(toNumber);
+  const numbers = (code) => record.all(code).map(toNumber);
   const points = (code) => {
     const [ys, zs] = [numbers(code + 10), numbers(code + 20)];
     return numbers(code).map((x, i) => [x, ys[i] ?? NaN, zs[i] ?? 0]);
@@ -130,9 +144,10 @@ const readSpline = (record) => {
   return spline && {form: 'spline', type: TYPE.SPLINE, spline};
 };
 
-const longText = (tags) =>
-  valuesOf(tags, 3)
-    .concat(valuesOf(tags, 1))
+const longText = (record, shift = 0) =>
+  record
+    .all(shift + 3)
+    .concat(record.all(shift + 1))
     .map((piece) => piece.replaceAll('\r', ''))
     .join('');
 
@@ -167,7 +182,7 @@ const readParagraph = (record) => {
   return {
     form: 'text',
     type: TYPE.MTEXT,
-    raw: longText(record.tags),
+    raw: longText(record),
     at: pointAt(record, 10),
     direction: record.has(11)
       ? pointAt(record, 11)
@@ -181,7 +196,7 @@ const readParagraph = (record) => {
 /** An attribute of several lines carries them in an embedded MTEXT. */
 export const readAttribute = (record) => {
   const text = readText(record, 74);
-  const lines = record.embedded && longText(record.embedded);
+  const lines = record.has(EMBEDDED + 1) && longText(record, EMBEDDED);
   return lines ? {...text, type: TYPE.MTEXT, raw: lines} : text;
 };
 

@@ -8,3 +8,6 @@ export const MAX_BLOCK_DEPTH = 32;
 
 /** A thousand times the Earth's girth in millimetres. Anything further out is damage. */
 export const MAX_COORDINATE = 4e13;
+
+/** NaN stands for any number that cannot be right, and gets its entity skipped. */
+export const soundOrNaN = (number) => (Math.abs(number) < MAX_COORDINATE ? number : NaN);

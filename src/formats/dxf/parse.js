@@ -32,9 +32,11 @@ const createTables = ({layers}) => {
   };
 };
 
-const readHeader = ({header}, tags) => {
-  for (let i = 0; i + 3 < tags.length; i += 2) {
-    if (tags[i] === 9) header.set(nameKey(tags[i + 1]), nameKey(String(tags[i + 3])));
+const readHeader = ({header}, record) => {
+  const {tags, first, count, codes} = record.raw();
+  const valueAt = (i) => nameKey(String(tags[first + 2 * i]));
+  for (let i = 0; i + 1 < count; i += 1) {
+    if (codes[i] === 9) header.set(valueAt(i), valueAt(i + 1));
   }
 };
 
@@ -105,9 +107,9 @@ const createSectionReader = (parsed) => {
     section = null;
     if (type === 'EOF') finished.add('ENTITIES');
     if (type === 'SECTION') {
-      name = nameKey(String(record.tags[1] ?? ''));
+      name = nameKey(record.all(2)[0] ?? '');
       section = SECTIONS.get(name)?.(parsed, tables);
-      if (name === 'HEADER') readHeader(parsed, record.tags);
+      if (name === 'HEADER') readHeader(parsed, record);
     }
     return type === 'EOF' || finished.size === SECTIONS.size;
   };
@@ -127,13 +129,17 @@ const createSectionReader = (parsed) => {
 export function* parseDxf(bytes) {
   if (bytes.length > MAX_DXF_BYTES) throw new Problem('dxf.tooLarge', {limit: MAX_DXF_MEGABYTES});
   const markedUtf8 = UTF8_MARK.every((byte, i) => bytes[i] === byte);
-  const parsed = {header: new Map(), markedUtf8, layers: [], builder: createBuilder(), waiting: []};
+  const parsed = {
+    header: new Map(),
+    markedUtf8,
+    layers: [],
+    builder: createBuilder(bytes.length),
+    waiting: [],
+  };
   const sections = createSectionReader(parsed);
   const read = createRecordReader(sections.add);
-  const batches = isBinaryDxf(bytes)
-    ? binaryTags(bytes)
-    : textTags(bytes.subarray(markedUtf8 ? UTF8_MARK.length : 0));
-  for (const {tags, progress} of batches) {
+  const batches = isBinaryDxf(bytes) ? binaryTags : textTags;
+  for (const {tags, progress} of batches(bytes.subarray(markedUtf8 ? UTF8_MARK.length : 0))) {
     if (read(tags)) break;
     yield progress;
   }

@@ -4,7 +4,7 @@ import {Problem} from '../../survey/problem.js';
 import {countSkipped} from './builder.js';
 import {BY_BLOCK, BY_LAYER} from './colours.js';
 import {path} from './entities.js';
-import {MAX_BLOCK_DEPTH, MAX_VERTICES} from './limits.js';
+import {MAX_BLOCK_DEPTH, MAX_VERTICES, soundOrNaN} from './limits.js';
 import {placePath, placeText, toleranceBefore} from './shapes.js';
 import {traceSpline} from './splines.js';
 import {added, compose, lengthOf, move, scaled} from './transform.js';
@@ -39,7 +39,7 @@ export const weighItems = (items) => {
 };
 
 const curveThrough = (type, points, closed) => {
-  const values = points.flatMap((point) => [point[0], point[1], point[2], 0]);
+  const values = points.flatMap((point) => [point[0], point[1], point[2], 0]).map(soundOrNaN);
   return {...path(type, values, closed, null), traced: true};
 };
 

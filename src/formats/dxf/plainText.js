@@ -20,14 +20,12 @@ const character = (_, unicode, page, pair, decimal, symbol) => {
   return decodeText(Uint8Array.of(code >> 8, code & 255), ESCAPED_CODE_PAGES[page]);
 };
 
-const unformatted = (_, literal, stacked, gap) =>
-  literal ??
-  stacked
-    ?.split(/\^ ?|[/#]/)
-    .filter(Boolean)
-    .join('/') ??
-  BREAKS[gap] ??
-  '';
+const unformatted = (_, literal, stacked, gap, offset, text) => {
+  if (stacked === undefined) return literal ?? BREAKS[gap] ?? '';
+  const parts = stacked.split(/\^ ?|[/#]/).filter(Boolean);
+  // Without a space, 1½ would read as 11/2.
+  return (parts.length > 1 && text[offset - 1] !== ' ' ? ' ' : '') + parts.join('/');
+};
 
 /** A TEXT value or a name, as it reads on the drawing. */
 export const plainLine = (text) =>

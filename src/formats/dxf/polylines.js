@@ -1,5 +1,5 @@
 import {TYPE, VERTEX_SIZE} from '../../survey/drawing/model.js';
-import {heightOf, path, systemOf} from './entities.js';
+import {bulgeOf, heightOf, path, systemOf} from './entities.js';
 
 // The flags of a POLYLINE.
 const CLOSED = 1;
@@ -52,7 +52,12 @@ export const startPolyline = (header) => {
     if ((role & (OF_FACE_MESH | MESH_CORNER)) === OF_FACE_MESH) {
       faces.push(FACE_CORNER_CODES.map((code) => Math.abs(number(code)) - 1).filter((i) => i >= 0));
     } else {
-      vertices.push(number(10), number(20), elevation || number(30), isFlat ? number(42) : 0);
+      vertices.push(
+        number(10),
+        number(20),
+        elevation || number(30),
+        isFlat ? bulgeOf(number(42)) : 0,
+      );
     }
   };
 

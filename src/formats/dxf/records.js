@@ -1,83 +1,136 @@
 import {Problem} from '../../survey/problem.js';
+import {MAX_COORDINATE, soundOrNaN} from './limits.js';
 
-const LAST_USEFUL_CODE = 420;
-const EMBEDDED_OBJECT = 101;
+const EMBEDDED_MARK = 101;
+/** Added to the codes of an embedded object, which would otherwise pass for its owner's. */
+export const EMBEDDED = 500;
+const CODE_COUNT = 1000;
+const MAX_LAYOUTS = 256;
 
-/** Records in which a code can repeat, so that the order of their tags matters. */
-const ORDERED = new Set(['SECTION', 'LWPOLYLINE', 'SPLINE', 'MTEXT']);
+/** Some exporters write a decimal comma. A blank is no number, though JavaScript makes it 0. */
+const unusualNumber = (value) => {
+  const text = String(value).trim();
+  return text ? soundOrNaN(Number(text.replace(',', '.'))) : NaN;
+};
 
-/** Some exporters write numbers in the computer's language, with a decimal comma. */
 export const toNumber = (value) => {
   const number = +value;
-  return number >= -Infinity ? number : +String(value).replace(',', '.');
+  if (number === 0 && (value === 0 || value[0] === '0')) return 0;
+  return number && number < MAX_COORDINATE && -number < MAX_COORDINATE
+    ? number
+    : unusualNumber(value);
+};
+
+/**
+ * The tags that the last record of a type had: how each code was spelled, its number, and where
+ * each code came first. The next record of that type mostly has the same, and comparing is the
+ * only work per tag that a phone, with no JIT, can afford a million times.
+ */
+const createLayout = (name) => ({
+  type: name.trim().toUpperCase(),
+  spellings: [null],
+  codes: [],
+  slots: new Int32Array(CODE_COUNT),
+});
+
+const learnTag = ({spellings, codes, slots}, place, spelling, given) => {
+  const isEmbedded = slots[EMBEDDED_MARK] < place && codes[slots[EMBEDDED_MARK]] === EMBEDDED_MARK;
+  const code = isEmbedded ? given + EMBEDDED : given;
+  if (slots[code] >= place || codes[slots[code]] !== code) slots[code] = place;
+  codes[place] = code;
+  spellings[place] = spelling;
+  spellings[place + 1] = null;
+};
+
+/**
+ * One record at a time, as a window on its tags. `number` and `text` give the first value with a
+ * code, `all` gives every one, and `raw` gives tag i as `codes[i]` and `tags[first + 2 * i]`.
+ */
+const createRecord = () => {
+  let [tags, first, count, codes, slots] = [];
+
+  const has = (code) => slots[code] < count && codes[slots[code]] === code;
+
+  const record = {
+    type: '',
+    has,
+    text: (code) => (has(code) ? tags[first + 2 * slots[code]] : ''),
+    number: (code, fallback) => {
+      const slot = slots[code];
+      return slot < count && codes[slot] === code
+        ? toNumber(tags[first + 2 * slot])
+        : (fallback ?? 0);
+    },
+    all: (code) =>
+      codes.slice(0, count).flatMap((other, i) => (other === code ? tags[first + 2 * i] : [])),
+    raw: () => ({tags, first, count, codes}),
+    moveTo: (layout, allTags, start, size) => {
+      record.type = layout.type;
+      codes = layout.codes;
+      slots = layout.slots;
+      tags = allTags;
+      first = start + 1;
+      count = size;
+    },
+  };
+  return record;
 };
 
 /**
  * Groups tags into records, each of which starts at a code 0, and hands them to `onRecord` until
- * it returns true. One record object serves them all, since a file holds some 200,000:
- *   type            such as `LINE`
- *   number, text    the last value with a code
- *   tags, embedded  `[code, value…]` in order, for ORDERED types and for an embedded object
- * Returns a function that takes the next batch of tags and says whether reading is over.
+ * it returns true. Returns a function that takes the next batch and says whether reading is over.
  */
 export const createRecordReader = (onRecord) => {
-  const values = new Array(LAST_USEFUL_CODE + 1).fill('');
-  const owners = new Int32Array(LAST_USEFUL_CODE + 1);
-  let serial = 1;
-  let linesBefore = 0;
-  let leftOver = [];
+  const record = createRecord();
+  const layouts = new Map();
+  // The record that is open between two batches: its tags so far, and how many are matched.
+  const open = {layout: createLayout(''), tags: [], place: 0, line: 1};
 
-  const record = {
-    type: '',
-    tags: null,
-    embedded: null,
-    has: (code) => owners[code] === serial,
-    text: (code) => (owners[code] === serial ? values[code] : ''),
-    number: (code, fallback = 0) => (owners[code] === serial ? toNumber(values[code]) : fallback),
+  const addLayout = (name) => {
+    if (layouts.size === MAX_LAYOUTS) layouts.clear();
+    return layouts.set(name, createLayout(name)).get(name);
   };
 
-  const begin = (type) => {
-    serial += 1;
-    record.type = type;
-    record.tags = ORDERED.has(type) ? [] : null;
-    record.embedded = null;
+  const joined = (batch) => {
+    if (open.tags.length <= batch.length) return open.tags.concat(batch);
+    batch.forEach((tag) => open.tags.push(tag));
+    return open.tags;
   };
 
   return (batch) => {
-    const tags = leftOver.length > 0 ? leftOver.concat(batch) : batch;
-    const last = tags.length - 1;
-    let i = 0;
-    for (; i < last; i += 2) {
+    const tags = joined(batch);
+    let {layout, place} = open;
+    let start = 0;
+    for (let i = 2 * place; ; i += 2) {
+      const {spellings} = layout;
+      for (; tags[i] === spellings[place]; i += 2) place += 1;
+      if (i + 1 >= tags.length) break;
+
       const code = +tags[i];
       if (code > 0) {
-        if (code > LAST_USEFUL_CODE) continue;
-        if (record.embedded !== null) record.embedded.push(code, tags[i + 1]);
-        else if (code === EMBEDDED_OBJECT) record.embedded = [];
-        else {
-          owners[code] = serial;
-          values[code] = tags[i + 1];
-          if (record.tags !== null) record.tags.push(code, tags[i + 1]);
-        }
+        learnTag(layout, place++, tags[i], code);
       } else if (code !== 0) {
-        throw new Problem('dxf.damaged', {line: linesBefore + i + 1});
+        throw new Problem('dxf.damaged', {line: open.line + i});
       } else if (tags[i] !== 0 && !tags[i].includes('0')) {
-        // A blank line where a code belongs.
-        i -= 1;
+        // Blank lines where a code belongs.
+        let end = i + 1;
+        while (tags[end]?.trim() === '') end += 1;
+        open.line += tags.splice(i, end - i).length;
+        i -= 2;
       } else {
+        record.moveTo(layout, tags, start, place);
         if (onRecord(record)) return true;
-        begin(tags[i + 1].trim().toUpperCase());
-        // These have no tags to wait for, and a file may stop at either.
-        if (record.type === 'ENDSEC' || record.type === 'EOF') {
-          if (onRecord(record)) return true;
-          begin('');
-        }
+        layout = layouts.get(tags[i + 1]) ?? addLayout(tags[i + 1]);
+        start = i + 2;
+        place = 0;
       }
     }
-    linesBefore += i;
-    leftOver = tags.slice(i);
-    return false;
+    Object.assign(open, {layout, place, line: open.line + start});
+    open.tags = start > 0 ? tags.slice(start) : tags;
+
+    // These have no tags to wait for, and a file may stop at either.
+    if (layout.type !== 'ENDSEC' && layout.type !== 'EOF') return false;
+    record.moveTo(layout, tags, start, 0);
+    return onRecord(record);
   };
 };
-
-/** Every value with this code in `[code, value…]`, in order. */
-export const valuesOf = (tags, code) => tags.filter((_, i) => i % 2 === 1 && tags[i - 1] === code);

@@ -2,7 +2,7 @@ import {traceSegment} from '../../survey/drawing/arcs.js';
 import {CLOSED, segmentsOf, TRACED, VERTEX_SIZE} from '../../survey/drawing/model.js';
 import {Problem} from '../../survey/problem.js';
 import {addShape} from './builder.js';
-import {MAX_VERTICES} from './limits.js';
+import {MAX_VERTICES, soundOrNaN} from './limits.js';
 import {circleSense, compose, lengthOf, move, turn} from './transform.js';
 
 // A placement says where entities land: `{builder, transform, flags, tolerance}`.
@@ -13,7 +13,8 @@ const moved = (values, transform, sense) => {
   const result = [];
   for (let i = 0; i < values.length; i += VERTEX_SIZE) {
     const point = move(transform, [values[i], values[i + 1], values[i + 2]]);
-    result.push(point[0], point[1], point[2], values[i + 3] * sense || 0);
+    const bulge = values[i + 3] && values[i + 3] * sense;
+    result.push(soundOrNaN(point[0]), soundOrNaN(point[1]), soundOrNaN(point[2]), bulge);
   }
   return result;
 };
@@ -33,7 +34,9 @@ const withArcsTraced = ({vertices: values, closed}, tolerance) => {
 
 /** The tolerance to trace with before a transform, for `tolerance` to hold after it. */
 export const toleranceBefore = (transform, tolerance) =>
-  transform ? tolerance / Math.max(lengthOf(transform.x), lengthOf(transform.y)) : tolerance;
+  transform
+    ? tolerance / Math.max(lengthOf(transform.x), lengthOf(transform.y), lengthOf(transform.z))
+    : tolerance;
 
 /** Arcs stay exact unless the transform tilts or squashes them. */
 export const placePath = (placement, entity, layer, colour) => {
@@ -42,7 +45,7 @@ export const placePath = (placement, entity, layer, colour) => {
   let values = entity.vertices;
   if (transform) {
     const sense = circleSense(transform);
-    if (sense === 0 && hasArcs(values)) {
+    if (sense === 0 && hasArcs(values) && !values.includes(NaN)) {
       values = withArcsTraced(entity, toleranceBefore(transform, placement.tolerance));
       flags |= TRACED;
     }
@@ -54,8 +57,8 @@ export const placePath = (placement, entity, layer, colour) => {
 export const placeText = ({builder, transform: outer, flags}, entity, layer, colour) => {
   const transform = compose(outer, entity.system);
   const {direction, type} = entity;
-  const at = move(transform, entity.at);
-  const anchor = [at[0], at[1], at[2], 0];
+  const at = [entity.at[0], entity.at[1], entity.at[2], 0];
+  const anchor = transform ? moved(at, transform, 1) : at;
   if (!addShape(builder, type, anchor, flags, layer, colour, builder.texts.length)) return;
   const along = turn(transform, direction);
   const upright = [-direction[1], direction[0], 0];

@@ -1,6 +1,6 @@
 import {strFromU8} from 'fflate';
 
-const CHUNK_BYTES = 32_768;
+const CHUNK_BYTES = 8192;
 const LINE_FEED = 10;
 
 /**

@@ -1,7 +1,6 @@
 import {
   Circle,
   Dxfier,
-  DxfWriter,
   Insert,
   Line,
   LWPolyline,
@@ -9,19 +8,16 @@ import {
   Polyline,
   PolylineFlags,
   Text,
-  Units,
 } from '@tarikjabiri/dxf';
 import {Buffer} from 'buffer';
-import {emptyBounds, extend, isEmpty} from '../../survey/plan/bounds.js';
+import {emptyBounds, extend} from '../../survey/plan/bounds.js';
 import {formatMetres} from '../../utils/format.js';
 import {nearestColourIndex} from './colours.js';
-import {CODE_PAGE, encodeDxfText, safeName, safeText} from './safeText.js';
+import {createDocument, textAroundEntities} from './document.js';
+import {encodeDxfText, safeName, safeText} from './safeText.js';
 
 const DEFAULT_COLOUR = 7;
-/** Every Windows has it, and it has Hangul, which CAD's default font shows as question marks. */
-const FONT = 'malgun.ttf';
 const LINES_PER_CHUNK = 8192;
-const ENTITIES_START = '\n0\nSECTION\n2\nENTITIES\n';
 
 const COLUMNS = {left: 0, centre: 1, right: 2};
 const ROWS = {baseline: 0, middle: 2, top: 3};
@@ -83,30 +79,13 @@ const createLayerTable = (document) => {
   };
 };
 
-/** The file without its entities. Two points at the corners make CAD open it on the work. */
-const frameText = (document, bounds) => {
-  if (!isEmpty(bounds)) {
-    const margin = 1 + (bounds.maxE - bounds.minE) / 4;
-    document.addPoint(bounds.minE, bounds.minN - margin, 0);
-    document.addPoint(bounds.maxE, bounds.maxN + margin, 0);
-    document.setVariable('$EXTMIN', {10: bounds.minE, 20: bounds.minN, 30: 0});
-    document.setVariable('$EXTMAX', {10: bounds.maxE, 20: bounds.maxN, 30: 0});
-  }
-  const [head, rest] = document.stringify().split(ENTITIES_START);
-  return [head + ENTITIES_START, `${rest.slice(rest.indexOf('0\nENDSEC\n'))}\n`];
-};
-
 /**
  * Writes an R2004 DXF in metres. Positions are `{n, e, elev}`, and every drawing call takes a
  * layer's name first. Entities turn into bytes as they are added, so a caller can work in slices.
  * The library numbers entities from one counter, so finish one file before starting another.
  */
 export const createDxfWriter = () => {
-  const document = new DxfWriter();
-  document.setUnits(Units.Meters);
-  document.setVariable('$ACADVER', {1: 'AC1018'});
-  document.setVariable('$DWGCODEPAGE', {3: `ANSI_${CODE_PAGE}`});
-  document.document.styleStandard.fontFileName = FONT;
+  const document = createDocument();
   const layer = createLayerTable(document);
   const bounds = emptyBounds();
   const chunks = [];
@@ -148,7 +127,7 @@ export const createDxfWriter = () => {
 
     toBytes: () => {
       flush();
-      const [head, tail] = frameText(document, bounds);
+      const [head, tail] = textAroundEntities(document, bounds);
       return Buffer.concat([encodeDxfText(head)].concat(chunks, [encodeDxfText(tail)]));
     },
   };

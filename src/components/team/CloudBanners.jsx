@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 import {useServices} from '../../context/ServicesContext.jsx';
 import {Banner} from '../index.js';
+import ConnectionBanner from '../sync/ConnectionBanner.jsx';
 import SignInAgainModal from './SignInAgainModal.jsx';
 
 /** Why nothing reaches the cloud just now, if that is so. */
@@ -10,7 +11,7 @@ const CloudBanners = ({flush}) => {
   const {t} = useTranslation();
   const sessionLost = useStore(useServices().account.state, (state) => state.sessionLost);
   const [asking, setAsking] = useState(false);
-  if (!sessionLost) return null;
+  if (!sessionLost) return <ConnectionBanner flush={flush} />;
   return (
     <>
       <Banner

@@ -5,6 +5,7 @@ import {SPACE} from '../../css/theme.js';
 import {usePointCount} from '../../hooks/team/usePointCount.js';
 import {crsLabel} from '../../utils/crsLabel.js';
 import {IconButton, IconDisc, Row, Stack, Text, Touchable} from '../index.js';
+import JobSyncPill from '../sync/JobSyncPill.jsx';
 
 const JobRow = ({job, onOpen, onMenu}) => {
   const {t} = useTranslation();
@@ -21,6 +22,7 @@ const JobRow = ({job, onOpen, onMenu}) => {
             {crsLabel(t, job.crsId)}
           </Text>
           <Row wrap>
+            <JobSyncPill job={job} />
             {count === undefined ? null : (
               <Text variant="caption" tone="muted">
                 {t('jobList.points', {count})}

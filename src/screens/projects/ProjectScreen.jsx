@@ -11,6 +11,7 @@ import {useAccess} from '../../hooks/useAccess.js';
 import {useMembers} from '../../hooks/useMembers.js';
 import {useProject} from '../../hooks/useProjects.js';
 import {useRecords} from '../../hooks/useRecords.js';
+import ReferenceTab from '../exchange/ReferenceTab.jsx';
 import MembersTab from './MembersTab.jsx';
 
 const Tabs = createBottomTabNavigator();
@@ -34,7 +35,7 @@ const ProjectTabs = ({project}) => {
         {() => <JobList projectId={project.id} empty={noJobs} />}
       </Tabs.Screen>
       <Tabs.Screen name="ReferenceTab" options={tab('reference', 'layers', referenceSets)}>
-        {() => null}
+        {() => <ReferenceTab projectId={project.id} />}
       </Tabs.Screen>
       <Tabs.Screen name="MembersTab" options={tab('members', 'people', members)}>
         {() => <MembersTab project={project} members={members} />}

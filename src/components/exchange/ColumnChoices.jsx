@@ -32,7 +32,17 @@ const ColumnChoices = ({table, settings, onChange}) => {
 
   return (
     <>
-      {geographic ? null : (
+      {geographic ? (
+        <ChipGroup
+          label={t('importing.angles')}
+          options={[
+            {value: false, label: t('importing.decimalDegrees')},
+            {value: true, label: 'DD.MMSS'},
+          ]}
+          value={Boolean(layout.packed)}
+          onChange={(packed) => setLayout({...layout, packed})}
+        />
+      ) : (
         <AxisOrder
           hint={layout.axesNamed ? undefined : t('axisOrder.hint')}
           value={eastFirst}

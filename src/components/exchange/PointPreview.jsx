@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {project, suggestCrsId} from '../../survey/crs/index.js';
 import {applyReading, sampleOf} from '../../survey/gridFinder.js';
 import {formatDegrees, formatMetres, joinParts} from '../../utils/format.js';
-import {Card, Table} from '../index.js';
+import {Card, Stack, Table} from '../index.js';
 import Plot from '../plan/Plot.jsx';
 
 const TABLE_ROWS = 3;
@@ -47,10 +47,12 @@ const PointPreview = ({points, swapped, metresPerUnit}) => {
     })),
   ];
   return (
-    <Card flush>
-      {markers.length > 0 ? <Plot overlays={markers} height={140} /> : null}
-      <Table label={t('importing.preview')} columns={columns} rows={rows} />
-    </Card>
+    <Stack gap="sm">
+      {markers.length > 0 ? <Plot overlays={markers} height={150} /> : null}
+      <Card flush>
+        <Table label={t('importing.preview')} columns={columns} rows={rows} />
+      </Card>
+    </Stack>
   );
 };
 

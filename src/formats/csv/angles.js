@@ -16,3 +16,12 @@ export const readDegrees = (cell, number) => {
   if (degrees === null || !/^[SW남서]/.test(hemisphere)) return degrees;
   return degrees[0] === '-' ? null : `-${degrees}`;
 };
+
+/** The same for a file in which 37.301250 stands for 37°30′12.50″. */
+export const readPackedDegrees = (cell, number) => {
+  const packed = readDegrees(cell, number);
+  if (packed === null || number(cell.replace(HEMISPHERE, '').trim()) === null) return packed;
+  const [whole, fraction = ''] = packed.split('.');
+  const digits = fraction.padEnd(5, '0');
+  return parseTypedAngle(`${whole} ${digits.slice(0, 2)} ${digits.slice(2, 4)}.${digits.slice(4)}`);
+};

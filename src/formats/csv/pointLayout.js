@@ -1,9 +1,10 @@
 import {Problem} from '../../survey/problem.js';
 import {readDegrees} from './angles.js';
+import {describeColumn, guessColumns, middleOf} from './guessColumns.js';
 import {findPointHeader, unitIn} from './pointHeaders.js';
 
 const SAMPLE_ROWS = 100;
-export const MAX_COLUMNS = 256;
+const MAX_COLUMNS = 256;
 
 const ROLE_LETTERS = {P: 'name', N: 'n', E: 'e', Z: 'elev', D: 'code', C: 'code'};
 
@@ -15,46 +16,6 @@ export const columnsFromLetters = (letters) =>
     ),
   );
 
-const middleOf = (values) => [...values].sort((a, b) => a - b)[values.length >> 1] ?? 0;
-
-const describeColumn = (rows, column, number) => {
-  const cells = rows.map((row) => row.cells[column]).filter(Boolean);
-  const figures = cells.filter((cell) => readDegrees(cell, number) !== null);
-  const values = figures.map((cell) => Math.abs(readDegrees(cell, number)));
-  const fine = figures.filter((cell) => /[.,]\d{5}|\d[°˚도 :-]+\d+['′분 :-]/.test(cell));
-  return {
-    filled: cells.length > 0,
-    numeric: figures.length > cells.length / 2,
-    whole: figures.every((cell) => /^[NSEW]?\d+$/.test(cell)),
-    size: middleOf(values),
-    // Degrees are written finely, and one survey spans few of them.
-    angular:
-      fine.length > figures.length / 2 &&
-      Math.max(...values) <= 180 &&
-      Math.max(...values) - Math.min(...values) < 6,
-  };
-};
-
-/** A point number or a running number, as opposed to a coordinate in whole metres. */
-const isCounter = (profile, column) => {
-  const [own, next, third] = profile.slice(column, column + 3);
-  if (!own.whole || !third?.numeric) return false;
-  if (column === 0) return !(own.size > 1e5 && next.size > 1e5 && third.size < 1e4);
-  return (next.angular && third.angular) || (own.size < 1e5 && third.size > 1e5);
-};
-
-const guessColumns = (profile) => {
-  const n = profile.findIndex(
-    (own, column) => own.numeric && profile[column + 1]?.numeric && !isCounter(profile, column),
-  );
-  if (n < 0) return {};
-  const columns = {n, e: n + 1};
-  if (profile[n + 2]?.numeric) columns.elev = n + 2;
-  if (n > 0) columns.name = profile.slice(0, n).findIndex(({filled}) => filled);
-  columns.code = profile.findIndex((own, at) => own.filled && !own.numeric && at !== columns.name);
-  return Object.fromEntries(Object.entries(columns).filter(([, column]) => column >= 0));
-};
-
 const hasPair = ({n, e, lat, lon}) => (n >= 0 && e >= 0) || (lat >= 0 && lon >= 0);
 
 /** Columns called X and Y, or nothing at all, may hold degrees. */
@@ -65,54 +26,77 @@ const withDegreesFound = (columns, profile, hasHeader) => {
   return {...others, lat: lonFirst ? e : n, lon: lonFirst ? n : e};
 };
 
-/** Beside latitude and longitude, a small h is the ellipsoidal height. */
+/** Beside latitude and longitude or a second height, a small h is the ellipsoidal height. */
 const withEllipsoidalHeight = (columns, titles) => {
   const {elev, ...others} = columns;
   return /^h\b/.test(titles?.[elev] ?? '') ? {...others, h: elev, elev: columns.h} : columns;
 };
+
+/** Between spaces, "Point name" is two titles over one column, and shifts every title after it. */
+const fitsData = ({n, e, lat, lon}, profile) =>
+  Math.min(...[n, e, lat, lon].filter((column) => column >= 0)) === guessColumns(profile).n;
+
+const settleColumns = (header, titles, profile, separator) => {
+  const named =
+    hasPair(header?.columns ?? {}) && (separator !== ' ' || fitsData(header.columns, profile));
+  const axesNamed = named && header.axesNamed;
+  const given = named ? header.columns : guessColumns(profile);
+  const columns = axesNamed ? given : withDegreesFound(given, profile, named);
+  if (!Object.values(columns).includes(0) && profile[0]?.filled) columns.name ??= 0;
+  const geographic = columns.lat >= 0 && columns.lon >= 0 && !profile[columns.n]?.filled;
+  const twoHeights = geographic || columns.h >= 0;
+  return {
+    columns: twoHeights ? withEllipsoidalHeight(columns, titles) : columns,
+    geographic,
+    axesNamed,
+  };
+};
+
+/** With no header, a row above the first good one is a title only if it has no coordinate at all. */
+const firstUntitled = ({rows, number}, {n, e, lat, lon}, firstGood) =>
+  rows.findIndex(
+    ({cells}, index) => index === firstGood || [n, e, lat, lon].some((at) => number(cells[at])),
+  );
 
 /**
  * A first reading of a table of points, for the user to confirm or change: `firstRow` of the data,
  * the header's `titles` or null, the `width`, `columns` by role, whether they are `geographic`,
  * whether the header settles the axes (`axesNamed`), and the `unit` that it names.
  */
-export const guessLayout = ({rows, number}) => {
-  const figuresIn = ({cells}) =>
-    cells.slice(0, MAX_COLUMNS).filter((cell) => readDegrees(cell, number) !== null).length;
-  const firstData = rows.slice(0, 1000).findIndex((row) => figuresIn(row) >= 2);
-  if (firstData < 0) throw new Problem('pointFile.noCoordinates');
+export const guessLayout = (table) => {
+  const {rows, number, separator} = table;
+  const holdsFigures = ({cells}) =>
+    cells.slice(0, MAX_COLUMNS).filter((cell) => readDegrees(cell, number) !== null).length >= 2;
+  const firstGood = rows.slice(0, 10 * SAMPLE_ROWS).findIndex(holdsFigures);
+  if (firstGood < 0) throw new Problem('pointFile.noCoordinates');
 
-  const wordsOnly = rows
-    .slice(0, SAMPLE_ROWS)
-    .map((row) => (figuresIn(row) < 2 ? row : {cells: []}));
-  const header = findPointHeader(wordsOnly);
-  const start = Math.max(firstData, (header?.index ?? -1) + 1);
-  const sample = rows.slice(start, start + SAMPLE_ROWS).filter((row) => figuresIn(row) >= 2);
-  const titles = header ? rows[header.index].cells : null;
-  const widest = Math.max(titles?.length ?? 0, ...sample.map(({cells}) => cells.length));
-  const width = Math.min(MAX_COLUMNS, widest);
+  const header = findPointHeader(
+    rows.slice(0, SAMPLE_ROWS).map((row) => (holdsFigures(row) ? {cells: []} : row)),
+  );
+  const start = Math.max(firstGood, header ? header.index + 1 : 0);
+  const sample = rows.slice(start, start + SAMPLE_ROWS).filter(holdsFigures);
+  const widths = sample.map(({cells}) => cells.length);
+  const titles = header && rows[header.index].cells;
+  const width = Math.min(MAX_COLUMNS, Math.max(titles?.length ?? 0, ...widths));
   const profile = Array.from({length: width}, (_, at) => describeColumn(sample, at, number));
+  const settled = settleColumns(header, titles, profile, separator);
 
-  const named = header !== null && hasPair(header.columns);
-  const axesNamed = named && header.axesNamed;
-  const given = named ? header.columns : guessColumns(profile);
-  const columns = axesNamed ? given : withDegreesFound(given, profile, named);
-  const geographic = columns.lat >= 0 && columns.lon >= 0 && !profile[columns.n]?.filled;
-
-  const below = header ? rows[header.index + 1]?.cells[columns.n] : undefined;
-  const unitBelow = /\d/.test(below) ? null : unitIn(below);
-  const isTitle = ({cells}) =>
-    [columns.n ?? columns.lat, columns.e ?? columns.lon].every((at) => number(cells[at]) === null);
-  const firstUntitled = rows.findIndex((row, index) => index === firstData || !isTitle(row));
+  const {n, e} = settled.columns;
+  const below = header && rows[header.index + 1]?.cells;
+  const units = below && !/\d/.test(below.join()) ? below : null;
+  // Two lists pasted together may have their only header in the middle.
+  const pointsAbove =
+    header?.index > firstGood && [n, e].every((at) => number(rows[firstGood].cells[at]));
   return {
-    firstRow: header ? header.index + (unitBelow ? 2 : 1) : firstUntitled,
+    ...settled,
+    firstRow:
+      header && !pointsAbove
+        ? header.index + (units ? 2 : 1)
+        : firstUntitled(table, settled.columns, firstGood),
     titles,
     width,
-    usualWidth: titles?.length ?? middleOf(sample.map(({cells}) => cells.length)),
-    columns: geographic ? withEllipsoidalHeight(columns, titles) : columns,
-    geographic,
-    axesNamed,
-    unit: unitIn(titles?.[columns.n]) ?? unitBelow ?? 'm',
+    usualWidth: titles?.length ?? middleOf(widths),
+    unit: unitIn(titles?.[n]) ?? unitIn(units?.[n]) ?? 'm',
   };
 };
 

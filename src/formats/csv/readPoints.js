@@ -1,9 +1,10 @@
 import {Problem} from '../../survey/problem.js';
 import {MAX_CODE, MAX_NAME, MAX_NOTE} from '../../survey/records/points.js';
-import {readDegrees} from './angles.js';
+import {readDegrees, readPackedDegrees} from './angles.js';
 import {unguardedText} from './writeCsv.js';
 
 const MAX_LENGTHS = {name: MAX_NAME, code: MAX_CODE, note: MAX_NOTE};
+const AXES = ['n', 'e', 'lat', 'lon'];
 const MAX_DEGREES = {lat: 90, lon: 180};
 
 /** Further than any grid reaches, even in millimetres. */
@@ -19,6 +20,7 @@ class RowReader {
     this.number = table.number;
     this.joiner = table.separator;
     this.columns = layout.columns;
+    this.readAngle = layout.packed ? readPackedDegrees : readDegrees;
     this.width = layout.usualWidth;
   }
 
@@ -61,15 +63,18 @@ class RowReader {
   }
 
   degrees(role) {
-    const value = readDegrees(this.cells[this.columns[role]], this.number);
+    const value = this.readAngle(this.cells[this.columns[role]], this.number);
     return this.figure(role, value, MAX_DEGREES[role]);
   }
 
-  /** A comma inside a number makes two cells of it, and both would pass for coordinates. */
+  /** A comma in a number or a space in a name makes two cells, and a piece passes for a coordinate. */
   isShifted() {
     const {cells, columns, width} = this;
-    if (this.joiner !== ',' || !cells[width]) return false;
-    return ['n', 'e', 'lat', 'lon'].some((role) => /^-?\d+$/.test(cells[columns[role]]));
+    const spilled =
+      this.joiner === ' '
+        ? /^-?\d+[.,]\d+$/.test(cells[columns.code ?? width])
+        : this.joiner === ',' && cells[width];
+    return Boolean(spilled) && AXES.some((role) => /^-?\d+$/.test(cells[columns[role]]));
   }
 }
 

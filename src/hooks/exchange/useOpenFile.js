@@ -24,22 +24,24 @@ const routeFor = (kind, asReference) => {
   if (kind === 'dxf') return 'DrawingImport';
   if (kind === 'alignment') return 'AlignmentImport';
   if (holdsPoints(kind)) return 'PointImport';
-  throw new Problem(kind === 'geoid' ? 'fileKind.geoid' : 'fileKind.corrections');
+  if (kind === 'geoid') return 'Geoids';
+  throw new Problem('fileKind.corrections');
 };
 
 /**
  * Gives `[open, busy]`. It picks a file and goes to the screen that reads its kind: for the open
- * job or, with a `projectId`, as that project's reference data.
+ * job of `projectId` or, `asReference`, for that project as a whole.
  */
-export const useOpenFile = (projectId) => {
+export const useOpenFile = (projectId, {asReference = false} = {}) => {
   const {documents} = useServices();
   const navigation = useNavigation();
   return useAction(async () => {
     const file = await documents.pick({maxBytesByExtension});
     if (!file) return;
     const kind = kindOf(file.bytes);
-    const route = routeFor(kind, Boolean(projectId));
+    const route = routeFor(kind, asReference);
     documents.state.setState({picked: {...file, kind}});
-    navigation.navigate(route, projectId ? {projectId} : {});
+    if (kind === 'geoid') navigation.navigate(route, {projectId, picked: true});
+    else navigation.navigate(route, asReference ? {projectId} : {});
   });
 };

@@ -70,7 +70,7 @@ const ImportScreen = () => {
   const {t} = useTranslation();
   const {job} = useJob();
   const {canAdd} = useAccess(job.projectId);
-  const [handleOpen, busy] = useOpenFile();
+  const [handleOpen, busy] = useOpenFile(job.projectId);
 
   return (
     <Screen

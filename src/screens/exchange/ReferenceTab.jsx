@@ -47,7 +47,7 @@ const ReferenceTab = ({projectId}) => {
   const {canAdd, canEdit} = useAccess(projectId);
   const nameOf = useMemberName(projectId);
   const {remove} = useSetActions();
-  const [onPress, busy] = useOpenFile(projectId);
+  const [onPress, busy] = useOpenFile(projectId, {asReference: true});
   const [{sheet, set: chosen}, setOpen] = useState({});
   const handleClose = () => setOpen({});
   const upload = {icon: 'cloud-upload-outline', busy, onPress};

@@ -8,7 +8,6 @@ export const fileKind = {
   unknown: 'Tribrach cannot read this kind of file. Save it as CSV, DXF or LandXML.',
   workbook: 'This is an Excel workbook or a ZIP archive. Save the sheet as CSV, or unpack it.',
   corrections: 'This file comes from a correction service, and holds no points.',
-  geoid: 'This is a geoid grid. Add it under Geoid in the job’s settings.',
 };
 
 export const gridFinder = {
@@ -51,7 +50,7 @@ export const pointFile = {
   chooseColumn: 'Choose the column that holds the $t(column.{{role}}).',
   noCoordinates: 'No row of this file holds a pair of coordinates.',
   noPoints: 'This file holds no point that can be imported.',
-  tooMany: 'This file has more than {{limit}} rows. Split it into smaller files.',
+  tooMany: 'This file has more than {{limit, number}} rows. Split it into smaller files.',
   points_one: '{{count, number}} point',
   points_other: '{{count, number}} points',
 };
@@ -60,7 +59,7 @@ export const badRow = {
   missing: '$t(column.{{role}}) is empty',
   notANumber: '$t(column.{{role}}) is not a clear number: “{{value}}”',
   outOfRange: '$t(column.{{role}}) is out of range: {{value}}',
-  shifted: 'It has too many cells. A comma inside a number or name may have split it',
+  shifted: 'It has too many cells. A comma or space inside a number or name may have split it',
   summary: '“{{value}}” is a summary row, not a point',
   tooLong: '$t(column.{{role}}) is too long: “{{value}}…”',
   line: 'Line {{line}}',
@@ -134,6 +133,8 @@ export const importing = {
     '{{count, number}} points were kept, because they have been measured or corrected since.',
   setupDepends:
     'The station setup {{name}} rests on these points, and its shots would lose their place. Change or delete that setup first.',
+  angles: 'A plain number is',
+  decimalDegrees: 'Decimal degrees',
 };
 
 export const reference = {

@@ -8,7 +8,6 @@ export const fileKind = {
   unknown: '읽을 수 없는 형식입니다. CSV, DXF 또는 LandXML로 저장하세요.',
   workbook: '엑셀 통합 문서 또는 ZIP 파일입니다. 시트를 CSV로 저장하거나 압축을 푸세요.',
   corrections: '보정 서비스에서 받은 파일이어서 점이 들어 있지 않습니다.',
-  geoid: '지오이드 격자 파일입니다. 작업 설정의 지오이드에서 추가하세요.',
 };
 
 export const gridFinder = {
@@ -51,7 +50,7 @@ export const pointFile = {
   chooseColumn: '$t(column.{{role}}) 값이 든 열을 고르세요.',
   noCoordinates: '좌표 한 쌍이 들어 있는 행이 없습니다.',
   noPoints: '이 파일에는 가져올 수 있는 점이 없습니다.',
-  tooMany: '파일이 {{limit}}행을 넘습니다. 여러 파일로 나누세요.',
+  tooMany: '파일이 {{limit, number}}행을 넘습니다. 여러 파일로 나누세요.',
   points_other: '점 {{count, number}}개',
 };
 
@@ -59,7 +58,7 @@ export const badRow = {
   missing: '$t(column.{{role}}) 값이 비어 있습니다',
   notANumber: '$t(column.{{role}}) 값이 분명한 숫자가 아닙니다: “{{value}}”',
   outOfRange: '$t(column.{{role}}) 값이 범위를 벗어납니다: {{value}}',
-  shifted: '칸이 너무 많습니다. 숫자나 점명 안의 쉼표 때문에 나뉘었을 수 있습니다',
+  shifted: '칸이 너무 많습니다. 숫자나 점명 안의 쉼표나 공백 때문에 나뉘었을 수 있습니다',
   summary: '“{{value}}” 행은 점이 아니라 집계 행입니다',
   tooLong: '$t(column.{{role}}) 값이 너무 깁니다: “{{value}}…”',
   line: '{{line}}행',
@@ -124,6 +123,8 @@ export const importing = {
   kept_other: '가져온 뒤 다시 관측하거나 고친 점 {{count, number}}개는 그대로 두었습니다.',
   setupDepends:
     '기계 설치 {{name}}에서 이 점을 쓰고 있어, 되돌리면 그 관점의 좌표가 사라집니다. 먼저 기계 설치를 고치거나 삭제하세요.',
+  angles: '숫자의 각도 형식',
+  decimalDegrees: '십진 도',
 };
 
 export const reference = {

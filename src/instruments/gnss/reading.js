@@ -1,6 +1,7 @@
 import {dec, mean, storedDegrees, storedMetres} from '../../survey/decimal.js';
 import {MAX_RAW_CHARACTERS} from '../../survey/records/points.js';
 import {isWorseSolution} from '../nmea/epoch.js';
+import {usesOnlyGps} from '../nmea/satellites.js';
 
 const LINE_END = '\r\n';
 
@@ -42,7 +43,7 @@ export const observationFromEpochs = (epochs, setting = {}) => ({
   pdop: across(epochs, 'pdop', highest),
   hdop: across(epochs, 'hdop', highest),
   satellites: across(epochs, 'satellites', lowest),
-  gpsOnly: epochs.every((epoch) => epoch.gpsOnly),
+  gpsOnly: epochs.every(({sources: {usage}}) => usage !== null && usesOnlyGps(usage.sentences)),
   correctionAgeS: across(epochs, 'correctionAgeS', highest),
   startedAt: across(epochs, 'timeMs', lowest),
   endedAt: across(epochs, 'timeMs', highest),
@@ -58,10 +59,11 @@ export const observationFromEpochs = (epochs, setting = {}) => ({
 const sentencesOf = (epochs, partsOf) => {
   const parts = new Set(epochs.flatMap(({sources}, index) => partsOf(sources, index)));
   parts.delete(null);
-  return Array.from(parts, ({sentence}) => sentence + LINE_END).join('');
+  const sentences = [...parts].flatMap((part) => part.sentences ?? part.sentence);
+  return sentences.join(LINE_END) + LINE_END;
 };
 
-const allParts = ({date, gga, usage, gst}) => [date, gga, ...(usage?.gsas ?? []), gst];
+const allParts = ({date, gga, usage, gst}) => [date, gga, usage, gst];
 
 const mainParts = (sources, index) => (index ? [sources.gga, sources.gst] : allParts(sources));
 

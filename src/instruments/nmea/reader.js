@@ -1,7 +1,7 @@
 import {buildEpoch, holdsFor, isWorseSolution, secondsBetween} from './epoch.js';
-import {skyFrom, usesOnlyGps} from './satellites.js';
+import {skyFrom} from './satellites.js';
 import {createScanner} from './scanner.js';
-import {decodeGga, decodeGsa, decodeGst, decodeRmc, decodeZda} from './sentences.js';
+import {decodeGga, decodeGst, decodePdop, decodeRmc, decodeZda} from './sentences.js';
 
 const MAX_GSA = 16;
 const MAX_GSV = 128;
@@ -20,6 +20,7 @@ export const createNmeaReader = ({onEpoch, now = Date.now}) => {
   let lastSecond = null;
   let gst = null;
   let usage = null;
+  let listingUsage = false;
   let date = null;
   // A ring of GSV sentences, decoded only when somebody looks at the sky.
   const gsvs = [];
@@ -56,6 +57,7 @@ export const createNmeaReader = ({onEpoch, now = Date.now}) => {
       usage: usage && holdsFor(gga, usage) ? usage : null,
       date,
     };
+    listingUsage = false;
     delivered = false;
     built = null;
   };
@@ -67,18 +69,14 @@ export const createNmeaReader = ({onEpoch, now = Date.now}) => {
 
   /** One GSA comes per system, with no time. Those between two GGAs make one set. */
   const takeGsa = (sentence) => {
-    const after = open?.gga;
-    if (!usage || usage.after !== after) {
-      usage = {after, secondOfDay: lastSecond, gsas: [], pdop: null, count: 0, gpsOnly: true};
+    if (!listingUsage) {
+      listingUsage = true;
+      usage = {secondOfDay: lastSecond, sentences: [], pdop: null};
+      if (open && open.gga.lat !== null) amend('usage', usage);
     }
-    const {gsas} = usage;
-    if (gsas.length === MAX_GSA || gsas.some((gsa) => gsa.sentence === sentence)) return;
-    const gsa = decodeGsa(sentence);
-    gsas.push(gsa);
-    usage.pdop ??= gsa.pdop;
-    usage.count += gsa.ids.length;
-    usage.gpsOnly &&= usesOnlyGps(gsa);
-    if (after && after.lat !== null) amend('usage', usage);
+    if (usage.sentences.length < MAX_GSA) usage.sentences.push(sentence);
+    usage.pdop ??= decodePdop(sentence);
+    built = null;
   };
 
   const takeGsv = (sentence) => {
@@ -96,19 +94,17 @@ export const createNmeaReader = ({onEpoch, now = Date.now}) => {
     const isRecent = ({second}) => Math.abs(secondsBetween(second, lastSecond)) <= SKY_HOLD_S;
     const recent = [...gsvs.slice(oldest), ...gsvs.slice(0, oldest)].filter(isRecent);
     const sentences = recent.map(({sentence}) => sentence);
-    return skyFrom(sentences, usage?.gsas ?? []);
+    return skyFrom(sentences, usage?.sentences ?? []);
   };
 
-  const {push} = createScanner(
-    new Map([
-      ['GGA', takeGga],
-      ['GST', takeGst],
-      ['GSA', takeGsa],
-      ['GSV', takeGsv],
-      ['RMC', takeDate(decodeRmc)],
-      ['ZDA', takeDate(decodeZda)],
-    ]),
-  );
+  const {push} = createScanner({
+    GGA: takeGga,
+    GST: takeGst,
+    GSA: takeGsa,
+    GSV: takeGsv,
+    RMC: takeDate(decodeRmc),
+    ZDA: takeDate(decodeZda),
+  });
 
   return {push, flush, latest, sky};
 };

@@ -1,4 +1,4 @@
-import {decodeGsv} from './sentences.js';
+import {decodeGsa, decodeGsv} from './sentences.js';
 
 // Systems go by their RINEX letters: GPS, SBAS, GLONASS, Galileo, BeiDou, QZSS and NavIC.
 const BY_SYSTEM_ID = [null, 'G', 'R', 'E', 'C', 'J', 'I'];
@@ -22,14 +22,25 @@ const identify = ({talker, systemId}, id) => {
   return {system, name: system + String(number).padStart(2, '0')};
 };
 
-export const usesOnlyGps = (gsa) => gsa.ids.every((id) => 'GS'.includes(identify(gsa, id).system));
+export const countInUse = (gsaSentences) =>
+  [...new Set(gsaSentences)].reduce((count, sentence) => count + decodeGsa(sentence).ids.length, 0);
+
+const namesInUse = (gsaSentences) =>
+  new Set(
+    gsaSentences.map(decodeGsa).flatMap((gsa) => gsa.ids.map((id) => identify(gsa, id).name)),
+  );
+
+export const usesOnlyGps = (gsaSentences) => {
+  const isGps = (gsa) => gsa.ids.every((id) => 'GS'.includes(identify(gsa, id).system));
+  return gsaSentences.every((sentence) => isGps(decodeGsa(sentence)));
+};
 
 /**
- * The satellites above the horizon, from GSV sentences, oldest first, and decoded GSAs. One that
+ * The satellites above the horizon, from GSV sentences, oldest first, and a set of GSAs. One that
  * is listed for several signals appears once, with its strongest.
  */
-export const skyFrom = (gsvSentences, gsas) => {
-  const used = new Set(gsas.flatMap((gsa) => gsa.ids.map((id) => identify(gsa, id).name)));
+export const skyFrom = (gsvSentences, gsaSentences) => {
+  const used = namesInUse(gsaSentences);
   const sky = new Map();
   for (const gsv of gsvSentences.map(decodeGsv)) {
     for (const {id, elevationDeg, azimuthDeg, signalDbHz} of gsv.satellites) {

@@ -1,50 +1,74 @@
-import {bytesToLatin1, joinBytes, NO_BYTES} from '../bytes.js';
+import {bytesToLatin1} from '../bytes.js';
 
 // The standard says 82, but an RTK receiver's GGA is longer than that.
 const MAX_SENTENCE = 256;
 const CHECKSUM_LENGTH = '*hh'.length;
+const WINDOW_BYTES = 4096;
+const PROPRIETARY = 'P'.charCodeAt(0);
 
 const HEX = Array.from({length: 256}, (_, code) => parseInt(String.fromCharCode(code), 16));
 
-const checksumHolds = (bytes, start, star) => {
-  let sum = 0;
-  let i = start + 1;
-  // Without a JIT the loop's own bookkeeping is most of its cost, so it takes four bytes a turn.
-  for (const last = star - 3; i < last; i += 4) {
-    sum ^= bytes[i] ^ bytes[i + 1] ^ bytes[i + 2] ^ bytes[i + 3];
-  }
-  for (; i < star; i += 1) sum ^= bytes[i];
-  return sum === HEX[bytes[star + 1]] * 16 + HEX[bytes[star + 2]];
+/**
+ * The XOR of the bytes from `first` up to `end`. Without a JIT a loop over bytes would be most of
+ * the cost of a sentence, so this goes by little-endian words and folds the result into a byte.
+ */
+const xorOf = (words, first, end) => {
+  const last = end >> 2;
+  let i = first >> 2;
+  const before = words[i] & ~(-1 << (8 * (first & 3)));
+  let sum = before ^ (words[last] & ~(-1 << (8 * (end & 3))));
+  for (; i + 3 < last; i += 4) sum ^= words[i] ^ words[i + 1] ^ words[i + 2] ^ words[i + 3];
+  for (; i < last; i += 1) sum ^= words[i];
+  sum ^= sum >> 16;
+  return (sum ^ (sum >> 8)) & 0xff;
 };
+
+const codeOf = (type) =>
+  (type.charCodeAt(0) << 16) | (type.charCodeAt(1) << 8) | type.charCodeAt(2);
 
 /**
  * Finds NMEA sentences in a byte stream, however it is cut into packets and whatever binary lies
- * between them. `handlers` maps a type, such as `GGA`, to a function of the whole sentence. One
+ * between them. `handlers` has, for a type such as `GGA`, a function of the whole sentence. One
  * with a bad or missing checksum is dropped.
  */
 export const createScanner = (handlers) => {
-  let unfinished = NO_BYTES;
+  const byCode = new Map(Object.entries(handlers).map(([type, handle]) => [codeOf(type), handle]));
+  const bytes = new Uint8Array(WINDOW_BYTES);
+  const words = new Int32Array(bytes.buffer);
+  let held = 0;
 
-  const push = (packet) => {
-    const bytes = unfinished.length > 0 ? joinBytes([unfinished, packet]) : packet;
-    const text = bytesToLatin1(bytes);
-    const lastStar = text.length - CHECKSUM_LENGTH;
-    let start = text.indexOf('$');
+  /** Returns where an unfinished sentence starts, or the length if there is none. */
+  const scan = (length) => {
+    const text = bytesToLatin1(bytes.subarray(0, length));
+    const lastStar = length - CHECKSUM_LENGTH;
     let star = -1;
-    while (start >= 0) {
+    for (let start = text.indexOf('$'), next; start >= 0; start = next) {
       if (star < start) star = text.indexOf('*', start);
-      if (star < 0 || star > lastStar) break;
-      const next = text.indexOf('$', start + 1);
-      const handle = handlers.get(text.slice(start + 3, start + 6));
+      if (star < 0 || star > lastStar) return text.lastIndexOf('$');
+      next = text.indexOf('$', start + 1);
+      const handle = byCode.get(
+        (bytes[start + 3] << 16) | (bytes[start + 4] << 8) | bytes[start + 5],
+      );
       const whole = (next < 0 || next > star) && star - start < MAX_SENTENCE;
-      // A maker's own sentences start with P, and may look like a standard type: $PGRMC.
-      if (handle && whole && text[start + 1] !== 'P' && checksumHolds(bytes, start, star)) {
+      // A maker's own sentence may look like a standard type: $PGRMC.
+      if (!handle || !whole || bytes[start + 1] === PROPRIETARY) continue;
+      if (xorOf(words, start + 1, star) === HEX[bytes[star + 1]] * 16 + HEX[bytes[star + 2]]) {
         handle(text.slice(start, star + CHECKSUM_LENGTH));
       }
-      start = next;
     }
-    const tail = start < 0 ? NO_BYTES : bytes.subarray(text.lastIndexOf('$'));
-    unfinished = tail.length < MAX_SENTENCE + CHECKSUM_LENGTH ? tail : NO_BYTES;
+    return length;
+  };
+
+  const push = (packet) => {
+    for (let at = 0; at < packet.length;) {
+      const part = packet.subarray(at, at + WINDOW_BYTES - held);
+      bytes.set(part, held);
+      at += part.length;
+      const length = held + part.length;
+      const unfinished = scan(length);
+      held = length - unfinished < MAX_SENTENCE + CHECKSUM_LENGTH ? length - unfinished : 0;
+      bytes.copyWithin(0, length - held, length);
+    }
   };
 
   return {push};

@@ -29,9 +29,9 @@ const secondOfDay = (field) => {
   const clock = field ? +field : NaN;
   if (!(clock >= 0 && clock < 240000)) return null;
   const hours = (clock / 10000) | 0;
-  const minutes = ((clock / 100) | 0) % 100;
-  const milliseconds = ((clock % 100) * 1000 + 0.5) | 0;
-  return (hours * 3_600_000 + minutes * 60_000 + milliseconds) / 1000;
+  const hoursAndMinutes = (clock / 100) | 0;
+  const milliseconds = ((clock - hoursAndMinutes * 100) * 1000 + 0.5) | 0;
+  return (hours * 3_600_000 + (hoursAndMinutes - hours * 100) * 60_000 + milliseconds) / 1000;
 };
 
 const degrees = (field, side, positive, negative, limit) => {
@@ -45,7 +45,7 @@ const degrees = (field, side, positive, negative, limit) => {
 };
 
 export const decodeGga = (sentence) => {
-  const fields = fieldsOf(sentence);
+  const fields = sentence.split(',', 14);
   const second = secondOfDay(fields[1]);
   const lat = degrees(fields[2], fields[3], 'N', 'S', 90);
   const lon = degrees(fields[4], fields[5], 'E', 'W', 180);
@@ -86,8 +86,11 @@ export const decodeGsa = (sentence) => {
     if (fields[i]) ids.push(+fields[i]);
   }
   const talker = sentence.slice(1, 3);
-  return {talker, systemId: number(fields[18]), ids, pdop: dilution(fields[15]), sentence};
+  return {talker, systemId: number(fields[18]), ids};
 };
+
+/** All that an epoch needs of a GSA at once. */
+export const decodePdop = (gsa) => dilution(gsa.split(',', 16)[15]);
 
 export const decodeGsv = (sentence) => {
   const fields = fieldsOf(sentence);

@@ -13,7 +13,7 @@ const BYTES_PER_SECOND = {classic: 11_000, tcp: 11_000, ble: 4000};
  * Passes one caster stream to the receiver, in order and no faster than it can take it. When the
  * link cannot keep up, the oldest frames go, whole: late corrections are worse than missing ones.
  */
-export const createCorrectionRelay = (link, {onBase}) => {
+export const createCorrectionRelay = (link, {isReady, onBase}) => {
   let queue = [];
   let queuedBytes = 0;
   let writing = false;
@@ -54,7 +54,7 @@ export const createCorrectionRelay = (link, {onBase}) => {
 
   const drain = async () => {
     writing = true;
-    while (queue.length > 0 && link.state.getState().status === 'connected') {
+    while (queue.length > 0 && isReady()) {
       const bytes = nextWrite();
       const rate = BYTES_PER_SECOND[link.state.getState().device.transport];
       // A failed write means a lost link, which reconnects by itself.

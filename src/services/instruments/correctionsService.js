@@ -36,6 +36,7 @@ export const createCorrectionsService = ({
   prefs,
   network,
   instruments,
+  receiver,
   gnss,
   casters,
 }) => {
@@ -50,6 +51,10 @@ export const createCorrectionsService = ({
     const {epoch} = gnss.state.getState();
     return hasPosition(epoch) ? epoch.sources.gga.sentence : null;
   };
+
+  // Corrections between two set-up commands would be read as part of the second.
+  const isReady = () =>
+    link.state.getState().status === 'connected' && receiver.state.getState().setup !== 'sending';
 
   const halt = () => {
     clearTimeout(retryTimer);
@@ -75,7 +80,7 @@ export const createCorrectionsService = ({
   const dial = () => {
     halt();
     state.setState({status: 'connecting', retryAt: null});
-    const relay = createCorrectionRelay(link, {onBase: (base) => state.setState({base})});
+    const relay = createCorrectionRelay(link, {isReady, onBase: (base) => state.setState({base})});
     let startedAt = null;
 
     const onBody = (bytes) => {

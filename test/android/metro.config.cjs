@@ -1,0 +1,8 @@
+const app = require('../../metro.config.cjs');
+
+module.exports = {
+  ...app,
+  // A cache of its own, so that the trial's Firebase settings never reach a build of the app.
+  cacheVersion: 'onHermes',
+  transformer: {...app.transformer, unstable_allowRequireContext: true},
+};

@@ -18,6 +18,6 @@ export const bundleOptions = {
   format: 'esm',
   external: Object.keys(manifest.dependencies),
   banner: {
-    js: "const require = (await import('node:module')).createRequire(import.meta.url);",
+    js: "import {createRequire as makeRequire} from 'node:module'; const require = makeRequire(import.meta.url);",
   },
 };

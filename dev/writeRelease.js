@@ -53,6 +53,13 @@ const packages = [...folders.keys()].sort().map((name) => {
   return {name, licence: license ?? licenses?.[0].type ?? null, paragraphs};
 });
 
+// The Apache licence asks for a copy and names no holder, so one package's text serves the rest.
+const apache = packages.filter(({licence}) => licence === 'Apache-2.0');
+const apacheText = apache.find(({paragraphs}) => paragraphs.length > 0).paragraphs;
+for (const entry of apache) {
+  if (entry.paragraphs.length === 0) entry.paragraphs = apacheText;
+}
+
 const release = {version: manifestIn(ROOT).version, packages, paragraphs: [...indexes.keys()]};
 const style = {...(await resolveConfig(OUTPUT)), filepath: OUTPUT};
 writeFileSync(OUTPUT, await format(JSON.stringify(release), style));

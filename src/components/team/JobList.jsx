@@ -20,7 +20,9 @@ const JobList = ({projectId, empty}) => {
   const openJob = useOpenJob();
   const {canAdd, canEdit} = useAccess(projectId);
   const {records, loaded} = useRecords('jobs', projectId);
-  const {found, searching, searchBar} = useSearch(useMemo(() => [...records].reverse(), [records]));
+  const {found, searching, searchable, searchBar} = useSearch(
+    useMemo(() => [...records].reverse(), [records]),
+  );
   const {remove, move} = useJobActions(projectId);
   const [menuJob, setMenuJob] = useState(null);
   const [movingJob, setMovingJob] = useState(null);
@@ -46,7 +48,7 @@ const JobList = ({projectId, empty}) => {
     <Page
       scroll={false}
       footer={canAdd && <Button icon="add" title={t('jobList.new')} onPress={handleCreate} />}>
-      {searchBar ? (
+      {searchable ? (
         <Toolbar>
           <SearchBar {...searchBar} />
         </Toolbar>

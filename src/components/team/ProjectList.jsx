@@ -14,7 +14,9 @@ const readOnlyLast = (a, b) => a.removed - b.removed;
 const ProjectList = ({onCreate}) => {
   const {t} = useTranslation();
   const {projects, loaded} = useProjects();
-  const {found, searchBar} = useSearch(useMemo(() => [...projects].sort(readOnlyLast), [projects]));
+  const {found, searchable, searchBar} = useSearch(
+    useMemo(() => [...projects].sort(readOnlyLast), [projects]),
+  );
   const [limit, setLimit] = useState(CARDS_PER_PAGE);
 
   if (!onCreate && projects.length === 0) return null;
@@ -39,7 +41,7 @@ const ProjectList = ({onCreate}) => {
         )
       }>
       <Stack>
-        {searchBar ? <SearchBar {...searchBar} /> : null}
+        {searchable ? <SearchBar {...searchBar} /> : null}
         {found.slice(0, limit).map((project) => (
           <ProjectCard key={project.id} project={project} />
         ))}

@@ -77,7 +77,7 @@ const AdminScreen = () => {
           value={status}
           onChange={setStatus}
         />
-        {searchBar ? <SearchBar {...searchBar} /> : null}
+        <SearchBar {...searchBar} />
         {error ? (
           <Banner
             tone="danger"

@@ -38,9 +38,19 @@ export const createTeamService = (services) => {
     await account.refresh();
   };
 
-  // An invite waits on the server, so a failed try is made good by the next start or refresh.
-  const claimQuietly = () => claimInvites().catch(() => {});
-  claimQuietly();
+  // The server ended these memberships, and an uncertified account cannot ask it about them.
+  const lockProjects = () => {
+    const joined = services.projects.state.getState().projects.filter(({pending}) => !pending);
+    return Promise.all(joined.map(({id}) => services.projects.update(id, {removed: true})));
+  };
+
+  // Either step, if it fails, is made good by the next start.
+  const followAccount = (now, before = {}) =>
+    Promise.allSettled([
+      now.user?.certified === false && lockProjects(),
+      !mayJoin(before) && claimInvites(),
+    ]);
+  followAccount(account.state.getState());
 
   return {
     refresh,
@@ -52,8 +62,6 @@ export const createTeamService = (services) => {
     setRole: changeTeam('setMemberRole'),
     removeMember,
     leave,
-    dispose: account.state.subscribe((now, before) => {
-      if (mayJoin(now) && !mayJoin(before)) claimQuietly();
-    }),
+    dispose: account.state.subscribe(followAccount),
   };
 };

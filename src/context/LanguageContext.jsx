@@ -5,12 +5,12 @@ import {useServices} from './ServicesContext.jsx';
 
 /** Holds the translator to the chosen language, or to the system's until one is chosen. */
 export const LanguageProvider = ({children}) => {
-  const {i18n} = useTranslation();
+  const {changeLanguage} = useTranslation().i18n;
   const {platform, settings} = useServices();
   const language = useStore(settings.state, (chosen) => chosen.language) ?? platform.locale;
   useEffect(() => {
-    i18n.changeLanguage(language);
-  }, [i18n, language]);
+    changeLanguage(language);
+  }, [changeLanguage, language]);
   return children;
 };
 

@@ -52,6 +52,7 @@ test('a shot is one tap, and can be found, edited, deleted and restored', async 
   await phone.see('Delete P1?');
   await phone.tap('Delete');
   await phone.see('1 point');
+  await phone.tap('More');
   await phone.tap('Deleted points');
   await phone.inspect('points-deleted');
   await phone.tap('Restore P1');

@@ -1,6 +1,6 @@
 import {useDeferredValue, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EmptyState, List, Screen, SearchBar, Toolbar} from '../../components/index.js';
+import {EmptyState, List, MenuModal, Screen, SearchBar, Toolbar} from '../../components/index.js';
 import KeyedPointModal from '../../components/points/KeyedPointModal.jsx';
 import PointRow from '../../components/points/PointRow.jsx';
 import {usePointFindings} from '../../hooks/points/usePointFindings.js';
@@ -15,11 +15,16 @@ const PointsScreen = ({navigation}) => {
   const {points, loaded} = useJobPoints();
   const findingsOf = usePointFindings();
   const [query, setQuery] = useState('');
-  const [keying, setKeying] = useState(false);
+  const [modal, setModal] = useState(null);
   const typed = useDeferredValue(query);
   const shown = useMemo(() => matchingPoints(points, typed), [points, typed]);
   const go = (route) => () => navigation.navigate(route);
-  const keyIn = canAdd && {icon: 'add', label: t('point.keyIn'), onPress: () => setKeying(true)};
+  const keyIn = canAdd && {icon: 'add', label: t('point.keyIn'), onPress: () => setModal('keyed')};
+  const close = () => setModal(null);
+  const menu = [
+    {icon: 'share-social', label: t('job.export'), onPress: go('Export')},
+    {icon: 'trash', label: t('point.deletedPoints'), onPress: go('DeletedPoints')},
+  ];
 
   return (
     <Screen
@@ -28,8 +33,7 @@ const PointsScreen = ({navigation}) => {
       subtitle={t('point.count', {count: points.length, shown: formatCount(points.length)})}
       actions={[
         points.length > 0 && keyIn,
-        {icon: 'share-social-outline', label: t('job.export'), onPress: go('Export')},
-        {icon: 'trash-outline', label: t('point.deletedPoints'), onPress: go('DeletedPoints')},
+        {icon: 'ellipsis-vertical', label: t('common.more'), onPress: () => setModal('menu')},
       ]}>
       {points.length > 0 ? (
         <Toolbar>
@@ -59,7 +63,8 @@ const PointsScreen = ({navigation}) => {
           )
         }
       />
-      {keying ? <KeyedPointModal onClose={() => setKeying(false)} /> : null}
+      {modal === 'keyed' && <KeyedPointModal onClose={close} />}
+      {modal === 'menu' && <MenuModal title={t('job.points')} items={menu} onClose={close} />}
     </Screen>
   );
 };

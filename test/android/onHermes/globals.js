@@ -27,7 +27,18 @@ supply(globalThis, {
   },
 });
 
-/** What the trials answer `fetch` with, and the addresses that XMLHttpRequest was sent to. */
+// On Android, Hermes has this much of Intl, and no PluralRules.
+supply(globalThis, {
+  Intl: {
+    getCanonicalLocales: (locales) => [].concat(locales),
+    NumberFormat: class {
+      format = String;
+      resolvedOptions = () => ({minimumFractionDigits: 0, maximumFractionDigits: 3});
+    },
+  },
+});
+
+/** The trials set `answer(url)` for `fetch`, and `onRequest(url)` for XMLHttpRequest. */
 export const network = {answer: null, onRequest: null};
 
 // This Hermes runs every timer at once, so one that a phone would run much later is left out.

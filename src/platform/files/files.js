@@ -4,8 +4,8 @@ import {Buffer} from 'buffer';
 const PIECE_BYTES = 192 * 1024;
 
 /** The app's private files, by relative path. `fs` is @dr.pogodin/react-native-fs. */
-export const createFiles = (fs) => {
-  const absolutePath = (path) => `${fs.DocumentDirectoryPath}/${path}`;
+export const createFiles = (fs, root = fs.DocumentDirectoryPath) => {
+  const absolutePath = (path) => `${root}/${path}`;
   let writes = 0;
 
   /** In bytes, or null if there is no such file. */

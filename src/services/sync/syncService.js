@@ -4,11 +4,11 @@ import {createConnection} from './cloud/connection.js';
 import {createAttention} from './store/attention.js';
 import {moveJob} from './store/moveJob.js';
 
-const totalsOf = ({tally, clashes}) => {
+const totalsOf = ({tally, ...counts}) => {
   const total = (name) => tally.reduce((sum, entry) => sum + entry[name], 0);
   return {
+    ...counts,
     tally,
-    clashes,
     unsent: total('unsent'),
     conflicts: total('conflicts'),
     rejected: total('rejected'),

@@ -22,3 +22,13 @@ export const restoring = (pointId, version) => ({
   id: pointId,
   patch: {...contentOf('points', version), deleted: false},
 });
+
+/** The point as it was in each of its `history`, newest first. Two devices may have kept the same. */
+export const earlierVersions = (point, history) => {
+  const keyOf = ({updatedBy, updatedAt}) => `${updatedBy} ${updatedAt}`;
+  const versions = new Map(
+    history.map(({version, cause}) => [keyOf(version), {...point, ...version, cause}]),
+  );
+  versions.delete(keyOf(point));
+  return [...versions.values()].sort((a, b) => b.updatedAt - a.updatedAt);
+};

@@ -10,9 +10,9 @@ import {
   Timestamp,
   where,
 } from 'firebase/firestore';
-import {batches, MAX_WRITES} from '../../../survey/sync/batches.js';
-import {withServerCopy} from '../../../survey/sync/edits.js';
-import {cursorKey, rowKey} from '../store/keys.js';
+import {MAX_WRITES} from '../../../survey/sync/batches.js';
+import {cursorKey} from '../store/keys.js';
+import {storePulled} from '../store/pulled.js';
 import {recordOf, recordsRef} from './remote.js';
 
 /** A write's timestamp is taken before it commits, so only what is this old is complete. */
@@ -21,21 +21,9 @@ export const CURSOR_LAG_MS = 5 * 60_000;
 // A record with a write on its way is left out of a page, so a page must outnumber those.
 const PAGE_SIZE = 2 * MAX_WRITES;
 
-// A shot can be stored between any two slices.
-const SLICE = {count: 200};
-
-const storeDocuments = async (ledger, collection, documents) => {
+const storeDocuments = (ledger, collection, documents) => {
   const settled = documents.filter(({metadata}) => !metadata.hasPendingWrites);
-  for (const slice of batches(settled, SLICE)) {
-    await ledger.transact(async (tx) => {
-      const keys = slice.map(({id}) => rowKey(collection, id));
-      await tx.load(keys);
-      const rows = slice.map((one, i) =>
-        withServerCopy(collection, tx.get(keys[i]), recordOf(one)),
-      );
-      await tx.putRows(rows.filter(Boolean));
-    });
-  }
+  return storePulled(ledger, collection, settled.map(recordOf));
 };
 
 /**

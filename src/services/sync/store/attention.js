@@ -10,18 +10,21 @@ import {append, dropFirst, readList} from './pagedList.js';
 export const createAttention = (services) => {
   const {ledger} = services;
 
-  /** The values of the keys in a list that still pass `holds`. The others leave the list. */
-  const readPruned = (list, holds) =>
+  const prune = (list, holds) =>
     ledger.transact(async (tx) => {
       const listed = await readList(ledger, list);
       await tx.load([list].concat(listed));
-      const keys = [...new Set(listed)].filter((key) => holds(tx.get(key)));
-      if (keys.length < listed.length / 2) {
-        dropFirst(tx, list, listed.length);
-        keys.forEach((key) => append(tx, list, key));
-      }
-      return keys.map(tx.get);
+      dropFirst(tx, list, listed.length);
+      new Set(listed).forEach((key) => holds(tx.get(key)) && append(tx, list, key));
     });
+
+  /** The values of the keys in a list that still pass `holds`. It can be read on a full disk. */
+  const readPruned = async (list, holds) => {
+    const listed = await readList(ledger, list);
+    const values = (await ledger.read([...new Set(listed)])).filter(holds);
+    if (values.length < listed.length / 2) await Promise.allSettled([prune(list, holds)]);
+    return values;
+  };
 
   /** Rows `{collection, record, server, hold}` that are in conflict or were rejected. */
   const listHeld = () => readPruned(HELD_KEY, (row) => row.hold);
@@ -57,7 +60,14 @@ export const createAttention = (services) => {
       }
     });
 
+  /** The row of a record that is in conflict, or null. */
+  const conflictOf = async (collection, id) => {
+    const row = await ledger.get(rowKey(collection, id));
+    return row?.hold?.conflict ? row : null;
+  };
+
   return {
+    conflictOf,
     listHeld,
     listClashes,
     listUnsent,

@@ -19,12 +19,16 @@ export const createLedger = async ({storage}) => {
   const table = await openTable(storage);
   let [format, tally, clashes] = await table.read([FORMAT_KEY, TALLY_KEY, CLASH_COUNT_KEY]);
   if (format > FORMAT) throw new Problem('store.newerFormat');
-  const state = createStore(() => ({tally: tally ?? [], clashes: clashes ?? 0}));
+  const state = createStore(() => ({tally: tally ?? [], clashes: clashes ?? 0, writes: 0}));
   const changes = createEmitter();
 
   const announce = (tx, steps) => {
     format = FORMAT;
-    state.setState({tally: tx.get(TALLY_KEY) ?? [], clashes: tx.get(CLASH_COUNT_KEY) ?? 0});
+    state.setState(({writes}) => ({
+      tally: tx.get(TALLY_KEY) ?? [],
+      clashes: tx.get(CLASH_COUNT_KEY) ?? 0,
+      writes: writes + 1,
+    }));
     changes.emit(steps);
   };
 

@@ -1,0 +1,73 @@
+import {randomUUID} from 'node:crypto';
+import {deleteApp} from 'firebase/app';
+import {signInWithEmailAndPassword} from 'firebase/auth';
+import {disableNetwork, enableNetwork, setLogLevel} from 'firebase/firestore';
+import {createDeviceServices, createUserServices} from '../../../src/services/createServices.js';
+import {connectToEmulators} from '../../emulators/client.js';
+import {emulatorAddress} from '../../emulators/environment.js';
+import {createMemoryDisk} from '../../unit/support/memoryDisk.js';
+import {startRelay} from './relay.js';
+
+const running = new Set();
+
+/** Ends every device of this test file. */
+export const stopDevices = () => Promise.all([...running].map((kill) => kill()));
+
+/**
+ * The real services of `account` on a phone that talks to the emulators. The result also has
+ * `disk`, `relay` (if `relayed`), `setOnline(online)`, `kill()`, after which nothing more is
+ * written, and `restart(options)`, which kills it and resolves to the next run's services.
+ */
+export const createCloudDevice = async (account, options = {}) => {
+  const {disk = createMemoryDisk(), clockErrorMs = 0, relayed, platform: adapters} = options;
+  let {online = true} = options;
+  const address = emulatorAddress();
+  const relay = relayed ? await startRelay(address.host, address.ports.firestore) : null;
+  const ports = {...address.ports, ...(relay && {firestore: relay.port})};
+  const firebase = connectToEmulators({...address, ports}, randomUUID());
+  setLogLevel('silent');
+  await signInWithEmailAndPassword(firebase.auth, account.email, account.password);
+
+  let tellNetwork;
+  let alive = true;
+  const device = await createDeviceServices({
+    locale: 'en',
+    firebase,
+    now: () => Date.now() + clockErrorMs,
+    keepAwake: () => {},
+    watchNetwork: (onChange) => {
+      tellNetwork = onChange;
+      onChange(online);
+    },
+    ...disk.mount(() => {
+      if (!alive) throw new Error('The app was killed');
+    }),
+    ...adapters,
+  });
+  if (!device.account.state.getState().user) await device.account.signIn(account);
+  const services = await createUserServices(device, account.uid);
+
+  const setOnline = (value) => {
+    online = value;
+    const switching = (online ? enableNetwork : disableNetwork)(firebase.db);
+    tellNetwork(online);
+    return switching;
+  };
+
+  const kill = async () => {
+    if (!running.delete(kill)) return;
+    alive = false;
+    services.dispose();
+    device.dispose();
+    await deleteApp(firebase.db.app);
+    relay?.stop();
+  };
+  running.add(kill);
+
+  const restart = async (changed) => {
+    await kill();
+    return createCloudDevice(account, {...options, disk, online, ...changed});
+  };
+
+  return Object.assign(services, {disk, relay, setOnline, kill, restart});
+};

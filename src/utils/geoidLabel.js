@@ -1,5 +1,3 @@
-import {joinParts} from './format.js';
-
 const degrees = (value, places) => Number(Math.abs(value).toFixed(places));
 
 const latitude = (lat) => `${degrees(lat, 3)}°${lat < 0 ? 'S' : 'N'}`;
@@ -14,8 +12,7 @@ export const formatLongitudes = ({west, east}) => `${longitude(west)} – ${long
 export const formatSpacing = (latStep, lonStep) =>
   [...new Set([latStep, lonStep].map((step) => `${degrees(step, 5)}°`))].join(' × ');
 
-export const geoidExtent = ({bounds}) =>
-  joinParts(formatLatitudes(bounds), formatLongitudes(bounds));
+export const geoidExtent = ({bounds}) => `${formatLatitudes(bounds)}\n${formatLongitudes(bounds)}`;
 
 /** The geoid of a resolved frame, in words. */
 export const geoidLabel = (t, {geoidKind, geoid}) => {

@@ -68,11 +68,13 @@ test('a wrong system and a wrong pole height are mended, and undone', async ({ph
   await seePoint(phone, 'P3', {Northing: '551885.031', 'Ellipsoidal h': '60.200'});
 
   await phone.tapRow('Correct afterwards');
-  await phone.tapRow('Undo the last change');
-  await phone.tap('Apply');
-  await phone.see('Change undone');
+  for (const undo of ['Undo the change of settings', 'Undo the height correction']) {
+    await phone.tapRow(undo);
+    await phone.tap('Apply');
+    await expect(phone.text(undo)).toHaveCount(0);
+  }
   await phone.back();
-  await seePoint(phone, 'P1', {Northing: '451885.031', 'Ellipsoidal h': '60.000'});
+  await seePoint(phone, 'P3', {Northing: '451885.031', 'Ellipsoidal h': '60.000'});
   await seePoint(phone, 'CP1', {Northing: '551885.031'});
 });
 

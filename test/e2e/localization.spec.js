@@ -102,14 +102,14 @@ test('pairing by name points to the blunder, and another job reuses the rest', a
 
 test('a job in site coordinates stores no GNSS shot until it is localized', async ({phone}) => {
   await phone.startSurvey({crsId: 'SITE'});
-  await phone.keyIn({name: 'CP1', n: 1000, e: 5000, elev: 10}, {name: 'CP2', n: 1000, e: 5100});
+  await phone.keyIn({name: 'CP1', n: 1000, e: 5000, elev: 10}, {name: 'CP2', n: 1080, e: 5060});
   await phone.tap('Topo survey');
   await phone.see('GNSS needs a localization in this job');
   await phone.tap('Measure');
   await phone.see('Localize this job first');
   await phone.tap('Localize');
 
-  // The site's east is the grid's north, and at h = 0 on the meridian the two scales agree.
+  // The site is turned by atan(3/4), and at h = 0 on the meridian the grid is at ground scale.
   const onMeridian = (n) => ({n, e: 200000, h: 0});
   await measurePairs(phone, pairsOf([551000, 551100].map(onMeridian)));
   await phone.tap('Compute');
@@ -125,7 +125,7 @@ test('a job in site coordinates stores no GNSS shot until it is localized', asyn
 
   await phone.back();
   await phone.standAt({n: 551040, e: 200005, h: 1});
-  await phone.see('995.000');
-  await phone.see('5040.000');
+  await phone.see('1029.000');
+  await phone.see('5028.000');
   await phone.see('11.000');
 });

@@ -1,5 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {useStore} from 'zustand';
+import {useServices} from '../../context/ServicesContext.jsx';
 import {useAccess} from '../../hooks/useAccess.js';
 import {useJob} from '../../hooks/useJob.js';
 import {useMemberName} from '../../hooks/useMembers.js';
@@ -10,10 +12,12 @@ import {joinParts} from '../../utils/format.js';
 import {geoidLabel} from '../../utils/geoidLabel.js';
 import {Card, ListRow} from '../index.js';
 
-/** The open job's frame, each part leading to where it is changed, and the way back. */
+/** The open job's frame, each part leading to where it is changed, and the ways back. */
 const FrameCard = ({onUndo}) => {
   const {t, i18n} = useTranslation();
   const navigation = useNavigation();
+  const {amendments} = useServices();
+  const {lastHeights} = useStore(amendments.state);
   const {job, frame} = useJob();
   const nameOf = useMemberName(job.projectId);
   const latest = useRecord('frames', job.frameId);
@@ -39,13 +43,18 @@ const FrameCard = ({onUndo}) => {
         <ListRow
           icon="arrow-undo"
           tone="warning"
-          title={t('correct.undo')}
-          subtitle={joinParts(
-            t(`correct.reason.${latest.reason}`),
-            nameOf(latest.createdBy),
-            formatAgo(latest.createdAt, i18n.language),
-          )}
-          onPress={onUndo}
+          title={t(`correct.undo.${latest.reason}`)}
+          subtitle={joinParts(nameOf(latest.createdBy), formatAgo(latest.createdAt, i18n.language))}
+          onPress={() => onUndo((task) => amendments.planUndo(job.id, task))}
+        />
+      ) : null}
+      {lastHeights?.jobId === job.id ? (
+        <ListRow
+          icon="arrow-undo"
+          tone="warning"
+          title={t('correct.undo.heights')}
+          subtitle={t('correct.pointCount', {count: lastHeights.count})}
+          onPress={() => onUndo(lastHeights.undo)}
         />
       ) : null}
     </Card>

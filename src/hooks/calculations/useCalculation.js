@@ -31,11 +31,19 @@ const cornersOf = (frame, {crsId, closed, vertices}) =>
     bulge: closed || i < vertices.length - 1 ? vertex.bulge : 0,
   }));
 
+const NOTHING = [];
+
+/** Picked coordinates belong to one frame, so they go when a recalculation arrives. */
+const usePicked = ({tag}) => {
+  const [held, hold] = useState(null);
+  return [held?.tag === tag ? held.points : NOTHING, (points) => hold({tag, points})];
+};
+
 /** One calculation in the open job. The outcome follows every tap and keystroke. */
 export const useCalculation = () => {
   const {frame} = useJob();
   const [kind, setKind] = useState('inverse');
-  const [picked, setPicked] = useState([]);
+  const [picked, setPicked] = usePicked(frame);
   const [typed, setTyped] = useState({});
   const [onGround, setOnGround] = useState(false);
   const [solution, setSolution] = useState(0);

@@ -60,7 +60,7 @@ export const useLocalization = () => {
 
   const [addByName] = useAction(async () => {
     await session.whenLoaded();
-    const found = pairByName(session.list().concat(reference.points), draft.pairs);
+    const found = pairByName(session.list().concat(reference), draft.pairs);
     if (found.length === 0) {
       await inform({
         icon: 'link',

@@ -35,8 +35,8 @@ const useLatestRun = (projectId) => {
 
 export const useRecalculation = (projectId) => {
   const {t} = useTranslation();
-  const {recalculation} = useServices();
-  const {confirm} = useDialogs();
+  const {recalculation, sync} = useServices();
+  const {confirm, withProgress} = useDialogs();
   const project = useProject(projectId);
 
   const form = useForm({
@@ -56,6 +56,7 @@ export const useRecalculation = (projectId) => {
         confirmLabel: t('recalculate.start'),
       });
       if (!agreed) return;
+      await withProgress(t('recalculate.sending'), (task) => sync.whenSent(projectId, task));
       await recalculation.run(projectId, {crsId, geoid: changeGeoid ? geoid : null});
       resetForm({values});
     },

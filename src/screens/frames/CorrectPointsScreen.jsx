@@ -50,9 +50,9 @@ const CorrectPointsScreen = () => {
   const {amend, review} = useAmendment();
   const [chosen, setChosen] = useState(null);
 
-  const [handleUndo] = useAction(() =>
-    amend((task) => amendments.planUndo(job.id, task), {
-      title: t('correct.undo'),
+  const [handleUndo] = useAction((planUndo) =>
+    amend(planUndo, {
+      title: t('correct.undoTitle'),
       done: t('amend.undone'),
     }),
   );

@@ -1,3 +1,4 @@
+import {createStore} from 'zustand/vanilla';
 import {SITE_CRS_ID} from '../../survey/crs/index.js';
 import {withCorrectedHeight} from '../../survey/frame/heights.js';
 import {createDeriver, DERIVED_FIELDS} from '../../survey/frame/index.js';
@@ -8,6 +9,7 @@ import {followPoints} from '../../survey/localization/pairs.js';
 import {Problem} from '../../survey/problem.js';
 import {mapping, runInSlices} from '../../survey/slices.js';
 import {pickFields} from '../../survey/sync/collections.js';
+import {isSame} from '../../survey/sync/envelope.js';
 import {retagging, untagging} from './retagging.js';
 
 /** Looks records up by id, as they will be once `changes` are stored. */
@@ -27,6 +29,8 @@ const imagine = ({points, setups}, frame, changes = []) => {
   return (id) => getPoint(id) && derive(getPoint(id));
 };
 
+const observedPart = (point) => pickFields(point, ['observation', 'repeats']);
+
 const isTyped = ({observation}) => observation.crsId != null;
 
 /**
@@ -35,6 +39,9 @@ const isTyped = ({observation}) => observation.crsId != null;
  * the way back. All take `{onProgress, signal}` last.
  */
 export const createAmendmentService = ({store, frames, geoids, projects}) => {
+  /** The latest height correction, `{jobId, count, undo}`, for as long as the app runs. */
+  const state = createStore(() => ({lastHeights: null}));
+
   const load = async (jobId) => {
     const job = await store.get('jobs', jobId);
     const [frame, points, setups] = await Promise.all([
@@ -127,28 +134,42 @@ export const createAmendmentService = ({store, frames, geoids, projects}) => {
     return finish(survey, refit.frame, refit.changes.concat(changes), task);
   };
 
-  const observationChanges = (points, patchOf) =>
-    points.map((point) => ({collection: 'points', id: point.id, patch: patchOf(point)}));
+  /** Each step is `{id, from, to}`. A point that no longer holds `from` is left as it is. */
+  const planSteps = async (survey, steps, task) => {
+    const getPoint = lookUp('points', survey.points, []);
+    const changes = steps
+      .filter(({id, from}) => getPoint(id) && isSame(observedPart(getPoint(id)), from))
+      .map(({id, to}) => ({collection: 'points', id, patch: to}));
+    return planObservations(survey, changes, task);
+  };
 
   /** `correction` is `{heightM, antennaOffsetM}`. Null leaves either as it was. */
   const planHeights = async (jobId, pointIds, correction, task) => {
     const survey = await load(jobId);
     const chosen = new Set(pointIds);
-    const points = survey.points.filter(({id}) => chosen.has(id));
-    const changes = observationChanges(points, (point) => withCorrectedHeight(point, correction));
-    const back = observationChanges(points, ({observation, repeats}) =>
-      repeats ? {observation, repeats} : {observation},
-    );
-    const undo = async (undoTask) => planObservations(await load(jobId), back, undoTask);
-    return {...(await planObservations(survey, changes, task)), undo};
+    const steps = survey.points
+      .filter(({id}) => chosen.has(id))
+      .map((point) => ({
+        id: point.id,
+        from: observedPart(point),
+        to: withCorrectedHeight(point, correction),
+      }));
+    const back = steps.map(({id, from, to}) => ({id, from: to, to: from}));
+    const undo = async (undoTask) => ({
+      ...(await planSteps(await load(jobId), back, undoTask)),
+      lastHeights: null,
+    });
+    const lastHeights = {jobId, count: steps.length, undo};
+    return {...(await planSteps(survey, steps, task)), undo, lastHeights};
   };
 
   /** Stores a plan, and `also` changes with it, all or nothing. */
-  const apply = async ({job, changes}, {also = [], ...task} = {}) => {
+  const apply = async ({job, changes, lastHeights}, {also = [], ...task} = {}) => {
     const {frameId} = await store.get('jobs', job.id);
     if (frameId !== job.frameId) throw new Problem('amend.overtaken');
     await store.commit(changes.concat(also), task);
+    if (lastHeights !== undefined) state.setState({lastHeights});
   };
 
-  return {planFrame, planUndo, planHeights, apply};
+  return {state, planFrame, planUndo, planHeights, apply};
 };

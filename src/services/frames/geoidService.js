@@ -78,6 +78,10 @@ export const createGeoidService = ({store, sharedFiles, projects}) => {
     return installed && share(installed, projectId);
   };
 
+  /** The geoid fields for a job that moves into a project, with the very file that it has used. */
+  const carry = async (job, projectId) =>
+    settle(projectId, {...job, geoidFileId: (await fileOf(job))?.id});
+
   /** Takes a grid off the list, with the device's copy. Jobs that were tied to it keep it. */
   const remove = async (file) => {
     const copies = nationalModels(await list(null)).filter(({sha256}) => sha256 === file.sha256);
@@ -87,5 +91,5 @@ export const createGeoidService = ({store, sharedFiles, projects}) => {
     );
   };
 
-  return {install, share, remove, national, settle, fileOf};
+  return {install, share, remove, national, settle, carry, fileOf};
 };

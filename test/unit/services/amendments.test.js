@@ -173,6 +173,16 @@ describe('a correction of heights', () => {
     expect(await stored()).toEqual(['59.866', '60.366', '59.866']);
   });
 
+  test('is not undone on a point that was measured again since', async () => {
+    await startJob();
+    const shot = await store('P1', goodObservation());
+    await correct([shot], {heightM: '1.8'});
+    await device.points.edit(shot, {observation: goodObservation({antennaH: '70'})});
+    await apply(device.amendments.state.getState().lastHeights.undo());
+    expect((await point('P1')).h).toBe('68');
+    expect(device.amendments.state.getState().lastHeights).toBeNull();
+  });
+
   test('fits the localization again where its control was shot with the wrong pole', async () => {
     await startJob({geoidKind: 'none'});
     const pairs = await localize();

@@ -110,7 +110,7 @@ export const geoids = {
   installed: '{{name}} installed',
   kind: {national: 'National', user: 'Grid file', none: 'None'},
   label: 'Geoid',
-  measureMeanwhile: 'You can measure now. Points get their elevation once it is.',
+  measureMeanwhile: 'You can measure now. Elevations follow once it is installed.',
   name: 'Geoid name',
   nationalMissing: 'Not installed yet',
   noGeoid: 'No geoid',
@@ -261,7 +261,6 @@ export const correct = {
   pointCount_one: '{{count}} point',
   pointCount_other: '{{count}} points',
   preview: 'Show what moves',
-  reason: {edited: 'Job settings', localized: 'Localization', recalculated: 'Recalculation'},
   reviewTitle: 'Correct these heights?',
   run: {gnss: 'Pole {{height}} m', ts: 'Target {{height}} m'},
   storedAs: 'Stored as {{value}} m.',
@@ -269,7 +268,13 @@ export const correct = {
   title: 'Correct afterwards',
   trueHeight: {gnss: 'True pole height', ts: 'True target height'},
   trueOffset: 'True antenna offset',
-  undo: 'Undo the last change',
+  undo: {
+    edited: 'Undo the change of settings',
+    heights: 'Undo the height correction',
+    localized: 'Undo the change of localization',
+    recalculated: 'Undo the recalculation',
+  },
+  undoTitle: 'Undo this change?',
   whoCan: '{{name}} or a lead can correct these',
 };
 
@@ -289,6 +294,7 @@ export const recalculate = {
   progress_one: '{{done}} of {{count}} point',
   progress_other: '{{done}} of {{count}} points',
   runAgain: 'Nothing is lost. Recalculate again to finish what is left.',
+  sending: 'Sending your unsent work first',
   start: 'Recalculate',
   status: {
     done: 'Recalculated to {{crs}}',

@@ -250,7 +250,6 @@ export const correct = {
   nothingMeasured: '아직 측정한 점이 없습니다',
   pointCount_other: '점 {{count}}개',
   preview: '이동량 보기',
-  reason: {edited: '작업 설정', localized: '현장 보정', recalculated: '재계산'},
   reviewTitle: '높이를 수정할까요?',
   run: {gnss: '안테나고 {{height}} m', ts: '타깃고 {{height}} m'},
   storedAs: '저장된 값은 {{value}} m입니다.',
@@ -258,7 +257,13 @@ export const correct = {
   title: '사후 수정',
   trueHeight: {gnss: '실제 안테나고', ts: '실제 타깃고'},
   trueOffset: '실제 안테나 오프셋',
-  undo: '마지막 변경 취소',
+  undo: {
+    edited: '설정 변경 취소',
+    heights: '높이 수정 취소',
+    localized: '현장 보정 변경 취소',
+    recalculated: '재계산 취소',
+  },
+  undoTitle: '이 변경을 취소할까요?',
   whoCan: '{{name}} 또는 책임자가 수정할 수 있습니다',
 };
 
@@ -275,6 +280,7 @@ export const recalculate = {
   overtaken: '이 프로젝트에서 다른 재계산이 시작되었습니다.',
   progress_other: '점 {{count}}개 중 {{done}}개',
   runAgain: '손실된 데이터는 없습니다. 다시 재계산하면 남은 부분을 마칩니다.',
+  sending: '미전송 작업을 먼저 보내는 중',
   start: '재계산',
   status: {
     done: '{{crs}} 재계산 완료',

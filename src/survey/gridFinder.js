@@ -106,3 +106,8 @@ export const findGridReadings = ({given, ...search}) => {
     .filter(({distanceM}) => isNear(distanceM, search.frame))
     .map((reading) => ({...reading, agrees: agreesWithDegrees(reading, search.positions)}));
 };
+
+/** True where the same numbers also fit in another system, so that lying near proves nothing. */
+export const hasTwin = (given, readings) =>
+  readings.filter((other) => readingKey(other) === readingKey({...given, crsId: other.crsId}))
+    .length > 1;

@@ -83,6 +83,17 @@ test('where two grids fit, the import waits for the user to choose', async ({pho
   expect(linesOf(await exportJob(phone))[2]).toBe('OLD1,551810.500,198060.500,,');
 });
 
+test('a job on the old false northing does not take Bessel data for its own', async ({phone}) => {
+  await phone.createJob({crsId: 'EPSG:5181'});
+  await phone.keyIn({name: 'K1', n: 451800, e: 198050});
+  await open(phone, 'old.csv', 'name,northing,easting\nOLD1,451810.5,198060.5');
+  await phone.see('These coordinates fit more than one system');
+  await expect(phone.control('radio', /EPSG:5181/)).not.toBeChecked();
+  await expect(phone.control('button', 'Import 1 point')).toBeDisabled();
+  await phone.tap(/EPSG:5181/, 'radio');
+  await expect(phone.control('button', 'Import 1 point')).toBeEnabled();
+});
+
 test('the columns and unit of a bare list are the user’s to set', async ({phone}) => {
   await phone.createJob();
   await open(phone, 'feet.txt', '1 1000 2000 100 OAK\n2 1100 2050 110 PINE\n3 1020 2150 105 ELM');

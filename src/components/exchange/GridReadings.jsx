@@ -10,7 +10,14 @@ import ChoiceRow from './ChoiceRow.jsx';
 const ADVICE = ['gridFinder.none', 'gridFinder.one', 'gridFinder.several'];
 
 const roughly = (metres) =>
-  metres < 2000 ? `${Math.round(metres)} m` : `${formatCount(Math.round(metres / 1000))} km`;
+  metres < 2000
+    ? `${Math.round(metres)}\u00a0m`
+    : `${formatCount(Math.round(metres / 1000))}\u00a0km`;
+
+const headline = (t, farM) => {
+  if (!farM) return t('gridFinder.twins');
+  return farM < Infinity ? t('gridFinder.far', {distance: roughly(farM)}) : t('gridFinder.offGrid');
+};
 
 const describe = (t, {crsId, swapped, metresPerUnit, distanceM, agrees}) =>
   joinParts(
@@ -30,30 +37,33 @@ const GridReadings = (props) => {
   const {t} = useTranslation();
   const offer = useGridReadings(props);
   if (!offer) return null;
-  const {readings, distanceM} = offer;
-  const title = Number.isFinite(distanceM)
-    ? t('gridFinder.far', {distance: roughly(distanceM)})
-    : t('gridFinder.offGrid');
+  const {readings, farM} = offer;
 
   return (
     <Stack gap="sm">
-      <Banner tone="warning" title={title} message={t(ADVICE[Math.min(readings.length, 2)])} />
+      <Banner
+        tone="warning"
+        title={headline(t, farM)}
+        message={t(ADVICE[Math.min(readings.length, 2)])}
+      />
       <Card flush role="radiogroup" aria-label={t('gridFinder.readings')}>
         {readings.map((reading) => (
           <ChoiceRow
             key={readingKey(reading)}
             title={crsLabel(t, reading.crsId)}
             subtitle={describe(t, reading)}
-            selected={readingKey(reading) === readingKey(props.value)}
+            selected={offer.isChosen(reading)}
             onPress={() => offer.choose(reading)}
           />
         ))}
-        <ChoiceRow
-          title={t('gridFinder.keep')}
-          subtitle={t('gridFinder.keepDetail')}
-          selected={offer.kept}
-          onPress={offer.keep}
-        />
+        {farM ? (
+          <ChoiceRow
+            title={t('gridFinder.keep')}
+            subtitle={t('gridFinder.keepDetail')}
+            selected={offer.kept}
+            onPress={offer.keep}
+          />
+        ) : null}
       </Card>
     </Stack>
   );

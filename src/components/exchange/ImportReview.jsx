@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {isOnGrid} from '../../formats/import/index.js';
+import {dropsReadings, isOnGrid} from '../../formats/import/index.js';
 import {describeError} from '../../utils/describeError.js';
 import {Banner, Button, ProgressBar, Screen, Skeleton} from '../index.js';
 import BadRows from './BadRows.jsx';
@@ -44,6 +44,7 @@ const ImportReview = ({title, file, projectId, action, notice, children}) => {
       {notices.map(({key, params}, index) => (
         <Banner key={index} tone="warning" message={t(key, params)} />
       ))}
+      {dropsReadings(file) ? <Banner message={t('importing.coordinatesOnly')} /> : null}
       {notice}
       <BadRows problems={problems} />
       {findsGrid ? (

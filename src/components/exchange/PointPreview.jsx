@@ -2,11 +2,11 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {project, suggestCrsId} from '../../survey/crs/index.js';
 import {applyReading, sampleOf} from '../../survey/gridFinder.js';
-import {formatDegrees, formatMetres, joinParts} from '../../utils/format.js';
-import {Card, Stack, Table} from '../index.js';
+import {Card, Stack} from '../index.js';
 import Plot from '../plan/Plot.jsx';
+import FilePointRow from './FilePointRow.jsx';
 
-const TABLE_ROWS = 3;
+const LISTED = 2;
 const PLOTTED = 150;
 const LABELLED = 12;
 
@@ -25,32 +25,19 @@ const markersOf = (points, reading) => {
     .filter(({at}) => at?.n != null);
 };
 
-const figureRoles = (rows) => {
-  if (rows.some(({n}) => n != null)) return ['n', 'e', 'elev'];
-  return ['lat', 'lon', rows.some(({elev}) => elev != null) ? 'elev' : 'h'];
-};
-
-const FORMATS = {lat: formatDegrees, lon: formatDegrees};
-
 /** The first of a file's points as they will be read, and a plot of a sample. */
 const PointPreview = ({points, swapped, metresPerUnit}) => {
   const {t} = useTranslation();
   const reading = useMemo(() => ({swapped, metresPerUnit}), [swapped, metresPerUnit]);
   const markers = useMemo(() => markersOf(points, reading), [points, reading]);
-  const rows = points.slice(0, TABLE_ROWS).map((point) => applyReading(point, reading));
-  const columns = [
-    {title: t('column.name'), text: ({name, code}) => joinParts(name, code)},
-    ...figureRoles(rows).map((role, index) => ({
-      title: t(`column.${role}`),
-      text: (point) => (FORMATS[role] ?? formatMetres)(point[role]),
-      flex: index < 2 ? 1.75 : 1.1,
-    })),
-  ];
+  const rows = points.slice(0, LISTED).map((point) => applyReading(point, reading));
   return (
     <Stack gap="sm">
       {markers.length > 0 ? <Plot overlays={markers} height={150} /> : null}
-      <Card flush>
-        <Table label={t('importing.preview')} columns={columns} rows={rows} />
+      <Card flush role="group" aria-label={t('importing.preview')}>
+        {rows.map((point, index) => (
+          <FilePointRow key={index} point={point} />
+        ))}
       </Card>
     </Stack>
   );

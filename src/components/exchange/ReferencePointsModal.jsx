@@ -2,8 +2,8 @@ import {useDeferredValue, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSetPoints} from '../../hooks/exchange/useReferenceSet.js';
 import {describeError} from '../../utils/describeError.js';
-import {formatMetres, joinParts} from '../../utils/format.js';
-import {EmptyState, List, ListRow, SearchBar, SheetModal, Toolbar} from '../index.js';
+import {EmptyState, List, SearchBar, SheetModal, Toolbar} from '../index.js';
+import FilePointRow from './FilePointRow.jsx';
 
 const keyOf = (_point, index) => String(index);
 
@@ -16,10 +16,6 @@ const ReferencePointsModal = ({set, onClose}) => {
     () => (points ?? []).filter(({name, code}) => `${name} ${code}`.toLowerCase().includes(sought)),
     [points, sought],
   );
-  const figures = (point) =>
-    ['n', 'e', 'elev'].map(
-      (axis) => `${t(`coordinate.${axis}`)}\u00a0${formatMetres(point[axis])}`,
-    );
 
   return (
     <SheetModal tall title={set.name} onClose={onClose}>
@@ -30,12 +26,7 @@ const ReferencePointsModal = ({set, onClose}) => {
         items={shown}
         keyOf={keyOf}
         loading={busy}
-        renderRow={(point) => (
-          <ListRow
-            title={joinParts(point.name, point.code)}
-            subtitle={joinParts(...figures(point))}
-          />
-        )}
+        renderRow={(point) => <FilePointRow point={point} />}
         empty={
           error ? (
             <EmptyState

@@ -15,7 +15,7 @@ const SPACED = /^[+-]?\d{1,3}(?:[ '’]\d{3})+(?:[.,]\d*)?$/;
 const TWO_FACED = /^[+-]?[1-9]\d{0,2}[.,]\d{3}$/;
 
 const tidy = (cell) => {
-  const text = cell.normalize('NFKC').replace(/^[−–]/, '-');
+  const text = cell.normalize('NFKC').replace(/^[−–]/, '-').replace(/ ?m$/, '');
   return SPACED.test(text) ? text.replace(/[ '’]/g, '') : text;
 };
 

@@ -22,6 +22,8 @@ const hasPair = ({n, e, lat, lon}) => (n >= 0 && e >= 0) || (lat >= 0 && lon >= 
 const withDegreesFound = (columns, profile, hasHeader) => {
   const {n, e, ...others} = columns;
   if (columns.lat >= 0 || !profile[n]?.angular || !profile[e]?.angular) return columns;
+  // Near 0, 0 lies open sea, and the origin of every site grid.
+  if (Math.max(profile[n].size, profile[e].size) < 10) return columns;
   const lonFirst = profile[n].size > 90 || (hasHeader && profile[e].size <= 90);
   return {...others, lat: lonFirst ? e : n, lon: lonFirst ? n : e};
 };
@@ -58,6 +60,9 @@ const firstUntitled = ({rows, number}, {n, e, lat, lon}, firstGood) =>
     ({cells}, index) => index === firstGood || [n, e, lat, lon].some((at) => number(cells[at])),
   );
 
+const isLike = (row, model, number) =>
+  !model || model.cells.every((cell, at) => !number(cell) || number(row.cells[at]));
+
 /**
  * A first reading of a table of points, for the user to confirm or change: `firstRow` of the data,
  * the header's `titles` or null, the `width`, `columns` by role, whether they are `geographic`,
@@ -81,12 +86,11 @@ export const guessLayout = (table) => {
   const profile = Array.from({length: width}, (_, at) => describeColumn(sample, at, number));
   const settled = settleColumns(header, titles, profile, separator);
 
-  const {n, e} = settled.columns;
+  const {n} = settled.columns;
   const below = header && rows[header.index + 1]?.cells;
   const units = below && !/\d/.test(below.join()) ? below : null;
   // Two lists pasted together may have their only header in the middle.
-  const pointsAbove =
-    header?.index > firstGood && [n, e].every((at) => number(rows[firstGood].cells[at]));
+  const pointsAbove = header?.index > firstGood && isLike(rows[firstGood], sample[0], number);
   return {
     ...settled,
     firstRow:
@@ -95,7 +99,7 @@ export const guessLayout = (table) => {
         : firstUntitled(table, settled.columns, firstGood),
     titles,
     width,
-    usualWidth: titles?.length ?? middleOf(widths),
+    usualWidth: titles && separator !== ' ' ? titles.length : middleOf(widths),
     unit: unitIn(titles?.[n]) ?? unitIn(units?.[n]) ?? 'm',
   };
 };

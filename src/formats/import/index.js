@@ -15,6 +15,10 @@ export const holdsPoints = (kind) => kind in SOURCES;
 export const isOnGrid = ({kind, settings}) =>
   kind === 'raw' || (kind === 'csv' && !settings.layout.geographic);
 
+/** An instrument's angles and distances no longer fit coordinates that were swapped or scaled. */
+export const dropsReadings = ({kind, settings}) =>
+  kind === 'raw' && (settings.swapped || Number(settings.metresPerUnit) !== 1);
+
 /** Gives `{kind, encoding, content, settings}`, with the settings that the file suggests. */
 export function* openPointFile(kind, bytes, encoding = detectEncoding(bytes)) {
   const {content, settings} = yield* SOURCES[kind].open(bytes, encoding);
@@ -29,6 +33,7 @@ export function* listPoints({kind, content}, settings) {
 
 /** Gives `{points, setups, rawObservations}`, linked by ids from `context.newId()`. */
 export function* draftRecords(kind, listing, settings, context) {
-  const records = yield* SOURCES[kind].records(listing, settings, context);
+  const source = dropsReadings({kind, settings}) ? csvSource : SOURCES[kind];
+  const records = yield* source.records(listing, settings, context);
   return {setups: [], rawObservations: [], ...records};
 }

@@ -4,6 +4,7 @@ import {toJobPosition} from '../../survey/frame/index.js';
 import {
   distanceOf,
   findGridReadings,
+  hasTwin,
   isNear,
   readingKey,
   sampleOf,
@@ -30,38 +31,38 @@ export const useGridReadings = ({positions, value, projectId, onChange, onSettle
   const distanceM = search ? distanceOf(value, search) : null;
   const far = search ? !isNear(distanceM, search.frame) : false;
   const [found, setFound] = useState(null);
-  const [keptKey, setKeptKey] = useState(null);
+  const [acceptedKey, setAcceptedKey] = useState(null);
   const offer = search && found?.search === search ? found : null;
 
   const lookAround = useEffectEvent(() => {
     const readings = findGridReadings({...search, given: value});
-    setFound({search, readings, distanceM, given: asReading(value)});
-    if (readings.length === 1) onChange(asReading(readings[0]));
+    const needed = far || hasTwin(value, readings);
+    setFound({search, readings, needed, farM: far ? distanceM : null, given: asReading(value)});
+    if (far && readings.length === 1) onChange(asReading(readings[0]));
   });
   useEffect(() => {
-    if (far && !offer) lookAround();
+    if (search && (!offer || (far && !offer.farM))) lookAround();
   }, [far, offer, search]);
 
-  const kept = far && keptKey === sample + readingKey(value);
-  const settled = !place.busy && (!far || kept);
+  const accepted = acceptedKey === sample + readingKey(value);
+  const inDoubt = far || (offer?.needed && readingKey(value) === readingKey(offer.given));
+  const settled = !place.busy && (!search || Boolean(offer)) && (accepted || !inDoubt);
   const report = useEffectEvent((state) => onSettled?.(state));
   useEffect(() => {
     report(settled);
   }, [settled]);
 
-  const keep = () => {
-    const reading = far ? value : offer.given;
-    setKeptKey(sample + readingKey(reading));
+  if (!offer?.needed) return null;
+  const choose = (reading) => {
+    setAcceptedKey(sample + readingKey(reading));
     onChange(asReading(reading));
   };
-
-  return (
-    offer && {
-      readings: offer.readings,
-      distanceM: far ? distanceM : offer.distanceM,
-      choose: (reading) => onChange(asReading(reading)),
-      keep,
-      kept,
-    }
-  );
+  return {
+    readings: offer.readings,
+    farM: far ? distanceM : offer.farM,
+    isChosen: (reading) => settled && readingKey(reading) === readingKey(value),
+    choose,
+    keep: () => choose(far ? value : offer.given),
+    kept: far && accepted,
+  };
 };

@@ -1,5 +1,3 @@
-import {Buffer} from 'buffer';
-
 /** The picker rejects when the user backs out; this gives null instead. */
 export const unlessCancelled = (picker, dialog) =>
   dialog.catch((error) => {
@@ -8,12 +6,12 @@ export const unlessCancelled = (picker, dialog) =>
   });
 
 /** Gives `pickDocument()`, which resolves to `{name, size, read(), release()}` or null. */
-export const createDocumentPicker = ({picker, fs}) => {
+export const createDocumentPicker = ({picker, disk}) => {
   const copyToCache = async (uri) => {
     const files = [{uri, fileName: 'picked'}];
     const [copy] = await picker.keepLocalCopy({files, destination: 'cachesDirectory'});
     if (copy.status !== 'success') throw new Error(copy.copyError);
-    return decodeURIComponent(copy.localUri.replace(/^file:\/*/, '/'));
+    return decodeURIComponent(copy.localUri.replace(/^file:\/*/, ''));
   };
 
   return async () => {
@@ -24,12 +22,12 @@ export const createDocumentPicker = ({picker, fs}) => {
     let path = chosen.size == null ? await copyToCache(chosen.uri) : null;
     return {
       name: chosen.name ?? '',
-      size: chosen.size ?? (await fs.stat(path)).size,
+      size: chosen.size ?? (await disk.size(path)),
       read: async () => {
         path ??= await copyToCache(chosen.uri);
-        return Buffer.from(await fs.readFile(path, 'base64'), 'base64');
+        return disk.read(path);
       },
-      release: () => path && fs.unlink(path),
+      release: () => path && disk.remove(path),
     };
   };
 };

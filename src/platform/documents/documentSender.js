@@ -1,15 +1,11 @@
-import {Buffer} from 'buffer';
 import {unlessCancelled} from './documentPicker.js';
 
-export const createDocumentSender = ({picker, fs, Share}) => {
+export const createDocumentSender = ({picker, Share, cache}) => {
   // react-native-share's file provider serves the cache folder. The receiving app may read the
   // file long after the sheet closes, so it is left for Android to clear.
-  const folder = `${fs.CachesDirectoryPath}/outgoing`;
-
   const stage = async ({name, bytes}) => {
-    await fs.mkdir(folder);
-    await fs.writeFile(`${folder}/${name}`, Buffer.from(bytes).toString('base64'), 'base64');
-    return `file://${folder}/${encodeURIComponent(name)}`;
+    await cache.write(`outgoing/${name}`, bytes);
+    return encodeURI(`file://${cache.absolutePath(`outgoing/${name}`)}`);
   };
 
   return {

@@ -24,6 +24,7 @@ export const gridFinder = {
   several:
     'Several readings bring it near, and the nearest may not be the right one. Ask whoever made the file.',
   swapped: 'north and east swapped',
+  twins: 'These coordinates fit more than one system',
 };
 
 export const column = {
@@ -135,6 +136,8 @@ export const importing = {
     'The station setup {{name}} rests on these points, and its shots would lose their place. Change or delete that setup first.',
   angles: 'A plain number is',
   decimalDegrees: 'Decimal degrees',
+  coordinatesOnly:
+    'Read this way, the file gives only coordinates, without its readings and setups.',
 };
 
 export const reference = {

@@ -24,6 +24,7 @@ export const gridFinder = {
   several:
     '맞는 해석이 여럿이며, 가장 가까운 것이 정답이 아닐 수 있습니다. 파일 작성자에게 확인하세요.',
   swapped: 'X·Y 바꿈',
+  twins: '이 좌표에 맞는 좌표계가 둘 이상입니다',
 };
 
 export const column = {
@@ -125,6 +126,7 @@ export const importing = {
     '기계 설치 {{name}}에서 이 점을 쓰고 있어, 되돌리면 그 관점의 좌표가 사라집니다. 먼저 기계 설치를 고치거나 삭제하세요.',
   angles: '숫자의 각도 형식',
   decimalDegrees: '십진 도',
+  coordinatesOnly: '이 해석으로는 관측값과 기계 설치 없이 좌표만 가져옵니다.',
 };
 
 export const reference = {

@@ -37,6 +37,10 @@ test.each([
   ['under a title, with no header', `Control points\n${ROWS}`],
   ['under an unknown header', `Pont,Észak,Kelet,Magasság,Kód\n${ROWS}`],
   ['with a row of units', `${HEADER},m,m,m,\n${ROWS}`],
+  ['with a unit after each number', CLEAN.replace(/\.\d+/g, '$&m')],
+  ['under longer names', `Marker,GCP_Northing,GCP_Easting,Elevation_masl,Code\n${ROWS}`],
+  ['under a title with figures', `Job,12,2026\n${CLEAN}`],
+  ['with its only header in the middle', ROWS.replace('P2', `${HEADER}P2`)],
   ['with blank rows', `sep=,\n${CLEAN.replaceAll('\n', '\n \n')},,,,\n`],
   ['with its header repeated', CLEAN.replace('P2', `${HEADER}P2`)],
   ['with old Mac line ends', CLEAN.replaceAll('\n', '\r')],
@@ -100,6 +104,15 @@ E,1,5,2,5,3,5,x\nF,1e14,2.5,3,x\n${'G'.repeat(65)},1.5,2.5,3,x\nH,"1,234",2.5,3,
 
 test('a bad first row of a file with no header is not taken for a title', () => {
   expect(faults(`P0,oops,198765.1,,\n${ROWS}`)).toEqual([[1, 'badRow.notANumber']]);
+});
+
+test('between spaces, a title or a name of two words shifts no coordinate', () => {
+  const text = 'Point Name  North  East  Elev\nA 1.5 2.5 3.5\nCP 1 1.5 2.5 3.5\nB 4.5 5.5 6.5';
+  expect(read(text)).toEqual([
+    ['A', 1.5, 2.5, 3.5, ''],
+    ['B', 4.5, 5.5, 6.5, ''],
+  ]);
+  expect(faults(text)).toEqual([[3, 'badRow.shifted']]);
 });
 
 test('a stray quote swallows no later row, and a description keeps its commas', () => {

@@ -1,10 +1,10 @@
-import DxfParser from 'dxf-parser';
 import fc from 'fast-check';
 import Papa from 'papaparse';
 import {createI18n} from '../../../../src/config/i18n.js';
 import {csvText, unguardedText} from '../../../../src/formats/csv/writeCsv.js';
 import {CSV_COLUMNS} from '../../../../src/formats/export/csv.js';
 import {instrumentNames} from '../../../../src/formats/export/instrumentNames.js';
+import {auditDxf, readWithGdal} from '../../support/cadTools.js';
 import {exportFrom, importInto, preview} from '../../support/pointFiles.js';
 import {NMEA_LOG, startJob} from './support.js';
 
@@ -109,14 +109,17 @@ test('KML and GeoJSON put longitude first, each with its own kind of height', as
   ]);
 });
 
-test('DXF has X east, and a layer for points without an elevation', async () => {
-  const {entities} = new DxfParser().parseSync((await exported('dxf')).text);
-  expect(entities).toMatchObject([
-    {layer: 'POINTS-EP', position: {x: 198765.4324, y: 551234.5675, z: -1.25}},
-    {layer: 'NAMES', text: 'P1'},
-    {layer: 'ELEVATIONS', text: '-1.250'},
-    {layer: 'POINTS-NO-ELEVATION'},
-    {layer: 'NAMES', text: '=1+1'},
+test('DXF passes an audit, and GDAL reads back its coordinates, layers and Hangul', async () => {
+  const {bytes} = await exported('dxf', {}, POINTS.replace('P1', '도근1'));
+  expect(auditDxf(bytes)).toContain('No errors found.');
+  const features = readWithGdal(bytes);
+  expect(features[0].geometry.coordinates).toEqual([198765.4324, 551234.5675, -1.25]);
+  expect(features.map(({properties}) => properties)).toMatchObject([
+    {Layer: 'POINTS-EP'},
+    {Layer: 'NAMES', Text: '도근1'},
+    {Layer: 'ELEVATIONS', Text: '-1.250'},
+    {Layer: 'POINTS-NO-ELEVATION'},
+    {Layer: 'NAMES', Text: '=1+1'},
   ]);
 });
 

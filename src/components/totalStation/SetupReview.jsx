@@ -71,6 +71,9 @@ const StationCard = ({setup, station, onEdit}) => {
           <DetailRow label={t('coordinate.northing')} value={formatMetres(station.n)} />
           <DetailRow label={t('coordinate.easting')} value={formatMetres(station.e)} />
           <DetailRow label={t('coordinate.elev')} value={formatMetres(station.elev)} />
+          {station.elev == null && station.h != null ? (
+            <DetailRow label={t('coordinate.h')} value={formatMetres(station.h)} />
+          ) : null}
           <DetailRow label={t('setup.scale')} value={formatFixed(station.grid.scale, 7)} />
           {station.sigmaM == null ? null : (
             <DetailRow label={t('setup.sigma')} value={formatMetres(station.sigmaM)} />

@@ -9,8 +9,8 @@ const sizeOf = (value) => (value == null ? null : Math.abs(value));
 /** The angle to turn to `target`, and after a reading how far the pole must go in and across. */
 const TotalStationGuidance = ({target}) => {
   const {t} = useTranslation();
-  const {pointing, outM, rightM, ready, busy, read, turn, cancel} = useStakeGuidance(target);
-  const turnDeg = pointing?.turnDeg;
+  const {pointing, turnDeg, outM, rightM, ready, busy, read, turn, cancel} =
+    useStakeGuidance(target);
   const angle =
     turnDeg == null
       ? {label: t('ts.turnToHz'), value: formatDms(pointing?.hzDeg)}
@@ -43,7 +43,8 @@ const TotalStationGuidance = ({target}) => {
       ) : null}
       <IconButton
         variant="filled"
-        icon={busy ? 'stop' : 'scan'}
+        tone="brand"
+        icon={busy ? 'stop' : 'eye'}
         label={busy ? t('ts.stop') : t('ts.read')}
         disabled={!ready}
         onPress={busy ? cancel : read}

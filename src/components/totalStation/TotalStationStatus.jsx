@@ -51,7 +51,13 @@ const TotalStationStatus = () => {
 };
 
 const styles = StyleSheet.create({
-  strip: {flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, minHeight: TOUCH.normal},
+  strip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    minHeight: TOUCH.normal,
+    paddingLeft: SPACE.md,
+  },
 });
 
 export default TotalStationStatus;

@@ -52,7 +52,7 @@ const createReader = (book) => {
     if (!hasUnits) book.notice('rawFile.noUnits');
     book.station({name, heightM: file.length(height)});
     const azimuthDeg = azimuth ? file.angle(azimuth) + file.northDeg : null;
-    book.backsight({name: backsight, azimuthDeg, hzDeg: file.angle(hz)});
+    if (hz) book.backsight({name: backsight, azimuthDeg, hzDeg: file.angle(hz)});
   };
 
   const readShot = (type, [name, ...rest]) => {

@@ -104,7 +104,7 @@ const createReader = (book) => {
     OC: (tags) => book.station(pointOf(tags)),
     BK: ({OP, BP, BS, BC}) => {
       book.standAt(OP);
-      book.backsight({name: BP, azimuthDeg: azimuth(BS), hzDeg: angle(BC)});
+      book.backsight({name: BP, azimuthDeg: azimuth(BS), hzDeg: angle(BC) ?? 0});
     },
     GPS: ({PN}) => {
       gnssLine = book.unplaced(PN);

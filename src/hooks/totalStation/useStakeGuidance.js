@@ -14,6 +14,7 @@ export const useStakeGuidance = (target) => {
 
   const {station, angles, lastObservation} = now;
   const isAimed = station != null && target?.n != null;
+  const pointing = isAimed ? pointingTo(station, target, {angles}) : null;
   const move = isAimed && lastObservation ? poleMove(station, target, lastObservation) : null;
   const targetHeight = () => live.poleHeight() ?? '0';
 
@@ -26,13 +27,15 @@ export const useStakeGuidance = (target) => {
     );
 
   return {
-    pointing: isAimed ? pointingTo(station, target, {angles}) : null,
+    pointing,
+    // Where the telescope cannot be followed, the user dials the circle reading instead.
+    turnDeg: now.can.follow ? pointing?.turnDeg : null,
     outM: move?.outM,
     rightM: move && (fromPole ? -move.rightM : move.rightM),
-    ready: now.ready && isAimed,
+    ready: now.ready,
     busy,
     cancel,
     read: () => run(read),
-    turn: now.can.turn ? () => run(turn) : null,
+    turn: now.can.turn && isAimed ? () => run(turn) : null,
   };
 };

@@ -8,8 +8,10 @@ const NOTE_USE_EVERY_MS = 60_000;
  * The setup that shots are taken from. It is remembered across restarts, and holds only in its own
  * job. It maintains `setup`, `station`, `problem`, `agrees` and `ready` in `state`.
  */
-export const createActiveSetup = ({session, prefs, state}) => {
+export const createActiveSetup = ({session, link, prefs, state}) => {
   const chosen = () => prefs.get('tsSetup');
+  const deviceId = () => link.state.getState().device?.id ?? null;
+  const isUnusedFor = (ms) => Date.now() - chosen().usedAt > ms || chosen().deviceId !== deviceId();
   let solver = null;
 
   const refresh = () => {
@@ -41,7 +43,14 @@ export const createActiveSetup = ({session, prefs, state}) => {
   refresh();
 
   const choose = (setup) =>
-    prefs.set({tsSetup: setup && {jobId: setup.jobId, setupId: setup.id, usedAt: Date.now()}});
+    prefs.set({
+      tsSetup: setup && {
+        jobId: setup.jobId,
+        setupId: setup.id,
+        deviceId: deviceId(),
+        usedAt: Date.now(),
+      },
+    });
 
   return {
     choose,
@@ -52,11 +61,11 @@ export const createActiveSetup = ({session, prefs, state}) => {
       return setup;
     },
 
-    /** When it was last used, if that is long enough ago for the tripod to have been moved. */
-    idleSince: () => (Date.now() - chosen().usedAt > LONG_BREAK_MS ? chosen().usedAt : null),
+    /** When it was last used, if that was hours ago or with another instrument. */
+    idleSince: () => (isUnusedFor(LONG_BREAK_MS) ? chosen().usedAt : null),
 
     noteUse: async (setup) => {
-      if (Date.now() - chosen().usedAt > NOTE_USE_EVERY_MS) await choose(setup);
+      if (isUnusedFor(NOTE_USE_EVERY_MS)) await choose(setup);
     },
 
     dispose: () => stops.forEach((stop) => stop()),

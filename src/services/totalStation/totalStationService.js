@@ -28,7 +28,7 @@ export const createTotalStationService = ({instruments, prefs, session, store, p
   const state = createStore(() => AT_START);
   const link = instruments.ts;
   const prompts = createPrompts(state);
-  const active = createActiveSetup({session, prefs, state});
+  const active = createActiveSetup({session, link, prefs, state});
   const connection = createConnection({link, prefs, state, prompts});
   const readings = createReadings({link, prefs, state, prompts});
   const {withDriver} = connection;

@@ -171,6 +171,14 @@ test('a setup left overnight asks once whether the instrument has moved', async 
   expect(prompts.map(({kind}) => kind)).toEqual(['stillThere']);
 });
 
+test('so does a setup that was made with another instrument', async () => {
+  const {instruments, prompts, answers, shoot} = await start();
+  await instruments.ts.connect({id: 'spare', name: 'Spare', transport: 'classic'});
+  answers.stillThere = () => {};
+  await shoot();
+  expect(prompts.map(({kind}) => kind)).toEqual(['stillThere']);
+});
+
 test('a setup outlives a restart, and holds only in its own job', async () => {
   const {job, restart} = await start();
   device = await restart();

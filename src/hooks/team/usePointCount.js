@@ -3,19 +3,33 @@ import {useQuery} from '@tanstack/react-query';
 import {useCallback} from 'react';
 import {useServices} from '../../context/ServicesContext.jsx';
 
+// A download brings points by the thousand, and they are counted together.
+const RECOUNT_MS = 250;
+
 /** How many points a job holds, without loading them. Undefined until known. */
 export const usePointCount = (jobId) => {
-  const {store, projects} = useServices();
+  const {store} = useServices();
   const {data, refetch} = useQuery({
     queryKey: ['pointCount', jobId],
     queryFn: () => store.count('points', jobId),
   });
+
   useFocusEffect(
     useCallback(() => {
-      refetch();
-      // Points also arrive by sync, which stamps the project.
-      return projects.state.subscribe(() => refetch());
-    }, [projects, refetch]),
+      let timer;
+      const recount = () => {
+        timer = null;
+        refetch();
+      };
+      recount();
+      const stopWatching = store.watch('points', (point) => {
+        if (point.jobId === jobId) timer ??= setTimeout(recount, RECOUNT_MS);
+      });
+      return () => {
+        stopWatching();
+        clearTimeout(timer);
+      };
+    }, [store, jobId, refetch]),
   );
   return data;
 };

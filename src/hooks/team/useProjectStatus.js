@@ -17,6 +17,7 @@ export const useProjectStatus = ({pending, lastSyncedAt}) => {
 
   if (pending) return {icon: 'cloud-upload-outline', text: t('projects.notSent')};
   if (!lastSyncedAt) return {icon: 'cloud-download-outline', text: t('projects.neverSynced')};
-  const ago = formatAgo(lastSyncedAt, language);
+  const isFresh = Date.now() - lastSyncedAt < MINUTE_MS;
+  const ago = isFresh ? t('projects.justNow') : formatAgo(lastSyncedAt, language);
   return {icon: 'cloud-done-outline', text: t('projects.syncedAgo', {ago})};
 };

@@ -3,16 +3,11 @@ import {deleteAccount} from './deleteAccount.js';
 const mayJoin = ({user, unreachable, sessionLost}) =>
   Boolean(user?.certified && user.emailVerified) && !unreachable && !sessionLost;
 
-/** Memberships, invites and the profile. The server writes them, so all of it needs a network. */
+/** Memberships, invites and the profile. The server writes them, and `projects` hears of it. */
 export const createTeamService = (services) => {
   const {account, cloud, uid} = services;
 
-  const changeTeam = (name) => async (args) => {
-    await cloud.call(name, args);
-    await services.projects.refresh();
-  };
-
-  const removeMember = changeTeam('removeMember');
+  const removeMember = (member) => cloud.call('removeMember', member);
 
   /** Unsent work goes first, since the server would refuse it afterwards. */
   const leave = async (projectId, {signal} = {}) => {
@@ -21,9 +16,7 @@ export const createTeamService = (services) => {
   };
 
   const claimInvites = async () => {
-    if (!mayJoin(account.state.getState())) return;
-    const {joined} = await cloud.call('claimInvites');
-    if (joined > 0) await services.projects.refresh();
+    if (mayJoin(account.state.getState())) await cloud.call('claimInvites');
   };
 
   /** Asks the server what changed for this account: certification, invites and projects. */
@@ -59,7 +52,7 @@ export const createTeamService = (services) => {
     invite: (invite) => cloud.call('inviteMember', invite),
     listInvites: (projectId) => cloud.call('listInvites', {projectId}),
     cancelInvite: (invite) => cloud.call('cancelInvite', invite),
-    setRole: changeTeam('setMemberRole'),
+    setRole: (change) => cloud.call('setMemberRole', change),
     removeMember,
     leave,
     dispose: account.state.subscribe(followAccount),

@@ -104,6 +104,7 @@ export const projects = {
   emptyTitle: '아직 프로젝트가 없습니다',
   geoids: '지오이드',
   geoidsDetail: '국가 지오이드 모델과 사용자 격자',
+  justNow: '방금',
   leave: '프로젝트 나가기',
   leaveConfirm: '나가기',
   leaveMessage: '관측한 점은 프로젝트에 남습니다. 다시 참여하려면 책임자의 초대가 필요합니다.',

@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {deleteApp} from 'firebase/app';
 import {signInWithEmailAndPassword} from 'firebase/auth';
-import {disableNetwork, enableNetwork, setLogLevel} from 'firebase/firestore';
+import {setLogLevel} from 'firebase/firestore';
 import {createDeviceServices, createUserServices} from '../../../src/services/createServices.js';
 import {connectToEmulators} from '../../emulators/client.js';
 import {emulatorAddress} from '../../emulators/environment.js';
@@ -47,11 +47,9 @@ export const createCloudDevice = async (account, options = {}) => {
   if (!device.account.state.getState().user) await device.account.signIn(account);
   const services = await createUserServices(device, account.uid);
 
-  const setOnline = (value) => {
+  const setOnline = async (value) => {
     online = value;
-    const switching = (online ? enableNetwork : disableNetwork)(firebase.db);
     tellNetwork(online);
-    return switching;
   };
 
   const kill = async () => {

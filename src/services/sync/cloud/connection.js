@@ -1,3 +1,4 @@
+import {disableNetwork, enableNetwork} from 'firebase/firestore';
 import {fetchFiles} from '../files/fetchFiles.js';
 import {watchProjects} from '../projects/watchProjects.js';
 import {pullProject} from './pullProject.js';
@@ -10,10 +11,11 @@ const MAX_FOLLOWED = 3;
 
 /** Runs the push and the pulls while the account can reach the cloud, and reports into `state`. */
 export const createConnection = (services, state) => {
-  const {uid, network, account, ledger, clock, projects} = services;
+  const {uid, platform, network, account, ledger, clock, projects} = services;
   const followed = new Map();
   const failures = new Map();
   let disposed = false;
+  let switchedOff = false;
 
   const isConnected = () => {
     const {user, sessionLost} = account.state.getState();
@@ -90,8 +92,18 @@ export const createConnection = (services, state) => {
     push.wake();
   };
 
+  // Left to itself, Firestore can take a minute to notice that the network is back.
+  const handleNetwork = ({online}, before) => {
+    if (online === before.online) return;
+    switchedOff = !online;
+    (online ? enableNetwork : disableNetwork)(platform.firebase.db);
+    update();
+  };
+
   const subscriptions = [
-    ...[network, account, projects].map((service) => service.state.subscribe(update)),
+    network.state.subscribe(handleNetwork),
+    account.state.subscribe(update),
+    projects.state.subscribe(update),
     ledger.state.subscribe(({tally}) => tally.some(({unsent}) => unsent > 0) && push.wake()),
   ];
   update();
@@ -99,6 +111,7 @@ export const createConnection = (services, state) => {
   const dispose = () => {
     disposed = true;
     subscriptions.forEach((unsubscribe) => unsubscribe());
+    if (switchedOff) enableNetwork(platform.firebase.db);
     update();
   };
 

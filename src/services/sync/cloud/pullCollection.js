@@ -30,13 +30,15 @@ const storeDocuments = (ledger, collection, documents) => {
  * Pulls one collection of a project. Its cursor is `{since, after}`: the device has every record
  * synced up to the time `since` and, within a download, up to the document `after`.
  */
-export const createCollectionPull = ({platform, ledger}, {projectId, collection, signal}) => {
+export const createCollectionPull = ({platform, ledger}, projectId, collection) => {
   const records = recordsRef(platform.firebase.db, projectId, collection);
   const key = cursorKey(projectId, collection);
   let cursor;
   let queue = Promise.resolve();
   let isCurrent = false;
   let newestSeen = 0;
+  let stopped = false;
+  let unsubscribe;
 
   const pastCursor = () => where('syncedAt', '>', Timestamp.fromMillis(cursor.since));
 
@@ -66,7 +68,7 @@ export const createCollectionPull = ({platform, ledger}, {projectId, collection,
     const horizon = serverTime - CURSOR_LAG_MS;
     if (horizon - cursor.since < CURSOR_LAG_MS) return;
     let total = 0;
-    for (let done = 0; !signal.aborted;) {
+    for (let done = 0; !stopped;) {
       const {docs} = await getDocsFromServer(query(remaining(horizon), limit(PAGE_SIZE)));
       if (docs.length === 0) return moveCursor({since: horizon});
       if (done === 0 && docs.length > MAX_WRITES) {
@@ -86,7 +88,7 @@ export const createCollectionPull = ({platform, ledger}, {projectId, collection,
   /** Moves the cursor up to a time that the listener is known to have heard everything until. */
   const confirm = async (serverTime) => {
     const since = serverTime - CURSOR_LAG_MS;
-    if (!isCurrent || signal.aborted) return;
+    if (!isCurrent || stopped) return;
     await inOrder(() => since > cursor.since && moveCursor({since}));
   };
 
@@ -106,15 +108,19 @@ export const createCollectionPull = ({platform, ledger}, {projectId, collection,
       await Promise.all([storing, confirm(serverTime)]);
       if (fromServer) await onCurrent();
     };
-    if (signal.aborted) return;
-    const stop = onSnapshot(
+    if (stopped) return;
+    unsubscribe = onSnapshot(
       query(records, pastCursor()),
       {includeMetadataChanges: true},
       (snapshot) => handleSnapshot(snapshot).catch(onError),
       onError,
     );
-    signal.addEventListener('abort', stop);
   };
 
-  return {catchUp, listen, confirm, lagsBehind: () => newestSeen > cursor?.since};
+  const stop = () => {
+    stopped = true;
+    unsubscribe?.();
+  };
+
+  return {catchUp, listen, confirm, stop, lagsBehind: () => newestSeen > cursor?.since};
 };

@@ -10,17 +10,16 @@ import {recordsRef} from './remote.js';
  */
 export const pullProject = (services, projectId, {onProgress, onHealthy, onError}) => {
   const {uid, platform, clock, projects} = services;
-  const controller = new AbortController();
-  const {signal} = controller;
   const pulls = [...COLLECTIONS.keys()].map((collection) =>
-    createCollectionPull(services, {projectId, collection, signal}),
+    createCollectionPull(services, projectId, collection),
   );
   const behind = new Set(pulls);
   const counts = new Map();
+  let stopped = false;
 
   const report = () => {
     const sum = (name) => [...counts.values()].reduce((total, count) => total + count[name], 0);
-    if (!signal.aborted) {
+    if (!stopped) {
       onProgress(behind.size > 0 ? {done: sum('done'), total: sum('total')} : null);
     }
   };
@@ -58,7 +57,8 @@ export const pullProject = (services, projectId, {onProgress, onHealthy, onError
 
   return () => {
     clearInterval(timer);
-    controller.abort();
+    stopped = true;
+    pulls.forEach((pull) => pull.stop());
     onProgress(null);
   };
 };

@@ -15,13 +15,14 @@ export const createPushWorker = (services, {isConnected, onFailure}) => {
   const mayRun = (step, {removed, refusal, pending}) =>
     isConnected() && !removed && !refusal && (!pending || step === pushProject);
 
-  // Projects and lanes take turns, and one that fails holds up no other.
+  // Projects and lanes take turns, and one that fails holds up no other. A wake starts the turns
+  // afresh, since there may be a new project.
   const drain = async () => {
     const turns = projects.state
       .getState()
       .projects.flatMap(({id}) => STEPS.map((step) => ({id, step})));
     let failure = null;
-    for (let busy = true; busy;) {
+    for (let busy = true; busy && (failure || !woken);) {
       busy = false;
       for (const turn of turns) {
         if (turn.failed || !mayRun(turn.step, projects.find(turn.id))) continue;
@@ -44,7 +45,8 @@ export const createPushWorker = (services, {isConnected, onFailure}) => {
     running = true;
     backoff.cancel();
     let failure = null;
-    while (woken && isConnected()) {
+    // A failed try can itself wake the worker, so after one it always waits.
+    while (woken && !failure && isConnected()) {
       woken = false;
       failure = await drain();
     }

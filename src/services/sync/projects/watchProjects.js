@@ -3,6 +3,9 @@ import {recordsRef} from '../cloud/remote.js';
 
 const WITH_METADATA = {includeMetadataChanges: true};
 
+// Firestore also answers from its cache for a moment whenever it reconnects.
+const SILENT_AFTER_MS = 10_000;
+
 /**
  * Keeps the device's projects, roles and members equal to the server's. `onAnswer(reached)` tells
  * when they are, or that the server is silent. Returns how to stop.
@@ -15,6 +18,7 @@ export const watchProjects = ({uid, platform, projects}, {onAnswer, onError}) =>
     projects.state.getState().projects.flatMap(({id, pending}) => (pending ? [] : [id])),
   );
   let stopped = false;
+  let silence = null;
 
   const saveOne = (id) => {
     if (!watched.has(id)) return projects.update(id, {removed: true});
@@ -50,7 +54,12 @@ export const watchProjects = ({uid, platform, projects}, {onAnswer, onError}) =>
   };
 
   const handleProjects = ({docs, metadata}) => {
-    if (metadata.fromCache) return onAnswer(false);
+    if (metadata.fromCache) {
+      silence ??= setTimeout(() => onAnswer(false), SILENT_AFTER_MS);
+      return;
+    }
+    clearTimeout(silence);
+    silence = null;
     for (const [id, {stop}] of watched) {
       if (docs.some((project) => project.id === id)) continue;
       stop();
@@ -61,13 +70,14 @@ export const watchProjects = ({uid, platform, projects}, {onAnswer, onError}) =>
       watched.get(project.id).project = project.data();
       expected.add(project.id);
     }
-    return save();
+    save();
   };
 
   const mine = query(collection(db, 'projects'), where('memberIds', 'array-contains', uid));
   const stopProjects = onSnapshot(mine, WITH_METADATA, handleProjects, onError);
   return () => {
     stopped = true;
+    clearTimeout(silence);
     stopProjects();
     watched.forEach(({stop}) => stop());
   };

@@ -1,6 +1,7 @@
 import {FOREGROUND} from '../survey/drawing/model.js';
 
-const LEAST_CONTRAST = 4.5;
+/** Thin lines need more contrast on a dark ground than on a light one. */
+const LEAST_CONTRAST = {light: 4.5, dark: 6.5};
 
 const channelsOf = (rgb) => [rgb >> 16, (rgb >> 8) & 255, rgb & 255];
 
@@ -24,7 +25,7 @@ const readable = (rgb, {dark, colors}) => {
   for (let share = 0; share < 1; share += 0.05) {
     const mixed = channelsOf(rgb).map((value) => Math.round(value + (towards - value) * share));
     const ratio = brightness(mixed) / ground;
-    if (Math.max(ratio, 1 / ratio) >= LEAST_CONTRAST) return toHex(mixed);
+    if (Math.max(ratio, 1 / ratio) >= LEAST_CONTRAST[dark ? 'dark' : 'light']) return toHex(mixed);
   }
   return colors.text;
 };

@@ -30,7 +30,8 @@ const LayersModal = ({onClose}) => {
   const all = listRows(t, sources, isOn);
   const sought = query.trim().toLowerCase();
   const rows = all.filter(({title, heads}) => heads || title.toLowerCase().includes(sought));
-  const layers = rows.filter(({heads}) => !heads).map(({item}) => item);
+  // Hide all is for the drawings' layers. The job's own points stay.
+  const layers = rows.filter(({heads, item}) => !heads && item.name).map(({item}) => item);
   const many = all.length > MANY_LAYERS || query !== '';
 
   const header = (

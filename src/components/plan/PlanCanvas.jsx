@@ -43,7 +43,7 @@ const PlanCanvas = ({sources, overlays, isOn, grid, theme, label, renderAbove, .
 };
 
 const styles = StyleSheet.create({
-  canvas: {position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, overflow: 'hidden'},
+  canvas: {flex: 1, overflow: 'hidden'},
 });
 
 export default PlanCanvas;

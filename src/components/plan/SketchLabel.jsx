@@ -15,7 +15,7 @@ const SketchLabel = ({text, x, y, top, angleRad, column, size, strong, ink, them
       <Text
         key={i}
         y={top + size * (BASELINE + i * LINE_HEIGHT)}
-        fontFamily="sans-serif"
+        fontFamily="Roboto, sans-serif"
         fontSize={size}
         fontWeight={strong ? '700' : '400'}
         textAnchor={ANCHORS[column]}

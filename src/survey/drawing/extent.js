@@ -1,4 +1,4 @@
-import {emptyBounds, extend} from '../plan/bounds.js';
+import {emptyBounds, extend, isEmpty} from '../plan/bounds.js';
 import {arcBetween, arcExtremes} from './arcs.js';
 import {CLOSED, SHAPE, SHAPE_SIZE, VERTEX_SIZE, vertexAt} from './model.js';
 
@@ -24,11 +24,7 @@ export const bulkOf = (values) => {
   return {middle: (low + high) / 2, size: high - low};
 };
 
-/**
- * The bounds of a drawing without its strays, such as a block left at the origin, half a country
- * away from the site. Sliceable work.
- */
-export function* mainBounds(drawing) {
+function* boundsOfLayers(drawing, counts) {
   const {shapes, vertices} = drawing;
   const sample = samplePositions(drawing);
   const [east, north] = [bulkOf(sample.map(({e}) => e)), bulkOf(sample.map(({n}) => n))];
@@ -40,6 +36,7 @@ export function* mainBounds(drawing) {
     }
   };
   for (let row = 0; row < shapes.length; row += SHAPE_SIZE) {
+    if (!counts(drawing.layers[shapes[row + SHAPE.layer]])) continue;
     const first = shapes[row + SHAPE.first];
     const last = first + shapes[row + SHAPE.count] - 1;
     for (let i = first; i <= last; i += 1) {
@@ -52,4 +49,13 @@ export function* mainBounds(drawing) {
     }
   }
   return bounds;
+}
+
+/**
+ * The bounds of what a drawing shows at first, without strays such as a block left at the origin,
+ * half a country away from the site. Sliceable work.
+ */
+export function* mainBounds(drawing) {
+  const shown = yield* boundsOfLayers(drawing, ({visible}) => visible);
+  return isEmpty(shown) ? yield* boundsOfLayers(drawing, () => true) : shown;
 }

@@ -7,8 +7,8 @@ const MIN_SCALE = 2e-5;
 const MAX_SCALE = 20_000;
 const WALKING_SCALE = 8;
 const CLOSEST_FIT_SCALE = 80;
-/** Keeps fitted content clear of the buttons along the sides. */
-const FIT_PADDING = {x: 64, y: 32};
+/** Keeps fitted content clear of the buttons and the scale bar. */
+const FIT_PADDING = {x: 64, y: 44};
 
 export const HOME = {n: 0, e: 0, scale: WALKING_SCALE};
 

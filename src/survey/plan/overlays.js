@@ -48,10 +48,10 @@ export const sketchGrid = (view) => {
 
 /** Overlays that show what a tap picked. */
 export const highlightOf = (hit, frame) => {
-  const marker = {type: 'marker', at: hit, tone: 'danger'};
+  const marker = {type: 'marker', at: hit, tone: 'info'};
   if (!hit.entity) return [marker];
   const {vertices, closed, crsId} = hit.entity;
   const convert = designConverter(frame, crsId);
   const points = convert ? vertices.map((vertex) => ({...vertex, ...convert(vertex)})) : vertices;
-  return [{type: 'path', points, closed, tone: 'danger'}, marker];
+  return [{type: 'path', points, closed, tone: 'info'}, marker];
 };

@@ -6,7 +6,7 @@ import {ANGLE_UNITS, LENGTH_UNITS, withPoint} from './units.js';
 const HEADER = 7;
 const UNIT_AT = 5;
 const WORD_START = /^\d\d[\d. ]{4}[+-]/;
-const BETWEEN_WORDS = /\s+\*?(?=\d\d[\d. ]{4}[+-])/;
+const BETWEEN_WORDS = /\s\*?(?=\d\d[\d. ]{4}[+-])/;
 const NOT_MEASURED = /^[+-]0*(?:-+|\.+)$/;
 
 const {dms, degrees, gon, mil} = ANGLE_UNITS;
@@ -27,7 +27,7 @@ export const gsiWords = (line) => {
   if (!WORD_START.test(text)) throw new Problem('rawFile.damagedLine');
   const words = new Map();
   for (const word of text.split(BETWEEN_WORDS)) {
-    if (word[0] !== '5' || word[2] === '.') words.set(Number(word.slice(0, 2)), word);
+    if (word[0] !== '5' || word[2] === '.') words.set(Number(word.slice(0, 2)), word.trimEnd());
   }
   return words;
 };

@@ -4,7 +4,7 @@ import {Problem} from '../../survey/problem.js';
 import {MAX_REPEATS} from '../../survey/records/points.js';
 import {isFaceRight} from '../../survey/totalStation/reduction.js';
 import {shotPosition, sightAzimuth} from '../../survey/totalStation/station.js';
-import {faceOf, sameDirection, solveStand} from './stands.js';
+import {apart, faceOf, sameDirection, solveStand} from './stands.js';
 import {circleDegrees} from './units.js';
 
 const ROUNDING_M = 0.001;
@@ -13,7 +13,7 @@ const SAME_MARK_M = 0.1;
 const ORIGIN = {n: '0', e: '0', elev: '0'};
 
 const within = (a, b, limitM) =>
-  Math.hypot(a.n - b.n, a.e - b.e) <= limitM &&
+  apart(a, b) <= limitM &&
   (b.elev == null || (a.elev != null && Math.abs(a.elev - b.elev) <= limitM));
 
 const stored = ({n, e, elev}) => ({
@@ -33,7 +33,7 @@ const positionOf = ({station, reading}, shift) => {
 };
 
 const meanOf = (sightings) => {
-  const positions = sightings.map((sighting) => positionOf(sighting));
+  const positions = sightings.map(({position}) => position);
   const along = (axis) =>
     positions.some((each) => each[axis] == null) ? null : mean(positions.map((each) => each[axis]));
   return stored({n: along('n'), e: along('e'), elev: along('elev')});
@@ -48,8 +48,12 @@ const joinSet = (point, sighting) => {
     isFaceRight(last.reading) !== isFaceRight(sighting.reading) &&
     last.reading.targetHeightM === sighting.reading.targetHeightM &&
     sameDirection(last.reading, sighting.reading);
-  if (isOtherFace) last.reading = {...last.reading, otherFace: faceOf(sighting.reading)};
-  else point.sightings.push(sighting);
+  if (isOtherFace) {
+    last.reading = {...last.reading, otherFace: faceOf(sighting.reading)};
+    last.position = positionOf(last);
+  } else {
+    point.sightings.push(sighting);
+  }
   Object.assign(point, meanOf(point.sightings));
 };
 
@@ -131,6 +135,7 @@ export function* reduceBook(book, skip) {
 
   const takeShot = (shot) => {
     const {name, stand, shift} = shot;
+    if (shot.fixesNextStation) return skip(shot.line, new Problem('rawFile.stationSight', {name}));
     const known = latest.get(name);
     const isBacksight = name === stand.backsight?.name;
     if (shot.reading.slopeM == null) {
@@ -143,8 +148,8 @@ export function* reduceBook(book, skip) {
 
     const hzDeg = shot.isAzimuth && shot.reading.hzDeg - toDegrees(station.orientationRad);
     const reading = shot.isAzimuth ? {...shot.reading, hzDeg: circleDegrees(hzDeg)} : shot.reading;
-    const sighting = {setup, station, reading};
-    const position = stored(positionOf(sighting, shift));
+    const position = stored(positionOf({station, reading}, shift));
+    const sighting = {setup, station, reading, position};
     if (!shot.place && !shift && continuesSet(known, sighting, position)) joinSet(known, sighting);
     else if (!(known && shot.isSetupSight)) {
       shot.point = add(shot, position, {sightings: [sighting], shift});
@@ -155,7 +160,7 @@ export function* reduceBook(book, skip) {
     if (entry.type === 'unplaced' && !entry.isPlaced) {
       skip(entry.line, new Problem('rawFile.noGridValues', {name: entry.name}));
     }
-    if (entry.type === 'shot' && !entry.fixesNextStation) takeShot(entry);
+    if (entry.type === 'shot') takeShot(entry);
     if (entry.place && !entry.isAdded) {
       takePoint(entry, entry.type === 'shot' ? entry : book.entries[index - 1]);
     }

@@ -1,4 +1,4 @@
-import {deltas, toRadians, wrapTurn} from '../../survey/plane.js';
+import {toRadians, wrapTurn} from '../../survey/plane.js';
 import {Problem} from '../../survey/problem.js';
 import {isFaceRight, meanReading} from '../../survey/totalStation/reduction.js';
 import {solveSetup} from '../../survey/totalStation/solveSetup.js';
@@ -14,7 +14,7 @@ export const faceOf = ({hzDeg, zenithDeg, slopeM}) => ({hzDeg, zenithDeg, slopeM
 export const sameDirection = (a, b) =>
   Math.abs(wrapTurn(meanReading(a).hzRad - meanReading(b).hzRad)) < SAME_DIRECTION_RAD;
 
-const apart = (a, b) => deltas(a, b).distance.toNumber();
+export const apart = (a, b) => Math.hypot(a.n - b.n, a.e - b.e);
 
 /** With no backsight record, a shot to a known point serves, if its distance bears the name out. */
 const impliedBacksight = (stand, mark, find) => {

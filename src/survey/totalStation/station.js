@@ -1,5 +1,5 @@
-import {dec} from '../decimal.js';
-import {azimuthBetween, deltas, toDegrees, wrapAzimuth, wrapTurn} from '../plane.js';
+import {dec, difference} from '../decimal.js';
+import {toDegrees, wrapAzimuth, wrapTurn} from '../plane.js';
 import {chordOf} from './localGrid.js';
 import {meanReading} from './reduction.js';
 
@@ -37,8 +37,8 @@ export const shotPosition = (station, reading) => {
 
 /** The face-left circle reading and the level ground distance that reach a grid position. */
 export const aimAt = (station, target) => {
-  const azimuthRad = azimuthBetween(station, target);
-  const gridM = deltas(station, target).distance.toNumber();
+  const [dN, dE] = ['n', 'e'].map((axis) => difference(target[axis], station[axis]).toNumber());
+  const [azimuthRad, gridM] = [Math.atan2(dE, dN), Math.hypot(dN, dE)];
   const {lengthM, bendRad} = chordOf(station.grid, azimuthRad, gridM);
   return {
     hzRad: wrapAzimuth(azimuthRad - bendRad - station.orientationRad),

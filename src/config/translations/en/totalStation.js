@@ -209,6 +209,7 @@ export const rawFile = {
   noPoints: 'This instrument file holds no coordinates and no shots.',
   noStation: 'The file does not say where the instrument stood for this shot.',
   noUnits: 'The file does not state its units. It was read as metres and degrees.',
+  stationSight: 'The reading to {{name}} is a sight of the next free station, not a new point.',
   tooLarge: 'This file has more than 500,000 records. Export it in parts.',
   unknownStation: 'Station {{name}} has no coordinates in this file.',
   unknownUnit:

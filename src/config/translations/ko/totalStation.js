@@ -204,6 +204,7 @@ export const rawFile = {
   noPoints: '이 장비 파일에는 좌표도 관측값도 없습니다.',
   noStation: '이 관측의 기계점이 파일에 없습니다.',
   noUnits: '파일에 단위가 없어 m와 도 단위로 읽었습니다.',
+  stationSight: '{{name}} 관측은 새 점이 아니라 다음 기계점의 후방교회 관측입니다.',
   tooLarge: '레코드가 500,000개를 넘습니다. 나누어 내보내세요.',
   unknownStation: '기계점 {{name}}의 좌표가 파일에 없습니다.',
   unknownUnit: '파일의 단위 또는 설정 “{{unit}}”을(를) 읽을 수 없습니다. m와 도 단위로 내보내세요.',

@@ -230,6 +230,17 @@ describe('shots', () => {
     expect(problems.at(-1).line).toBe(FILES[kind].length);
   });
 
+  test('the sights of a GSI free station are not reduced from the station before it', () => {
+    const {points, problems} = read([
+      FILES.gsi[1],
+      '110002+0000000C 21.324+09000000 22.324+09000000 31..00+00050000 81..00+02050000 82..00+01000000',
+      '110003+0000000A 21.324+01200000 22.324+09000000 31..00+00030000',
+      '110004+0000000F 84..10+02030000 85..10+01000000 86..10+00050000',
+    ]);
+    expect(points.map(({name}) => name)).toEqual(['A', 'C', 'F']);
+    expect(keys(problems)).toEqual(['stationSight']);
+  });
+
   test('an azimuth that the coordinates contradict is pointed out', () => {
     expect(keys(read(edited('nikon', '270.0000,0.0000', '180.0000,0.0000')).notices)).toEqual([
       'azimuthDiffers',

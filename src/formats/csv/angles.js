@@ -5,6 +5,8 @@ const HEMISPHERE = /^[NSEW]|[NSEW]$|^(?:북위|남위|동경|서경)/;
 /** A latitude or longitude in decimal degrees or as `37°30′12.5″N`, as a decimal string or null. */
 export const readDegrees = (cell, number) => {
   if (!cell || cell.length > 48) return null;
+  const plain = number(cell);
+  if (plain !== null) return plain;
   const hemisphere = HEMISPHERE.exec(cell)?.[0] ?? '';
   const text = cell
     .replace(HEMISPHERE, '')

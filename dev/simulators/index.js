@@ -39,6 +39,7 @@ export const startSimulators = async ({origin, ports = {}}) => {
     world: {tip: world.tip(), poleHeightM: world.poleHeightM()},
     receiver: receiver.status(),
     caster: caster.status(),
+    totalStation: stations.controls.status(),
   });
   const commands = commandsOf({...parts, all: {status, devices: () => devices}});
   const bridge = await startBridge({origin, isOpen, commands});

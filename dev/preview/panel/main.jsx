@@ -5,6 +5,7 @@ import Choice from './Choice.jsx';
 import PhonePanel from './PhonePanel.jsx';
 import ReceiverPanel from './ReceiverPanel.jsx';
 import RoverPanel from './RoverPanel.jsx';
+import TotalStationPanel from './TotalStationPanel.jsx';
 import {useSimulators} from './useSimulators.js';
 
 const SHAPES = Object.entries({phone: 'Phone', tablet: 'Tablet'});
@@ -34,6 +35,7 @@ const Preview = ({bridgeUrl}) => {
             <ReceiverPanel receiver={status.receiver} send={send} />
             <PhonePanel onRestart={() => frame.current.contentWindow.location.reload()} />
             <CasterPanel caster={status.caster} send={send} />
+            <TotalStationPanel totalStation={status.totalStation} send={send} />
           </div>
         ) : null}
       </aside>

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useCorrections, useEpoch, useReceiver} from '../../hooks/instruments/useInstruments.js';
 import {outputWarnings} from '../../instruments/gnss/warnings.js';
@@ -9,9 +10,19 @@ import OldCorrectionsBanner from './OldCorrectionsBanner.jsx';
 import ReceiverFigures from './ReceiverFigures.jsx';
 import SkyPlot from './SkyPlot.jsx';
 
+// A receiver needs a moment to send one of each sentence.
+const SETTLE_MS = 3000;
+
 const OutputWarnings = () => {
   const {t} = useTranslation();
-  return useEpoch(outputWarnings).map((key) => (
+  const warnings = useEpoch(outputWarnings);
+  const [settled, setSettled] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(true), SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  if (!settled) return null;
+  return warnings.map((key) => (
     <Banner key={key} tone="warning" message={t(`gnss.warning.${key}`)} />
   ));
 };

@@ -3,11 +3,13 @@ import {createStore} from 'zustand/vanilla';
 import {hasPosition} from '../../instruments/nmea/epoch.js';
 import {openStream} from './casterConnection.js';
 import {createCorrectionRelay} from './correctionRelay.js';
+import {createCountdown} from './countdown.js';
 import {createRateMeter} from './rateMeter.js';
 
 const RETRY_DELAYS_S = [5, 10, 30];
 /** A stream must last this long before the delays start again from the shortest. */
 const STEADY_MS = 10_000;
+const PUT_AWAY_MS = 120_000;
 
 const IDLE = {
   status: 'idle',
@@ -66,6 +68,7 @@ export const createCorrectionsService = ({
   const handleEnd = (problem, startedAt) => {
     halt();
     if (isPermanent(problem, wanted.hasWorked)) {
+      wanted = null;
       state.setState({status: 'failed', problem, streamId: null});
       prefs.set({activeCasterId: null}).catch((error) => state.setState({problem: error}));
       return;
@@ -113,14 +116,18 @@ export const createCorrectionsService = ({
   };
 
   /** A caster's account allows few connections, so none is held for a receiver that was put away. */
+  const rest = () => {
+    if (!wanted) return;
+    halt();
+    state.setState(({profile}) => ({...IDLE, status: 'waiting', profile}));
+  };
+  const absence = createCountdown(PUT_AWAY_MS, rest);
+
   const followLink = ({status}) => {
-    const own = state.getState().status;
-    if (!wanted || own === 'failed') return;
-    if (status === 'connected' && own === 'waiting') dial();
-    if (status === 'idle') {
-      halt();
-      state.setState(({profile}) => ({...IDLE, status: 'waiting', profile}));
-    }
+    absence.stop();
+    if (status === 'idle') rest();
+    if (status === 'reconnecting') absence.restart();
+    if (status === 'connected' && wanted && state.getState().status === 'waiting') dial();
   };
 
   const resume = async (profile) => {
@@ -144,6 +151,7 @@ export const createCorrectionsService = ({
 
   const dispose = () => {
     subscriptions.forEach((unsubscribe) => unsubscribe());
+    absence.stop();
     halt();
     state.setState(IDLE);
   };

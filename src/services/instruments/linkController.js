@@ -13,20 +13,21 @@ const RETRY_DELAYS_MS = [1000, 2000, 5000];
 export const createLinkController = ({links, prefs, preference}) => {
   const state = createStore(() => ({status: 'idle', device: null}));
   const data = createEmitter();
+  const dialling = new Map();
   // Whatever an earlier attempt reports late is ignored.
   let attempt = null;
   let retryTimer;
 
   const release = () => {
     clearTimeout(retryTimer);
-    const link = attempt?.link;
+    const {link, abandonWrite} = attempt ?? {};
     attempt = null;
     link?.close();
+    abandonWrite?.();
   };
 
-  const open = async (device) => {
-    const own = {link: null, closed: false, writing: Promise.resolve()};
-    attempt = own;
+  const dial = async (own, device) => {
+    if (attempt !== own) return 'superseded';
     const link = await links[device.transport](device, {
       onData: (bytes) => attempt === own && data.emit(bytes),
       onClose: () => {
@@ -42,6 +43,16 @@ export const createLinkController = ({links, prefs, preference}) => {
     own.link = link;
     state.setState({status: 'connected'});
     return 'connected';
+  };
+
+  /** Bluetooth cannot call an attempt off, and refuses a second to the same device meanwhile. */
+  const open = (device) => {
+    const own = {link: null, closed: false, writing: Promise.resolve()};
+    attempt = own;
+    const earlier = dialling.get(device.id);
+    const outcome = earlier ? earlier.then(() => dial(own, device)) : dial(own, device);
+    dialling.set(device.id, outcome);
+    return outcome;
   };
 
   const keepTrying = async (device, failures) => {
@@ -78,12 +89,19 @@ export const createLinkController = ({links, prefs, preference}) => {
     await prefs.set({[preference]: device});
   };
 
+  /** A write to a dead socket may never return, so it also ends with its link. */
+  const send = (own, bytes) =>
+    new Promise((resolve, reject) => {
+      own.abandonWrite = resolve;
+      Promise.resolve(own.link.write(bytes)).then(resolve, reject);
+    });
+
   /** Writes go out whole and in order. What was queued for a lost link never reaches the next. */
   const write = async (bytes) => {
     const own = attempt;
     if (!own?.link) throw new Problem('link.notConnected');
     own.writing = own.writing
-      .then(() => attempt === own && own.link.write(bytes))
+      .then(() => attempt === own && send(own, bytes))
       .catch(() => attempt === own && reconnect());
     await own.writing;
     if (attempt !== own) throw new Problem('link.lost');

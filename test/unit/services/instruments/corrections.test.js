@@ -211,6 +211,17 @@ describe('a connection', () => {
     await rig.device.instruments.gnss.disconnect();
     expect([state().status, rig.caster.end.closed]).toEqual(['waiting', true]);
   });
+
+  test('is given up for a receiver that has been away for two minutes', async () => {
+    await connect();
+    rig.caster.end.send(ICY);
+    rig.receiver.reachable = false;
+    rig.receiver.end.hangUp();
+    await work(119);
+    expect(state().status).toBe('streaming');
+    await work(1);
+    expect([state().status, rig.caster.end.closed]).toEqual(['waiting', true]);
+  });
 });
 
 describe('a saved caster', () => {

@@ -60,6 +60,25 @@ describe('a link', () => {
     expect([status(), rig.receiver.attempts]).toEqual(['idle', 2]);
   });
 
+  test('that is lost ends a write that would never return', async () => {
+    await link.connect(ROVER);
+    rig.receiver.writeMs = 1e9;
+    const writing = link.write(bytesOf('a'));
+    await pass(0);
+    rig.receiver.end.hangUp();
+    await expect(writing).rejects.toThrow('link.lost');
+  });
+
+  test('that is asked for again waits for the first attempt to end', async () => {
+    const attempts = Promise.allSettled([link.connect(ROVER), link.connect(ROVER)]);
+    expect(rig.receiver.attempts).toBe(1);
+    await attempts;
+    expect([status(), rig.receiver.ends.map(({closed}) => closed)]).toEqual([
+      'connected',
+      [true, false],
+    ]);
+  });
+
   test('writes one thing at a time, and nothing of a lost link to the next', async () => {
     await link.connect(ROVER);
     rig.receiver.writeMs = 2000;

@@ -105,9 +105,9 @@ service cloud.firestore {
             && isId(d.jobId)
             && isText(d.name, 140)
             && (d.get('crsId', null) == null || isText(d.crsId, 160))
-            && isList(d.elements, 3000)
-            && isList(d.profile, 3000)
-            && isList(d.crossFalls, 1000)
+            && isList(d.elements, 1500)
+            && isList(d.profile, 2000)
+            && isList(d.crossFalls, 500)
             && isList(d.equations, 100)
             && (d.get('ips', null) == null || isList(d.ips, 500));
         }

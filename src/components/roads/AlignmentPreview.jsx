@@ -35,8 +35,9 @@ const Findings = ({findings, labelOf}) => {
   const {t} = useTranslation();
   const [shown, setShown] = useState(FIRST_FINDINGS);
   if (findings.length === 0) return <Banner tone="success" message={t('alignment.sound')} />;
-  const describe = ({kind, station, to, metres, degrees}) =>
+  const describe = ({kind, station, to, metres, degrees, ...words}) =>
     t(`alignment.finding.${kind}`, {
+      ...words,
       station: station && labelOf(station),
       to: to && labelOf(to),
       metres: formatMetres(metres),

@@ -1,13 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {mixed, object} from 'yup';
 import {useForm} from '../../hooks/useForm.js';
-import {ROUNDING_M} from '../../survey/roads/search.js';
-import {roughDistance} from '../../survey/stakeout/targets.js';
+import {areApart} from '../../survey/stakeout/lines.js';
 import {message, REQUIRED} from '../../utils/validation.js';
 import {Field, FormModal} from '../index.js';
 import PointPicker from '../points/PointPicker.jsx';
 
-const isApart = (to, {parent: {from}}) => !from || !to || roughDistance(from, to) > ROUNDING_M;
+const isApart = (to, {parent: {from}}) => !from || !to || areApart(from, to);
 
 const SCHEMA = object({
   from: mixed().required(REQUIRED),

@@ -13,6 +13,8 @@ const RINGS_M = [0.1, 0.5, CLOSE_M];
 const VIEW = 120;
 const EDGE = 110;
 const POLE_RADIUS = 7;
+const ARRIVED = {tone: 'success', icon: 'checkmark-circle', label: 'stake.within'};
+const DOUBTFUL = {tone: 'warning', icon: 'warning', label: 'stake.doubtful'};
 const ICONS = {ahead: ['arrow-up', 'arrow-down'], right: ['arrow-forward', 'arrow-back']};
 
 /** A square-root scale shows both a metre and a millimetre, so the picture never has to zoom. */
@@ -88,12 +90,13 @@ const Bullseye = ({guide}) => {
   const {stakeTolM} = useJob().job;
   const reading = useStore(guide, (state) => (state.close ? state.reading : null));
   if (!reading) return null;
-  const backgroundColor = reading.withinTol ? tones.success.tint : colors.page;
+  const verdict = reading.withinTol && (reading.arrived ? ARRIVED : DOUBTFUL);
+  const backgroundColor = verdict ? tones[verdict.tone].tint : colors.page;
   return (
     <View style={[StyleSheet.absoluteFill, {backgroundColor}]}>
       <View accessible role="img" aria-label={t('stake.bullseye')} style={StyleSheet.absoluteFill}>
         <Svg width="100%" height="100%" viewBox={`${-VIEW} ${-VIEW} ${2 * VIEW} ${2 * VIEW}`}>
-          <Rings stakeTolM={stakeTolM} arrived={reading.withinTol} />
+          <Rings stakeTolM={stakeTolM} arrived={reading.arrived} />
           <Pole reading={reading} />
         </Svg>
       </View>
@@ -101,9 +104,7 @@ const Bullseye = ({guide}) => {
         <Text variant="caption" maxFontSizeMultiplier={1.3}>
           {t(reading.facingRad == null ? 'stake.northUp' : 'stake.forwardUp')}
         </Text>
-        {reading.withinTol ? (
-          <Pill tone="success" icon="checkmark-circle" label={t('stake.within')} />
-        ) : null}
+        {verdict ? <Pill {...verdict} label={t(verdict.label)} /> : null}
       </Row>
       <Row spread style={[styles.edge, styles.bottom]}>
         {Object.keys(ICONS).map((axis) => (

@@ -23,7 +23,7 @@ const Arrow = ({reading: {ahead, right, facingRad}}) => {
       </View>
       {facingRad == null ? (
         <Text variant="caption" tone="brand" allowFontScaling={false} style={styles.north}>
-          {t('coordinate.n')}
+          {t('stake.northMark')}
         </Text>
       ) : null}
     </>
@@ -34,7 +34,7 @@ const Arrow = ({reading: {ahead, right, facingRad}}) => {
 const GuideDial = ({reading}) => {
   const {colors, tones} = useTheme();
   const tone = reading ? 'brand' : 'muted';
-  const arrived = reading?.withinTol;
+  const arrived = reading?.arrived;
   const backgroundColor = arrived ? colors.primary : tones[tone].tint;
   return (
     <View style={[layoutStyles.centred, styles.dial, {backgroundColor}]}>

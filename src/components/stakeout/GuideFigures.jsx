@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 import {useStore} from 'zustand';
 import {useActiveInstrument} from '../../hooks/useLivePosition.js';
 import {moveOf} from '../../survey/stakeout/guide.js';
-import {heightFigure} from '../../utils/describeStake.js';
+import {formatOffset, heightFigure} from '../../utils/describeStake.js';
 import {formatMetres} from '../../utils/format.js';
 import {Row, Stack} from '../index.js';
 import TotalStationGuidance from '../totalStation/TotalStationGuidance.jsx';
@@ -23,24 +23,55 @@ const moveFigure = (t, reading, axis) => {
   return {label: t(`guidance.move.${word}`), value: formatMetres(metres)};
 };
 
+const distanceFigure = (t, reading) => ({
+  label: t('coordinate.distance'),
+  value: formatMetres(reading?.distance),
+  tone: reading?.arrived ? 'brand' : undefined,
+});
+
+const pointFigures = (t, reading) => [
+  moveFigure(t, reading, 'ahead'),
+  moveFigure(t, reading, 'right'),
+  distanceFigure(t, reading),
+];
+
+/** For someone who faces along a line, the whole way to it is to the left or right. */
+const lineFigures = (t, reading) => {
+  const place = reading?.target.onLine;
+  const beyond = place?.beyond;
+  const facesAlong = reading && reading.facingRad === reading.target.azimuthRad && !place.corner;
+  return [
+    {
+      label: t(beyond ? `lineStake.beyond.${beyond}` : 'lineStake.along'),
+      value: formatMetres(place?.station),
+      tone: beyond ? 'warning' : undefined,
+    },
+    {label: t('coordinate.offset'), value: formatOffset(t, place?.offset)},
+    facesAlong ? moveFigure(t, reading, 'right') : distanceFigure(t, reading),
+  ];
+};
+
+const renderRow = (...figures) => (
+  <Row style={styles.line}>
+    {figures.map((figure, i) => (
+      <LiveFigure key={i} {...figure} />
+    ))}
+  </Row>
+);
+
 /** The live figures. `target` is what a total station aims at before its first reading. */
-const GuideFigures = ({guide, target}) => {
+const GuideFigures = ({kind, guide, target}) => {
   const {t} = useTranslation();
   const reading = useStore(guide, (state) => state.reading);
   const usesTotalStation = useActiveInstrument() === 'ts';
-  const height = <LiveFigure {...heightFigure(t, reading?.dH)} />;
-  const moves = Object.keys(BY_NORTH).map((axis) => (
-    <LiveFigure key={axis} {...moveFigure(t, reading, axis)} />
-  ));
+  const height = heightFigure(t, reading?.dH);
+  const [first, second, third] = (kind === 'line' ? lineFigures : pointFigures)(t, reading);
 
   if (usesTotalStation) {
     return (
       <Stack gap="none">
         <TotalStationGuidance target={reading?.target ?? target} />
-        <Row style={styles.line}>
-          {moves}
-          {height}
-        </Row>
+        {renderRow(first, second, height)}
       </Stack>
     );
   }
@@ -48,15 +79,8 @@ const GuideFigures = ({guide, target}) => {
     <Row gap="md">
       <GuideDial reading={reading} />
       <Stack grow gap="none">
-        <Row style={styles.line}>{moves}</Row>
-        <Row style={styles.line}>
-          <LiveFigure
-            label={t('coordinate.distance')}
-            value={formatMetres(reading?.distance)}
-            tone={reading?.withinTol ? 'brand' : undefined}
-          />
-          {height}
-        </Row>
+        {renderRow(first, second)}
+        {renderRow(third, height)}
       </Stack>
     </Row>
   );

@@ -13,7 +13,7 @@ import StakeResult from './StakeResult.jsx';
  */
 const StakePanel = ({staking, target, onward}) => {
   const {t} = useTranslation();
-  const {guide, shot, stake, result, resume} = staking;
+  const {kind, guide, shot, stake, result, resume} = staking;
   if (result) {
     return (
       <>
@@ -33,7 +33,7 @@ const StakePanel = ({staking, target, onward}) => {
   }
   return (
     <>
-      <GuideFigures guide={guide} target={target} />
+      <GuideFigures guide={guide} target={target} kind={kind} />
       <Row>
         <View style={styles.pole}>
           <PoleHeightInput />
@@ -51,6 +51,6 @@ const StakePanel = ({staking, target, onward}) => {
   );
 };
 
-const styles = StyleSheet.create({pole: {width: 84}});
+const styles = StyleSheet.create({pole: {width: 92}});
 
 export default StakePanel;

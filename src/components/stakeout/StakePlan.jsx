@@ -2,12 +2,12 @@ import JobPlan from '../plan/JobPlan.jsx';
 import Bullseye from './Bullseye.jsx';
 
 /** A target as overlays of the plan. */
-export const targetOverlays = (target, label) => {
+export const targetOverlays = (target) => {
   if (!target) return [];
   const at = {n: Number(target.n), e: Number(target.e)};
   return [
     {type: 'guide', to: at},
-    {type: 'marker', at, label, tone: 'danger'},
+    {type: 'marker', at, tone: 'danger'},
   ];
 };
 

@@ -9,6 +9,7 @@ import {
   newAlignment,
 } from '../../survey/roads/elements.js';
 import {curvatureOf} from '../../survey/roads/shape.js';
+import {steadyShortElements} from '../../survey/roads/shortElements.js';
 import {stationJumps} from '../../survey/roads/statedStations.js';
 import {parseTypedAngle} from '../../survey/typed.js';
 import {COLUMNS, rowsUnderHeader} from './rows.js';
@@ -44,7 +45,8 @@ const TURNS = [
   [/^(r|right|cw|우.*)$/i, 1],
   [/^(l|left|ccw|좌.*)$/i, -1],
 ];
-const among = (choices) => (cell) => choices.find(([pattern]) => pattern.test(cell))?.[1];
+const among = (choices) => (cell) =>
+  choices.find(([pattern]) => pattern.test(cell.normalize('NFKC')))?.[1];
 
 const PACKED = /^(\d+)[.,]([0-5]\d)([0-5]\d)(\d*)$/;
 
@@ -133,7 +135,8 @@ const draftOf = (given, previous, next) => {
 
 export const findElementRows = (table, style) => {
   const rows = rowsUnderHeader(table, NAMES, ['type', 'n', 'e', 'length'], style);
-  return rows?.length > 0 && among(TYPES)(rows[0].text('type')) ? rows : null;
+  const known = rows?.filter((row) => among(TYPES)(row.text('type'))).length;
+  return known > 0 && known >= rows.length / 2 ? rows : null;
 };
 
 export const designFromElementRows = (rows) => {
@@ -146,7 +149,7 @@ export const designFromElementRows = (rows) => {
     if (Number(draft.length) > 0) drafts.push(draft);
   });
   const startStation = drafts[0]?.statedStation ?? 0;
-  const elements = chainElements(drafts, startStation);
+  const elements = chainElements(steadyShortElements(drafts), startStation);
   const equations = stationJumps(drafts, startStation);
   checkRowCount('equations', equations.length);
   const doubtful = drafts.find(({mayBePacked}) => mayBePacked);

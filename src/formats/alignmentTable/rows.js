@@ -4,6 +4,7 @@ import {findHeader} from '../csv/table.js';
 
 /** What tables print where a value does not apply, or a radius is infinite. */
 const BLANK = /^([-–—∞]*|inf(inity)?|n\/?a|null|none|무한대?)$/i;
+const TOTAL = /^(total|sum|합\s*계|총?계):?$/i;
 const LARGEST = 1e9;
 
 // X is the northing, as in Korean tables. The import offers the other order where that fits better.
@@ -70,7 +71,7 @@ const rowReader =
 
 /**
  * The rows under the header that names all of `needed`, or null if there is none. Each row reads
- * its cells by role, and names its line when one is wrong. Notes and repeated headers are left out.
+ * its cells by role, and names its line when one is wrong. Notes, totals and repeated headers are left out.
  */
 export const rowsUnderHeader = (table, names, needed, style) => {
   const header = findHeader(table.rows, names);
@@ -81,7 +82,7 @@ export const rowsUnderHeader = (table, names, needed, style) => {
     );
   return table.rows
     .slice(header.index + 1)
-    .filter(({cells}) => cells.filter(Boolean).length > 1)
+    .filter(({cells}) => cells.filter(Boolean).length > 1 && !TOTAL.test(cells.find(Boolean)))
     .map(rowReader(table, header, style))
     .filter(hasFigure);
 };

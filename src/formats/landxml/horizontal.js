@@ -16,6 +16,7 @@ import {childOf, childrenOf, tagOf, wordsOf} from './nodes.js';
 // Each element is aimed from its start to its end.
 
 const AGREE_M = 0.002;
+const LOOSE_M = 0.05;
 const LENGTH_STEPS = 40;
 const SENSES = new Map([
   ['cw', 1],
@@ -47,7 +48,7 @@ const arcAboutCentre = (given) => {
   const closed = roughChord(start, end) < AGREE_M;
   const lengthFor = (sense) => size.times(closed ? 2 * Math.PI : wrapAzimuth(sense * sweepRad));
   const likely = given.sense ?? (Math.sign(wrapTurn(sweepRad)) || 1);
-  const fits = (sense) => agrees(stated, lengthFor(sense), 10 * ROUNDING_M);
+  const fits = (sense) => agrees(stated, lengthFor(sense), LOOSE_M);
   const sense = !fits(likely) && fits(-likely) ? -likely : likely;
   const length = agrees(stated, lengthFor(sense)) ? stated : lengthFor(sense);
   const azimuthRad = outwardsRad + (sense * Math.PI) / 2;
@@ -67,10 +68,13 @@ const arcOnChord = (given) => {
   return aimedAt({type: 'arc', start, length, radius: size.times(sense)}, end);
 };
 
+const isCentred = ({start, centre, end}) =>
+  centre && Math.abs(roughChord(centre, start) - roughChord(centre, end)) <= LOOSE_M;
+
 const arc = (given) => {
   const isSpeck = roughChord(given.start, given.end) < AGREE_M && !(given.length > 1);
   if (isSpeck) return line(given);
-  return given.centre ? arcAboutCentre(given) : arcOnChord(given);
+  return isCentred(given) ? arcAboutCentre(given) : arcOnChord(given);
 };
 
 /** The length at which a spiral between two radii spans `chordM`. */
@@ -81,6 +85,12 @@ const lengthForChord = (radii, chordM) => {
     length = chordM / Math.hypot(n, e);
   }
   return length;
+};
+
+/** Straight is written as `INF`, as 0 or as a huge number. */
+const radiusOf = (context, text) => {
+  const radius = context.length(text);
+  return radius && !radius.isZero() ? radius.abs() : null;
 };
 
 const spiral = (given, {attributes}, context) => {
@@ -103,12 +113,6 @@ const spiral = (given, {attributes}, context) => {
   const piFits = Math.abs(Math.abs(fromPi) / chordAngle({...turning(1), length}) - 1) < 0.05;
   const sense = piFits ? Math.sign(fromPi) : (given.sense ?? Math.sign(fromPi));
   return sense ? aimedAt({...turning(sense), start, length}, end) : null;
-};
-
-/** Straight is written as `INF`, as 0 or as a huge number. */
-const radiusOf = (context, text) => {
-  const radius = context.length(text);
-  return radius && !radius.isZero() ? radius.abs() : null;
 };
 
 const single = (build) => (node, context, previousEnd) => {

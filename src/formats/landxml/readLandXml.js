@@ -3,6 +3,7 @@ import {MAX_DESIGN_NAME} from '../../survey/records/stakeout.js';
 import {chainElements, endOf, newAlignment} from '../../survey/roads/elements.js';
 import {roadOf} from '../../survey/roads/road.js';
 import {ROUNDING_M} from '../../survey/roads/search.js';
+import {steadyShortElements} from '../../survey/roads/shortElements.js';
 import {stationJumps} from '../../survey/roads/statedStations.js';
 import {createContext} from './context.js';
 import {readEquations} from './equations.js';
@@ -12,6 +13,8 @@ import {readProfiles} from './vertical.js';
 
 export const MAX_ALIGNMENTS = 2000;
 
+const TAIL_CHARACTERS = 65536;
+
 /** Any other element that misses its end point shows as a gap before the next. */
 const endFinding = (drafts, road) => {
   const {end} = drafts[drafts.length - 1];
@@ -19,6 +22,8 @@ const endFinding = (drafts, road) => {
   const metres = Math.hypot(reached.n - end.n, reached.e - end.e);
   return metres > ROUNDING_M && {kind: 'gap', station: road.end, metres};
 };
+
+const isWhole = (text) => /[/:]LandXML\s*>/.test(text.slice(-TAIL_CHARACTERS));
 
 const hasSuperelevation = (node) =>
   childrenOf(node, 'Superelevation').some(({children}) => children.length > 0);
@@ -30,7 +35,7 @@ const readAlignment = (node, name, context) => {
   const profiles = allProfiles.filter(({vips}) => vips.length > 1);
   const alignment = newAlignment({
     name,
-    elements: chainElements(drafts, startStation),
+    elements: chainElements(steadyShortElements(drafts), startStation),
     profile: profiles[0]?.vips ?? [],
     equations: readEquations(node, context),
   });
@@ -40,7 +45,7 @@ const readAlignment = (node, name, context) => {
     endFinding(drafts, roadOf(alignment)),
     jump && {kind: 'stationJump', station: jump.station, metres: jump.ahead},
     hasSuperelevation(node) && {kind: 'superelevation'},
-    allProfiles.some(({tooLong}) => tooLong) && {kind: 'longProfile'},
+    allProfiles.find(({finding}) => finding)?.finding,
   ];
   return {alignment, profiles, findings: findings.filter(Boolean)};
 };
@@ -69,9 +74,7 @@ export function* readLandXml(text) {
     }
     yield node.pos / text.length;
   }
-  if (!/<\/(\w+:)?LandXML\s*>|<LandXML[^<]*\/>/.test(text.slice(-4096))) {
-    throw new Problem('landXml.cutShort');
-  }
+  if (!isWhole(text)) throw new Problem('landXml.cutShort');
   if (designs.length === 0) throw refused[0]?.problem ?? new Problem('landXml.noAlignment');
   const epsg = Number(firstNamed(text, 'CoordinateSystem')?.attributes.epsgCode) || null;
   return {designs, refused, epsg};

@@ -1,5 +1,4 @@
 import {storedMetres} from '../../survey/decimal.js';
-import {Problem} from '../../survey/problem.js';
 import {MAX_ROWS} from '../../survey/records/stakeout.js';
 import {byStation} from '../../survey/roads/search.js';
 import {childrenOf, tagOf, wordsOf} from './nodes.js';
@@ -36,25 +35,27 @@ const CURVES = new Map([
 
 const readProfile = (profile, context) => {
   const name = profile.attributes.name ?? '';
+  const leftOut = (kind, details) => ({name, vips: [], finding: {kind, name, ...details}});
   const nodes = profile.children.filter((node) => CURVES.has(tagOf(node)));
-  if (nodes.length > MAX_ROWS.profile) return {name, vips: [], tooLong: true};
-  const unreadable = (i) => new Problem('landXml.badProfile', {name, number: i + 1});
-  const points = nodes.map((node, i) => {
-    const [station, elev] = wordsOf(node);
-    const point = {station: context.length(station), elev: context.elevation(elev)};
-    if (!point.station || !point.elev) throw unreadable(i);
-    return {station: storedMetres(point.station), elev: storedMetres(point.elev)};
-  });
+  if (nodes.length > MAX_ROWS.profile) return leftOut('longProfile', {max: MAX_ROWS.profile});
+
+  const points = nodes.map(wordsOf).map(([station, elev]) => ({
+    station: storedMetres(context.length(station)),
+    elev: storedMetres(context.elevation(elev)),
+  }));
   const vips = nodes.map((node, i) => {
     const size = (attribute) => context.length(node.attributes[attribute])?.abs();
     const curve = CURVES.get(tagOf(node))(size, bendRad(points, i));
-    if (!curve) throw unreadable(i);
-    return {...points[i], ...curve};
+    return curve && points[i].station && points[i].elev ? {...points[i], ...curve} : null;
   });
+  if (vips.includes(null)) return leftOut('badProfile', {number: vips.indexOf(null) + 1});
   return {name, vips: vips.sort(byStation)};
 };
 
-/** The design profiles of an Alignment node, as `{name, vips, tooLong}`. Ground lines are not. */
+/**
+ * The design profiles of an Alignment node, as `{name, vips}`; ground lines are not among them. One
+ * that cannot be used has no points and a `finding`, and the road can still be staked in plan.
+ */
 export const readProfiles = (alignment, context) =>
   childrenOf(alignment, 'Profile')
     .flatMap((profile) => childrenOf(profile, 'ProfAlign'))

@@ -28,11 +28,15 @@ const stationField = (name, label, rule) => ({name, label, rule, station: true})
 const ips = ({alignment}) => ({
   describe: ({n, e, radius, aIn, aOut}, index) => ({
     title: ipName(index, alignment.ips.length),
-    subtitle: joinParts(
+    subtitle: [
       `${formatMetres(n)}, ${formatMetres(e)}`,
-      radius > 0 && `R ${radius}`,
-      (aIn > 0 || aOut > 0) && `A ${aIn ?? 0} / ${aOut ?? 0}`,
-    ),
+      joinParts(
+        radius > 0 && `R ${radius}`,
+        (aIn > 0 || aOut > 0) && `A ${aIn ?? 0} / ${aOut ?? 0}`,
+      ),
+    ]
+      .join('\n')
+      .trim(),
   }),
   form: (row) => ({
     lines: [

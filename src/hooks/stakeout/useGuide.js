@@ -45,9 +45,10 @@ export const useGuide = (kind, aim, {quiet}) => {
   useFocusEffect(
     useCallback(() => {
       const cueFor = createCueTimer();
-      const follow = ({position}) => {
+      const follow = ({position, unmet}) => {
+        const doubtful = unmet.length > 0;
         const target = position && aim(position);
-        const next = advanceGuide(guide.getState(), {position, target, ...settings});
+        const next = advanceGuide(guide.getState(), {position, doubtful, target, ...settings});
         guide.setState(next);
         if (next.reading) prompt.current(cueFor(next.reading, settings.stakeTolM, Date.now()));
       };

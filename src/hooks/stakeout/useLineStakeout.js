@@ -2,10 +2,30 @@ import {useCallback, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDialogs} from '../../context/DialogContext.jsx';
 import {roadInJob} from '../../survey/roads/jobRoad.js';
-import {lineExtract, lineTarget} from '../../survey/stakeout/lines.js';
-import {useChosenLine} from '../roads/useChosenLine.js';
+import {lineBetween, lineExtract, lineTarget} from '../../survey/stakeout/lines.js';
+import {useDrawnLine} from '../roads/useDrawnLine.js';
 import {useJob} from '../useJob.js';
+import {useRememberedTarget} from './useRememberedTarget.js';
 import {useStaking} from './useStaking.js';
+
+/** An entity of a drawing, or else the line between two points, which follows them if they move. */
+const useChosenLine = () => {
+  const {frame} = useJob();
+  const drawn = useDrawnLine();
+  const [from, setFrom] = useRememberedTarget('lineFrom');
+  const [to, setTo] = useRememberedTarget('lineTo');
+  const between = useMemo(() => lineBetween(frame, from, to), [frame, from, to]);
+  const setEnds = (first, second) => Promise.all([setFrom(first), setTo(second)]);
+  return {
+    line: drawn.line ?? between,
+    takePoints: (first, second) => {
+      drawn.clear();
+      return setEnds(first, second);
+    },
+    takeEntity: (entity) => Promise.all([drawn.take(entity), setEnds(null, null)]),
+    reverse: drawn.line ? drawn.reverse : () => setEnds(to, from),
+  };
+};
 
 /** `offset` is that of the parallel line to stake. */
 export const useLineStakeout = (offset) => {

@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 import {stakedIds} from '../../survey/stakeout/stakeList.js';
-import {currentTarget, isDesignPoint} from '../../survey/stakeout/targets.js';
+import {currentTarget, designTargets} from '../../survey/stakeout/targets.js';
 import {useReferencePoints} from '../exchange/useReferencePoints.js';
 import {useJob, useJobPoints} from '../useJob.js';
 import {useRecords} from '../useRecords.js';
@@ -20,29 +20,36 @@ export const useStakeRecords = () => {
   );
 };
 
+/** Placing a long list in the frame is slow, so it is not done again for every new point. */
+const useListedTargets = (entries) => {
+  const {frame, getPoint} = useStakeContext();
+  const placed = useMemo(() => {
+    const once = new Map(entries.map((entry) => [entry.targetId, entry]));
+    return Array.from(once.values(), (entry) =>
+      currentTarget(entry, {frame, getPoint: () => null}),
+    );
+  }, [entries, frame]);
+  return useMemo(
+    () => placed.map((target) => getPoint(target.id) ?? target).filter(({n}) => n != null),
+    [placed, getPoint],
+  );
+};
+
 /** The targets that are still `open`. Until someone makes a list, every design point is one. */
 export const useStakeList = () => {
-  const context = useStakeContext();
+  const {job, frame} = useJob();
   const {points, loaded: pointsLoaded} = useJobPoints();
   const references = useReferencePoints();
-  const {records: entries, loaded: listLoaded} = useRecords('stakeTargets', useJob().job.id);
+  const {records: entries, loaded: listLoaded} = useRecords('stakeTargets', job.id);
   const {records, staked, loaded} = useStakeRecords();
   const automatic = listLoaded && entries.length === 0;
 
+  const listed = useListedTargets(entries);
+
   const open = useMemo(() => {
-    if (automatic) {
-      return points
-        .filter(isDesignPoint)
-        .reverse()
-        .concat(references)
-        .filter(({id}) => !staked.has(id));
-    }
-    const once = new Map(entries.map((entry) => [entry.targetId, entry]));
-    return Array.from(once.values())
-      .filter(({targetId}) => !staked.has(targetId))
-      .map((entry) => currentTarget(entry, context))
-      .filter(({n}) => n != null);
-  }, [automatic, points, references, entries, staked, context]);
+    const targets = automatic ? designTargets(frame, points, references) : listed;
+    return targets.filter(({id}) => !staked.has(id));
+  }, [automatic, frame, points, references, listed, staked]);
 
   return {open, entries, records, automatic, loaded: loaded && listLoaded && pointsLoaded};
 };

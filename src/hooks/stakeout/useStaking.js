@@ -51,5 +51,5 @@ export const useStaking = ({kind, targetKey, pointName, code = '', aim, lineAt})
 
   const result = held && currentStake(held.record, context);
   const guide = useGuide(kind, aim, {quiet: busy || Boolean(result)});
-  return {guide, shot, stake, busy, result, resume: () => setHeld(null)};
+  return {kind, guide, shot, stake, busy, result, resume: () => setHeld(null)};
 };

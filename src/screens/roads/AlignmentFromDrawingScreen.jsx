@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {Banner, Button, Screen} from '../../components/index.js';
 import JobPlan from '../../components/plan/JobPlan.jsx';
-import {useChosenLine} from '../../hooks/roads/useChosenLine.js';
+import {useDrawnLine} from '../../hooks/roads/useDrawnLine.js';
 import {useLineOverlays} from '../../hooks/roads/useRoadOverlay.js';
 
 const AlignmentFromDrawingScreen = ({navigation}) => {
   const {t} = useTranslation();
-  const {line, takeEntity, reverse} = useChosenLine();
+  const {line, take, reverse} = useDrawnLine();
   const overlays = useLineOverlays(line);
   return (
     <Screen
@@ -26,7 +26,7 @@ const AlignmentFromDrawingScreen = ({navigation}) => {
         message={t('alignment.fromDrawingDetail')}
         action={{label: t('alignment.drawings'), onPress: () => navigation.navigate('Drawings')}}
       />
-      <JobPlan overlays={overlays} onPick={({entity}) => entity && takeEntity(entity)} />
+      <JobPlan overlays={overlays} onPick={({entity}) => entity && take(entity)} />
     </Screen>
   );
 };

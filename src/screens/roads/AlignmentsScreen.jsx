@@ -4,7 +4,6 @@ import {Button, EmptyState, List, ListRow, MenuModal, Screen} from '../../compon
 import TwoPointsModal from '../../components/roads/TwoPointsModal.jsx';
 import {usePickAlignmentFile} from '../../hooks/roads/useAlignmentImport.js';
 import {useAlignments} from '../../hooks/roads/useAlignments.js';
-import {useChosenLine} from '../../hooks/roads/useChosenLine.js';
 import {useStationStyle} from '../../hooks/roads/useStationStyle.js';
 import {useAccess} from '../../hooks/useAccess.js';
 import {useJob} from '../../hooks/useJob.js';
@@ -12,6 +11,7 @@ import {keyedCrsId} from '../../survey/frame/index.js';
 import {newAlignment} from '../../survey/roads/elements.js';
 import {roadOf} from '../../survey/roads/road.js';
 import {stationLabel} from '../../survey/roads/stationText.js';
+import {lineBetween} from '../../survey/stakeout/lines.js';
 import {joinParts} from '../../utils/format.js';
 
 const AlignmentsScreen = ({navigation, route}) => {
@@ -21,7 +21,6 @@ const AlignmentsScreen = ({navigation, route}) => {
   const {alignments, loaded} = useAlignments();
   const [style] = useStationStyle();
   const pickFile = usePickAlignmentFile();
-  const {takePoints} = useChosenLine();
   const [modal, setModal] = useState(route.params?.adding && canAdd ? 'menu' : null);
   const close = () => setModal(null);
   const edit = (alignment) => alignment && navigation.navigate('Alignment', {alignment});
@@ -84,7 +83,10 @@ const AlignmentsScreen = ({navigation, route}) => {
       />
       {modal === 'menu' && <MenuModal title={t('alignment.add')} items={sources} onClose={close} />}
       {modal === 'points' && (
-        <TwoPointsModal onChoose={(from, to) => takePoints(from, to).then(edit)} onClose={close} />
+        <TwoPointsModal
+          onChoose={(from, to) => edit(lineBetween(frame, from, to))}
+          onClose={close}
+        />
       )}
     </Screen>
   );

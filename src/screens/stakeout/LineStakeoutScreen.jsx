@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {Button, PickerButton, Row, Text} from '../../components/index.js';
 import TwoPointsModal from '../../components/roads/TwoPointsModal.jsx';
 import GuidanceModal from '../../components/stakeout/GuidanceModal.jsx';
-import LinePosition from '../../components/stakeout/LinePosition.jsx';
 import ParallelModal from '../../components/stakeout/ParallelModal.jsx';
 import StakePanel from '../../components/stakeout/StakePanel.jsx';
 import StakePlan from '../../components/stakeout/StakePlan.jsx';
@@ -60,7 +59,6 @@ const LineStakeoutScreen = () => {
               onPress={open('parallel')}
             />
           </Row>
-          <LinePosition guide={staking.guide} line={line} />
           <StakePanel
             staking={staking}
             target={start}

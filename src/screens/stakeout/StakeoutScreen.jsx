@@ -21,7 +21,7 @@ const StakeoutScreen = ({navigation, route}) => {
   const close = () => setModal(null);
   const open = (name) => () => setModal(name);
   const showList = () => navigation.navigate('StakeList');
-  const overlays = useMemo(() => targetOverlays(target, target?.name), [target]);
+  const overlays = useMemo(() => targetOverlays(target), [target]);
 
   const onward = next
     ? {title: t('stake.next', {name: next.name}), onPress: () => setTarget(next)}

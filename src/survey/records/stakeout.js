@@ -2,8 +2,8 @@ import {decimal, flag, id, list, map, oneOf, optional, text} from './fields.js';
 
 export const MAX_DESIGN_NAME = 140;
 
-/** The most rows in each table of an alignment. Together they fit one Firestore document. */
-export const MAX_ROWS = {elements: 3000, profile: 3000, crossFalls: 1000, equations: 100, ips: 500};
+/** The most rows in each table of an alignment. Together they fit one record. */
+export const MAX_ROWS = {elements: 1500, profile: 2000, crossFalls: 500, equations: 100, ips: 500};
 
 /**
  * Stations here run on unbroken from the first element; `equations` turn them into the stations

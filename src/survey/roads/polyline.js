@@ -1,15 +1,10 @@
 import {dec, storedMetres} from '../decimal.js';
 import {deltas} from '../plane.js';
-import {
-  aimedAt,
-  chainElements,
-  checkRowCount,
-  endStationOf,
-  newAlignment,
-  SHORTEST_M,
-} from './elements.js';
+import {MAX_DESIGN_NAME} from '../records/stakeout.js';
+import {aimedAt, chainElements, checkRowCount, endStationOf, newAlignment} from './elements.js';
 
 const STRAIGHT_BULGE = 1e-9;
+const SAME_VERTEX_M = 0.001;
 
 /** A bulge is the tangent of a quarter of the angle turned, positive to the left. */
 const segmentBetween = (start, end) => {
@@ -22,16 +17,24 @@ const segmentBetween = (start, end) => {
   return aimedAt({type: 'arc', start, radius, length: radius.times(turnRad)}, end);
 };
 
-const isRepeated = (vertex, next) =>
-  next && Math.hypot(next.n - vertex.n, next.e - vertex.e) < 2 * SHORTEST_M;
+/** Of vertices in one place the last is kept, since its bulge shapes the segment that follows. */
+const withoutRepeats = (path) => {
+  const kept = [];
+  for (let i = path.length - 1; i >= 0; i -= 1) {
+    const next = kept[kept.length - 1];
+    const repeated = next && Math.hypot(next.n - path[i].n, next.e - path[i].e) < SAME_VERTEX_M;
+    if (!repeated) kept.push(path[i]);
+  }
+  return kept.reverse();
+};
 
 /** An alignment through `vertices: [{n, e, elev, bulge}]`, graded evenly between them. */
-export const alignmentFromVertices = (vertices, {closed = false, startStation = 0} = {}) => {
+export const alignmentFromVertices = (vertices, {closed = false} = {}) => {
   const path = closed ? [...vertices, vertices[0]] : vertices;
-  const corners = path.filter((vertex, i) => !isRepeated(vertex, path[i + 1]));
+  const corners = withoutRepeats(path);
   checkRowCount('elements', corners.length - 1);
   const segments = corners.slice(1).map((end, i) => segmentBetween(corners[i], end));
-  const elements = chainElements(segments, startStation);
+  const elements = chainElements(segments);
   const profile = corners.map(({elev}, i) => ({
     station: elements[i]?.startStation ?? storedMetres(endStationOf(elements[i - 1])),
     elev: storedMetres(elev),
@@ -46,3 +49,10 @@ export const reverseVertices = (vertices, closed = false) => {
   const reversed = path.map((vertex, i) => ({...vertex, bulge: -(path[i - 1]?.bulge ?? 0)}));
   return reversed.reverse().slice(0, vertices.length);
 };
+
+/** `alignmentFromVertices` with a name, in the coordinates of `crsId`. */
+export const alignmentAlong = ({name, crsId, vertices, closed}) => ({
+  ...alignmentFromVertices(vertices, {closed}),
+  name: name.slice(0, MAX_DESIGN_NAME),
+  crsId: crsId ?? null,
+});

@@ -8,7 +8,9 @@ import {indexAtStation, SAME_STATION_M} from './search.js';
 import {azimuthAt, shapeOf} from './shape.js';
 import {createStationing} from './stationing.js';
 
+/** A `near` station decides the branch only this far along the road, and this far from it. */
 const NEAR_WINDOW_M = 30;
+const NEAR_OFFSET_M = 60;
 
 /** How far `position` lies `ahead` of and to the `right` of `from`, which faces `azimuthRad`. */
 export const aheadAndRight = (from, position) => {
@@ -45,7 +47,7 @@ const buildRoad = ({elements, profile: vips = [], crossFalls = [], equations = [
     if (near == null) return findNearest(rough);
     const nearM = Math.min(Math.max(Number(near), Number(start)), Number(end));
     const foot = findNearest(rough, {from: nearM - NEAR_WINDOW_M, to: nearM + NEAR_WINDOW_M});
-    return foot.square ? foot : findNearest(rough);
+    return foot.square && foot.cost < NEAR_OFFSET_M ? foot : findNearest(rough);
   };
 
   const beyondOf = (stationM) => {

@@ -46,7 +46,7 @@ export const createCueTimer = () => {
   return (reading, stakeTolM, nowMs) => {
     const entered = reading.close && !wasClose;
     wasClose = reading.close;
-    if (reading.withinTol && !arrived) {
+    if (reading.arrived && !arrived) {
       arrived = true;
       last = {atMs: nowMs, words: null};
       return {pulse: 'arrived', say: 'arrived'};
@@ -54,7 +54,7 @@ export const createCueTimer = () => {
     if (reading.distance.gt(stakeTolM * STRAY_TOLERANCES)) arrived = false;
     return {
       pulse: entered ? 'close' : null,
-      say: arrived ? null : directions(reading, nowMs, entered),
+      say: arrived || reading.withinTol ? null : directions(reading, nowMs, entered),
     };
   };
 };

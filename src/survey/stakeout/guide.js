@@ -33,15 +33,25 @@ const FACING = {
 /**
  * The guide after one more `position`. Its `reading` has the stake deltas, and the move to make
  * as `ahead` and `right` of `facingRad`; where that is null they are north and east.
+ * It has `arrived` when within tolerance, unless the position is `doubtful`, as a float one is.
  */
-export const advanceGuide = (guide, {position, target, stakeTolM, orientation, reference}) => {
+export const advanceGuide = (
+  guide,
+  {position, doubtful, target, stakeTolM, orientation, reference},
+) => {
   if (position?.n == null || target?.n == null) return {...guide, reading: null};
   const deltas = stakeDeltas(position, target, stakeTolM);
   const close = deltas.distance.lte(guide.close ? LEAVE_M : CLOSE_M);
   const {trail, travelRad} = travel(guide, position, close && guide.close);
   const facingRad = FACING[orientation]({travelRad, close, position, target, reference});
   const move = aheadAndRight({...position, azimuthRad: facingRad ?? 0}, target);
-  return {close, trail, travelRad, reading: {...deltas, ...move, facingRad, close, target}};
+  const arrived = deltas.withinTol && !doubtful;
+  return {
+    close,
+    trail,
+    travelRad,
+    reading: {...deltas, ...move, facingRad, close, arrived, target},
+  };
 };
 
 const WORDS = {

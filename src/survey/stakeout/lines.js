@@ -1,7 +1,23 @@
 import {storedMetres} from '../decimal.js';
+import {keyedCrsId} from '../frame/index.js';
 import {azimuthBetween, pointAlong} from '../plane.js';
 import {roadInJob} from '../roads/jobRoad.js';
+import {alignmentAlong} from '../roads/polyline.js';
 import {roadOf} from '../roads/road.js';
+import {ROUNDING_M} from '../roads/search.js';
+import {roughDistance} from './targets.js';
+
+export const areApart = (from, to) => roughDistance(from, to) > ROUNDING_M;
+
+/** The straight between two points of the job as an alignment, or null if they make none. */
+export const lineBetween = (frame, from, to) =>
+  from && to && areApart(from, to)
+    ? alignmentAlong({
+        name: `${from.name}-${to.name}`,
+        crsId: keyedCrsId(frame),
+        vertices: [from, to],
+      })
+    : null;
 
 /**
  * The place on a line, or on its parallel at `offset`, that lies square to `position`. It carries

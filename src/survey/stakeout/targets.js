@@ -35,9 +35,18 @@ export const roadTarget = (frame, alignment, {station, offset, name}) => ({
   ...roadInJob(frame, alignment).place(station, offset),
 });
 
-/** A point that was typed or imported, and so is there to be staked. */
-export const isDesignPoint = (point) =>
+const isDesignPoint = (point) =>
   point.solution === 'keyed' && point.n != null && point.kind !== 'control';
+
+/** What is there to be staked: typed, imported and reference points, but not the job's own control. */
+export const designTargets = (frame, points, references) => {
+  const control = new Set(frame.localization?.pairs.map(({gridPointId}) => gridPointId));
+  return points
+    .filter(isDesignPoint)
+    .reverse()
+    .concat(references)
+    .filter(({id}) => !control.has(id));
+};
 
 export const roughDistance = (from, to) => Math.hypot(to.n - from.n, to.e - from.e);
 

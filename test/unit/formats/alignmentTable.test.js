@@ -31,6 +31,7 @@ Line,,,,,222.659824,,`;
 
 test.each([
   ['an IP table', IPS],
+  ['an IP table with a row of totals', `${IPS}\nTotal,3700,6550,200,,,`],
   [
     'a Korean IP table under a title',
     `1공구 IP 제원\n\n구분\tX좌표\tY좌표\t곡선반경(m)\tA1\tA2\t측점

@@ -46,6 +46,7 @@ test.each([
   ['as it is', (text) => text],
   ['with no lengths', (text) => text.replace(/ length="[^"]*"/g, '')],
   ['with no radius on its arc', (text) => text.replace(' radius="200"', '')],
+  ['with a centre of zeros', (text) => text.replace('1135.609319 2256.570317', '0 0')],
   ['with no centre', (text) => text.replace(/<Center>.*<\/Center>/, '')],
   [
     'with a turn that its coordinates contradict',
@@ -98,6 +99,20 @@ test('a roundabout that ends where it starts is a whole circle', () => {
   expect(plain(road.pointAt(100 + 5 * Math.PI))).toEqual({n: near(10), e: near(0)});
 });
 
+test('a speck of an element does not swing the pegs beside it', () => {
+  const speck = '<Line><Start>1000 0</Start><End>1000 0.001</End></Line>';
+  const onward = '<Line><Start>1000 0.001</Start><End>2000 0.001</End></Line>';
+  const road = roadIn({geometry: STRAIGHT + speck + onward});
+  expect(plain(road.pointAt(1100, 10))).toEqual({n: near(1000), e: near(10)});
+});
+
+test('an unreadable profile is named, and leaves the road without elevations', () => {
+  const {alignment, findings} = designIn({
+    inside: profileOf('<PVI>100 1</PVI><PVI>300</PVI><PVI>900 2</PVI>'),
+  });
+  expect([alignment.profile, findings]).toEqual([[], [{kind: 'badProfile', name: 'P', number: 2}]]);
+});
+
 test('an irregular line is its straights', () => {
   const geometry =
     '<IrregularLine><Start>0 0</Start><End>30 50</End><PntList3D>0 0 1 30 40 2</PntList3D></IrregularLine>';
@@ -148,7 +163,7 @@ test.each([
   ['landXml.badElement', fileOf().replace('1400 2450', 'x y')],
   ['landXml.badElement', fileOf().replace('radiusEnd="200"', 'radiusEnd="1e-9"')],
   ['landXml.unknownUnit', fileOf({units: '<Metric linearUnit="constructor"/>'})],
-  ['roadFile.tooMany.elements', fileOf({geometry: STRAIGHT.repeat(3001)})],
+  ['roadFile.tooMany.elements', fileOf({geometry: STRAIGHT.repeat(1501)})],
 ])('refuses with %s (%#)', (key, text) => expect(() => read(text)).toThrow(key));
 
 test('a damaged file gives a road with finite figures or a message, never a crash', () => {

@@ -23,6 +23,8 @@ export const stake = {
   bullseye: 'Bullseye',
   northUp: 'North up',
   forwardUp: 'Forward up',
+  northMark: 'N',
+  doubtful: 'Poor fix',
 };
 
 export const stakeList = {
@@ -119,6 +121,10 @@ export const lineStake = {
   along: 'Along',
   parallelTitle: 'Stake a parallel line',
   goOn: 'Go on along the line',
+  beyond: {
+    start: 'Before the start',
+    end: 'Past the end',
+  },
 };
 
 export const road = {
@@ -141,7 +147,7 @@ export const road = {
   previousStation: 'Previous station',
   setStation: 'Station and interval',
   stationHint: '0+245.00, No.12+5.00 or 245',
-  notation: 'Show stations as',
+  notation: 'Station notation',
   chain: 'Chain length',
   order: 'After Stake, go on',
   orders: {
@@ -210,7 +216,7 @@ export const alignment = {
   fromFile: 'Import a file',
   fromFileDetail: 'LandXML, or an IP or element table as CSV',
   fromIps: 'Key in an IP table',
-  fromIpsDetail: 'Intersection points with radius and clothoid A',
+  fromIpsDetail: 'Intersection points, radii and A',
   fromDrawing: 'Take a line from a drawing',
   fromDrawingDetail: 'Tap a DXF line, arc or polyline',
   fromPoints: 'Between two points',
@@ -283,10 +289,11 @@ export const alignment = {
     impliedEquation: 'The stations jump at {{station}}, which is read as a station equation.',
     superelevation:
       'The file’s superelevation is not read, since it gives no normal cross-fall. Enter the cross-fall after importing.',
-    longProfile: 'A profile with too many points was left out.',
+    longProfile: 'The profile “{{name}}” is left out: it has more than {{max}} points.',
     noUnits: 'The file names no unit, so it is read in metres.',
     decimalAzimuth:
       'An azimuth was read as decimal degrees, {{angle}}. If the table means DDD.MMSS, title its column “Azimuth (dms)”.',
+    badProfile: 'The profile “{{name}}” is left out: its point {{number}} cannot be read.',
   },
   switch: 'Switch alignment',
   details: 'Name, start and grid',
@@ -339,6 +346,5 @@ export const landXml = {
     'The spiral type “{{type}}” is not supported; only clothoids are. Ask the designer for clothoids or a polyline.',
   badElement:
     'Element {{number}}, a {{tag}}, lacks a usable coordinate, radius or turn. Export the file again.',
-  badProfile: 'Point {{number}} of the profile “{{name}}” cannot be read. Export the file again.',
   badEquation: 'Station equation {{number}} lacks a station. Export the file again.',
 };

@@ -23,6 +23,8 @@ export const stake = {
   bullseye: '과녁',
   northUp: '북쪽이 위',
   forwardUp: '앞쪽이 위',
+  northMark: '북',
+  doubtful: '측위 불량',
 };
 
 export const stakeList = {
@@ -116,6 +118,10 @@ export const lineStake = {
   along: '선상 거리',
   parallelTitle: '평행선 측설',
   goOn: '선을 따라 계속',
+  beyond: {
+    start: '시점 이전',
+    end: '종점 지남',
+  },
 };
 
 export const road = {
@@ -206,7 +212,7 @@ export const alignment = {
   fromFile: '파일 가져오기',
   fromFileDetail: 'LandXML, 또는 CSV로 된 IP 제원표·선형 요소표',
   fromIps: 'IP 제원 입력',
-  fromIpsDetail: '교점 좌표, 반지름, 클로소이드 파라미터 A',
+  fromIpsDetail: '교점 좌표, 반지름, 파라미터 A',
   fromDrawing: '도면의 선으로 만들기',
   fromDrawingDetail: 'DXF의 선·호·폴리선을 누르세요',
   fromPoints: '두 점으로 만들기',
@@ -275,10 +281,11 @@ export const alignment = {
     impliedEquation: '{{station}}에서 측점이 건너뛰어 파정으로 읽었습니다.',
     superelevation:
       '파일의 편경사에는 표준 횡단경사가 없어 읽지 않았습니다. 가져온 뒤 횡단경사를 입력하세요.',
-    longProfile: '점이 너무 많은 종단은 제외했습니다.',
+    longProfile: '종단 “{{name}}”은(는) 점이 {{max}}개보다 많아 제외했습니다.',
     noUnits: '파일에 단위가 없어 미터로 읽었습니다.',
     decimalAzimuth:
       '방위각을 십진 도({{angle}})로 읽었습니다. DDD.MMSS 형식이라면 열 제목을 “방위각(도분초)”로 바꾸세요.',
+    badProfile: '종단 “{{name}}”은(는) {{number}}번째 점을 읽을 수 없어 제외했습니다.',
   },
   switch: '선형 바꾸기',
   details: '이름·시점 측점·좌표계',
@@ -329,6 +336,5 @@ export const landXml = {
     '완화곡선 종류 “{{type}}”은(는) 지원하지 않습니다. 클로소이드나 폴리선으로 된 선형을 설계자에게 요청하세요.',
   badElement:
     '{{number}}번째 요소({{tag}})의 좌표, 반지름 또는 회전 방향을 읽을 수 없습니다. 파일을 다시 내보내세요.',
-  badProfile: '종단 “{{name}}”의 {{number}}번째 점을 읽을 수 없습니다. 파일을 다시 내보내세요.',
   badEquation: '{{number}}번째 파정에 측점이 없습니다. 파일을 다시 내보내세요.',
 };

@@ -103,6 +103,11 @@ describe('cues', () => {
     ]);
   });
 
+  test('a doubtful position never arrives', () => {
+    const [reading] = readingsAlong([[0.001, 0]], {doubtful: true});
+    expect(createCueTimer()(reading, '0.02', 0)).toEqual({pulse: 'close', say: null});
+  });
+
   test('speech leaves time to walk, drops a minor move and never repeats itself', () => {
     const cues = cuesAlong(
       [

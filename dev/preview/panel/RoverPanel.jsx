@@ -41,7 +41,7 @@ const PlaceForm = ({world: {tip, poleHeightM}, crsId, send}) => {
       )}
       <div className="row">
         <NumberInput label="Ellipsoidal h" name="h" defaultValue={tip.h.toFixed(3)} />
-        <NumberInput label="True pole height" name="pole" defaultValue={poleHeightM.toFixed(3)} />
+        <NumberInput label="Pole height" name="pole" defaultValue={poleHeightM.toFixed(3)} />
         <button>Place</button>
       </div>
     </form>

@@ -116,7 +116,7 @@ button:active {
 .choice button {
   flex: auto;
   height: 28px;
-  padding: 0 6px;
+  padding: 0 2px;
   background: none;
   color: var(--muted);
   font-size: 13px;

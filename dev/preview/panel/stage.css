@@ -23,7 +23,8 @@ body {
   background: var(--page);
   color: var(--text);
   font:
-    14px/1.4 system-ui,
+    14px/1.4 Roboto,
+    system-ui,
     sans-serif;
   font-variant-numeric: tabular-nums;
 }

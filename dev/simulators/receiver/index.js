@@ -126,6 +126,7 @@ export const startReceiver = async (world, port) => {
     status: () => ({
       ...settings,
       ...received,
+      port: server.port,
       clients: server.sockets.size,
       replayEpochs: replay?.bursts.length ?? null,
     }),

@@ -158,6 +158,7 @@ export const corrections = {
     dataCenter: 'GNSS Data Center, single bases',
   },
   username: 'Username',
+  colon: 'A username cannot contain a colon',
   password: 'Password',
   reveal: 'Show what is typed',
   hide: 'Hide what is typed',

@@ -17,7 +17,7 @@ const StakePanel = ({staking, target, onward}) => {
   if (result) {
     return (
       <>
-        <StakeResult result={result} />
+        <StakeResult title={t('stake.staked', {name: result.point.name})} result={result} />
         <Row>
           <IconButton
             large

@@ -14,8 +14,8 @@ const TolerancePill = ({withinTol}) => {
   );
 };
 
-/** What was just staked, held still for writing on the peg. */
-const StakeResult = ({result}) => {
+/** A stake's deltas, with the cut or fill large for writing on the peg. */
+const StakeResult = ({title, result}) => {
   const {t} = useTranslation();
   return (
     <Stack gap="xs" style={styles.result}>
@@ -25,7 +25,7 @@ const StakeResult = ({result}) => {
           numberOfLines={2}
           maxFontSizeMultiplier={1.3}
           style={layoutStyles.shrink}>
-          {t('stake.staked', {name: result.point.name})}
+          {title}
         </Text>
         <TolerancePill withinTol={result.withinTol} />
       </Row>

@@ -75,11 +75,15 @@ export const stepStation = (road, station, direction, {intervalM, withKeyPoints}
   return storedMetres(next);
 };
 
+/** Only a mistyped coordinate makes a road with more, and listing them would exhaust the phone. */
+const MOST_PEGS = 100_000;
+
 const roundStations = ({station, end, origin}, intervalM) => {
   const originM = origin.toNumber();
   const first = Math.ceil((station - SAME_STATION_M - originM) / intervalM);
   const last = Math.floor((end + SAME_STATION_M - originM) / intervalM);
-  return Array.from({length: last - first + 1}, (_, i) => originM + (first + i) * intervalM);
+  const length = Math.min(last - first + 1, MOST_PEGS);
+  return Array.from({length}, (_, i) => originM + (first + i) * intervalM);
 };
 
 /** All the pegs that `stepStation` visits, as plain numbers for a list. */

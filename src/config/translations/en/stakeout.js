@@ -25,6 +25,7 @@ export const stake = {
   forwardUp: 'Forward up',
   northMark: 'N',
   doubtful: 'Poor fix',
+  atTheTime: 'Shown when staked',
 };
 
 export const stakeList = {

@@ -25,6 +25,7 @@ export const stake = {
   forwardUp: '앞쪽이 위',
   northMark: '북',
   doubtful: '측위 불량',
+  atTheTime: '측설 당시 표시',
 };
 
 export const stakeList = {

@@ -84,3 +84,34 @@ test('a lead invites and promotes a member, then leaves', async ({phone, newPhon
   await phone.see('Read-only');
   await crew.see('1 member');
 });
+
+test('a project is read-only while certification is withdrawn', async ({phone, newPhone}) => {
+  await phone.createProject('Riverside');
+  await phone.see(/^Synced /);
+
+  const office = await newPhone();
+  await office.signIn(await createAccount({displayName: 'Office', admin: true}));
+  const decide = async (list, verb) => {
+    await office.tap(list, 'radio');
+    await office.tap(verb);
+    await office.see(new RegExp(`^${verb} .*\\?$`));
+    await office.tap(verb);
+    await office.see('Nothing matches');
+  };
+  await office.tap('Settings');
+  await office.tapRow('Certify accounts');
+  await office.fill({Search: phone.account.email});
+  await decide(/^Certified/, 'Withdraw');
+
+  await phone.restart();
+  await phone.see('Account pending certification');
+  await phone.tapRow('Riverside');
+  await phone.see(/You are no longer a member/);
+  await expect(phone.control('button', 'New job')).toHaveCount(0);
+  await phone.back();
+
+  await decide(/^Pending/, 'Certify');
+  await phone.tap('Check again');
+  await phone.tapRow('Riverside');
+  await phone.control('button', 'New job').waitFor();
+});

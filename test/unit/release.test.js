@@ -1,7 +1,7 @@
 import manifest from '../../package.json';
 import release from '../../src/config/release.json';
 
-// If this fails, run `node dev/writeRelease.js`.
+// If this fails, run `npm run release`.
 test('About shows this version and a licence for every dependency', () => {
   const licensed = release.packages.filter(({licence}) => licence).map(({name}) => name);
   expect(release.version).toBe(manifest.version);

@@ -3,6 +3,7 @@ import {useDialogs} from '../../context/DialogContext.jsx';
 import {useLanguage} from '../../context/LanguageContext.jsx';
 import {useServices} from '../../context/ServicesContext.jsx';
 import {useAction} from '../useAction.js';
+import {useUnsentCount} from './useUnsentCount.js';
 
 /** Asks the server about the account again, and toasts what `describe(user)` makes of it. */
 export const useAccountCheck = (describe) => {
@@ -29,10 +30,10 @@ export const useResendVerification = () => {
 
 export const useSignOut = () => {
   const {t} = useTranslation();
-  const {account, sync} = useServices();
+  const {account} = useServices();
+  const count = useUnsentCount();
   const {confirm} = useDialogs();
   return useAction(async () => {
-    const count = sync.state.getState().unsent;
     const agreed = await confirm({
       tone: count > 0 ? 'danger' : 'brand',
       icon: count > 0 ? 'cloud-offline' : 'log-out',

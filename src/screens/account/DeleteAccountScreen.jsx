@@ -1,12 +1,12 @@
 import {FormikProvider} from 'formik';
 import {useTranslation} from 'react-i18next';
 import {object} from 'yup';
-import {useStore} from 'zustand';
 import {Banner, Button, Card, ListRow, Screen} from '../../components/index.js';
 import PasswordField from '../../components/team/PasswordField.jsx';
 import {useUser} from '../../context/AccountContext.jsx';
 import {useDialogs} from '../../context/DialogContext.jsx';
 import {useServices} from '../../context/ServicesContext.jsx';
+import {useUnsentCount} from '../../hooks/team/useUnsentCount.js';
 import {useForm} from '../../hooks/useForm.js';
 import {useRecords} from '../../hooks/useRecords.js';
 import {passwordInput} from '../../utils/teamInputs.js';
@@ -15,10 +15,10 @@ const SCHEMA = object({password: passwordInput});
 
 const DeleteAccountScreen = () => {
   const {t} = useTranslation();
-  const {team, sync} = useServices();
+  const {team} = useServices();
   const {confirm} = useDialogs();
   const {email} = useUser();
-  const unsent = useStore(sync.state, (state) => state.unsent);
+  const unsent = useUnsentCount();
   const localJobs = useRecords('jobs', null).records.length;
 
   const form = useForm({

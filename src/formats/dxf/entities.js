@@ -64,15 +64,15 @@ const readLightPolyline = (record) => {
   const {tags, first, count, codes} = record.raw();
   const z = record.number(38);
   const vertices = [];
-  let end = 0;
-  for (let i = 0; i < count; i += 1) {
+  for (let i = 0, at = first; i < count; i += 1, at += 2) {
     const code = codes[i];
     if (code === 10) {
-      const x = toNumber(tags[first + 2 * i]);
-      const y = i + 1 < count && codes[i + 1] === 20 ? toNumber(tags[first + 2 * ++i]) : NaN;
-      end = vertices.push(x, y, z, 0);
-    } else if (code === 42 && end > 0) {
-      vertices[end - 1] = bulgeOf(toNumber(tags[first + 2 * i]));
+      const hasY = codes[i + 1] === 20 && i + 1 < count;
+      vertices.push(toNumber(tags[at]), hasY ? toNumber(tags[at + 2]) : NaN, z, 0);
+      i += 1;
+      at += 2;
+    } else if (code === 42 && vertices.length > 0) {
+      vertices[vertices.length - 1] = bulgeOf(toNumber(tags[at]));
     }
   }
   return path(TYPE.LWPOLYLINE, vertices, (record.number(70) & 1) === 1, systemOf(record));

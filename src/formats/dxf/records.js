@@ -15,10 +15,8 @@ const unusualNumber = (value) => {
 
 export const toNumber = (value) => {
   const number = +value;
-  if (number === 0 && (value === 0 || value[0] === '0')) return 0;
-  return number && number < MAX_COORDINATE && -number < MAX_COORDINATE
-    ? number
-    : unusualNumber(value);
+  if (number > 0 ? number < MAX_COORDINATE : number < 0 && number > -MAX_COORDINATE) return number;
+  return number === 0 && value[0] === '0' ? 0 : unusualNumber(value);
 };
 
 /**

@@ -1,42 +1,21 @@
 import {SHAPE, TEXT_LAYOUT_SIZE, TYPE, VERTEX_SIZE} from '../drawing/model.js';
 import {boundsOfView} from './camera.js';
+import {chooseDetail} from './detail.js';
 import {createCells, createPen} from './pen.js';
 
-/** Past this many segments in view, detail is thinned until about this many are left. */
-const SEGMENT_BUDGET = 8000;
-const FINEST_DETAIL = 0.75;
 const POINT_CELL = 10;
 const TEXT_CELL = 16;
 const MAX_TEXTS = 600;
 /** Text shows once its true height reaches `from` points, and then at a size that can be read. */
 const TEXT_SIZE = {from: 2.5, least: 11, most: 24};
 
-/** The runs in `bounds` whose layers are on. */
-export const runsIn = ({drawing, runs, layers}, bounds, isOn) => {
-  const found = runs.index.search(bounds);
-  const shown = layers.map(isOn);
-  if (shown.every(Boolean)) return found;
-  return found.filter((run) => shown[drawing.shapes[runs.rows[run] + SHAPE.layer]]);
-};
-
-const grainFor = ({runs, bounds}, found, {width, height, scale}) => {
-  let segments = 0;
-  for (let i = 0; i < found.length && segments <= SEGMENT_BUDGET; i += 1) {
-    segments += runs.lengths[found[i]];
-  }
-  if (segments <= SEGMENT_BUDGET) return 0;
-  const across = Math.min(width, (bounds.maxE - bounds.minE) * scale);
-  const down = Math.min(height, (bounds.maxN - bounds.minN) * scale);
-  return Math.max(1.5, Math.sqrt((across * down) / SEGMENT_BUDGET));
-};
-
-const createRunDrawer = ({drawing, vertices, runs}, sketch, grain) => {
+const createRunDrawer = ({drawing, vertices, runs}, sketch, {grain, step}) => {
   const {minE, maxN} = boundsOfView(sketch.view);
   const {scale} = sketch.view;
   const {rows, starts, lengths, ends} = runs;
   const {shapes} = drawing;
   const pen = createPen(sketch.view, grain);
-  const least = Math.max(FINEST_DETAIL, grain) ** 2;
+  const least = step * step;
   const pathsByColour = new Map();
 
   const open = (ink) => pathsByColour.set(ink, sketch.pathsFor({ink, weight: 1.25})).get(ink);
@@ -100,8 +79,8 @@ const createSpotDrawer = ({drawing, vertices, runs}, sketch) => {
 };
 
 export const drawDrawing = (placed, sketch, isOn) => {
-  const found = runsIn(placed, boundsOfView(sketch.view), isOn);
-  const drawRun = createRunDrawer(placed, sketch, grainFor(placed, found, sketch.view));
+  const {found, ...detail} = chooseDetail(placed, sketch.view, isOn);
+  const drawRun = createRunDrawer(placed, sketch, detail);
   const drawSpot = createSpotDrawer(placed, sketch);
   const {lengths} = placed.runs;
   for (let i = 0; i < found.length; i += 1) {

@@ -5,6 +5,7 @@ import {designConverter} from '../frame/index.js';
 import {emptyBounds, extend, isEmpty} from './bounds.js';
 import {createBoxIndex} from './boxIndex.js';
 import {drawDrawing} from './drawDrawing.js';
+import {buildOverview} from './overview.js';
 import {pickDrawing} from './pickDrawing.js';
 
 /** A long line is indexed in runs of this many segments, so that only what shows is walked. */
@@ -43,7 +44,7 @@ const runBounds = (vertices, start, length, end) => {
  * from vertex `starts[i]`; its last segment goes to `ends[i]`, which closes the shape if need be.
  */
 function* indexRuns(shapes, vertices) {
-  const runs = {index: createBoxIndex(), rows: [], starts: [], lengths: [], ends: []};
+  const runs = {index: createBoxIndex(), rows: [], starts: [], lengths: [], ends: [], boxes: []};
   const usedLayers = new Set();
   for (let row = 0; row < shapes.length; row += SHAPE_SIZE) {
     const first = shapes[row + SHAPE.first];
@@ -56,6 +57,7 @@ function* indexRuns(shapes, vertices) {
       const bounds = runBounds(vertices, first + done, length, end);
       if (isEmpty(bounds)) continue;
       runs.index.add(bounds.minE, bounds.minN, bounds.maxE, bounds.maxN);
+      runs.boxes.push(bounds.minE, bounds.minN, bounds.maxE, bounds.maxN);
       runs.starts.push(first + done);
       runs.lengths.push(length);
       runs.ends.push(end);
@@ -71,12 +73,13 @@ export function* buildDrawingSource({key, name, drawing, frame, crsId}) {
   const vertices = convert ? yield* converted(drawing.vertices, convert) : drawing.vertices;
   const {runs, usedLayers} = yield* indexRuns(drawing.shapes, vertices);
   const bounds = yield* mainBounds({...drawing, vertices});
+  const overview = yield* buildOverview(drawing, runs, bounds);
   const layers = drawing.layers.map((layer, i) => ({
     ...layer,
     key: `${key}/${i}`,
     ink: layer.colour,
   }));
-  const placed = {drawing, vertices, runs, layers, bounds, frame, crsId, name};
+  const placed = {drawing, vertices, runs, overview, layers, bounds, frame, crsId, name};
   return {
     key,
     name,

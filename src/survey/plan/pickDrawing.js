@@ -3,7 +3,7 @@ import {arcBetween, gapBetween, nearestOnSegment} from '../drawing/arcs.js';
 import {CLOSED, SHAPE, SHAPE_SIZE, shapeAt, TRACED, TYPE, vertexAt} from '../drawing/model.js';
 import {designToJob, jobToDesign} from '../frame/index.js';
 import {boundsAround} from './bounds.js';
-import {runsIn} from './drawDrawing.js';
+import {runsIn} from './detail.js';
 import {RANK} from './scene.js';
 
 /** More than this under one fingertip is a blur, and any of it will do. */

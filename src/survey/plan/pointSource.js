@@ -55,17 +55,18 @@ const measure = ({points, eastings, northings}) =>
 
 /**
  * A source of points that can change one at a time, at a cost that does not grow with their number.
- * `layerOf(point)` is one of `layers`, or null to leave it out. `styleOf(point)` is `{ink, symbol}`,
- * `labelOf(point, isOn)` its text, and `hitOf(point)` what a tap on it gives.
+ * Of a point, `layerOf` gives one of `layers`, `styleOf` its `{ink, symbol}`, `labelOf` its text and
+ * `hitOf` what a tap on it means. `omits` may leave it out.
  */
-export const createPointSource = ({layerOf, styleOf, labelOf, hitOf, ...identity}) => {
+export const createPointSource = ({omits, layerOf, styleOf, labelOf, hitOf, ...identity}) => {
   const table = createPointTable();
   const {index, points, eastings, northings} = table;
 
   const shownIn = (bounds, isOn) => {
-    const shown = identity.layers.filter(isOn);
-    const isShown = (slot) => points[slot] && (!layerOf || shown.includes(layerOf(points[slot])));
-    return index.search(bounds).filter(isShown);
+    const off = identity.layers.filter((layer) => !isOn(layer));
+    const found = index.search(bounds);
+    if (off.length === 0 && table.slots.size === points.length) return found;
+    return found.filter((slot) => points[slot] && !off.includes(layerOf?.(points[slot])));
   };
 
   const draw = (sketch, isOn) => {
@@ -105,7 +106,7 @@ export const createPointSource = ({layerOf, styleOf, labelOf, hitOf, ...identity
     bounds: () => (table.bounds ??= measure(table)),
     update: ({changed = [], removed = []}) => {
       removed.forEach(table.remove);
-      changed.forEach(table.put);
+      changed.forEach((point) => (omits?.(point) ? table.remove(point.id) : table.put(point)));
       source.revision += 1;
     },
   };

@@ -31,7 +31,8 @@ export const createJobPointSource = ({frame, uid, restyle}) => {
     key: 'points',
     labelKey: 'plan.jobPoints',
     layers: [MINE, TEAM],
-    layerOf: (point) => (point.kind === 'check' ? null : crewOf(point)),
+    omits: ({kind}) => kind === 'check',
+    layerOf: crewOf,
     styleOf: (point) => {
       const {ink, symbol} = crewOf(point);
       return {ink, symbol: SYMBOL_BY_KIND[point.kind] ?? symbol, ...restyle?.(point)};

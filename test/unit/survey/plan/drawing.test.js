@@ -49,7 +49,7 @@ test('a long closed line is drawn whole, across the runs of its index', () => {
 });
 
 test('a crowded view is thinned, and a lone line in it is kept', () => {
-  const crowd = times(30_000, (i) => line([i % 170, i / 170], [(i % 170) + 0.4, i / 170]));
+  const crowd = times(33_000, (i) => line([i % 170, i / 170], [(i % 170) + 0.4, i / 170]));
   const source = sourceOf(drawingOf([crowd, line([-150, -150], [-140, -150])]));
   const paths = pathsOf(sketchOf(source, viewOf()));
   expect(paths.length).toBeGreaterThan(1000);

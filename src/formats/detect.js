@@ -12,7 +12,7 @@ const REFUSED = [
 ];
 
 const SIGNS = [
-  ['tribrach', /^\s*\{"format":"tribrach-raw"/],
+  ['tribrach', /"format": ?"tribrach-raw"/],
   ['dxf', /(?:^|[\r\n]) {0,8}0 {0,8}[\r\n]{1,3} {0,8}SECTION\s/],
   ['landxml', /<(?:\w{1,16}:)?LandXML[\s>]/],
   ['sourceTable', /^SOURCETABLE 200|^(?:STR(?:;[^;\r\n]*){12}|ENDSOURCETABLE)/m],

@@ -67,6 +67,15 @@ class RowReader {
     return this.figure(role, value, MAX_DEGREES[role]);
   }
 
+  /** Latitude and longitude beside grid values are not stored, but show which grid those are in. */
+  degreesBeside() {
+    if (this.columns.lat == null) return null;
+    const [lat, lon] = ['lat', 'lon'].map((role) =>
+      readDegrees(this.cells[this.columns[role]], this.number),
+    );
+    return Number(lat) && Number(lon) && Math.abs(lat) < MAX_DEGREES.lat ? {lat, lon} : null;
+  }
+
   /** A comma in a number or a space in a name makes two cells, and a piece passes for a coordinate. */
   isShifted() {
     const {cells, columns, width} = this;
@@ -89,6 +98,7 @@ const readPoint = (row, geographic) => {
   } else {
     point.n = row.length('n');
     point.e = row.length('e');
+    Object.assign(point, row.degreesBeside());
   }
   point.elev = row.height('elev');
   return point;

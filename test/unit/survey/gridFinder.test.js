@@ -6,6 +6,7 @@ import {
   LENGTH_UNITS,
   readingKey,
 } from '../../../src/survey/gridFinder.js';
+import {preview} from '../support/pointFiles.js';
 
 // 37.45°N 126.9°E in each system, by PROJ.
 const CENTRAL = {n: 538959.5, e: 191151.6};
@@ -36,7 +37,8 @@ test('old cadastral data fits both Bessel and the old false northing', () => {
 });
 
 test('latitudes and longitudes in the same file point out the right datum', () => {
-  const agreeing = readingsOf({...BESSEL, lat: 37.45, lon: 126.9}).filter(({agrees}) => agrees);
+  const [point] = preview(`lat,lon,X,Y\n37.45,126.9,${BESSEL.n},${BESSEL.e}`).listing.points;
+  const agreeing = readingsOf(point).filter(({agrees}) => agrees);
   expect(agreeing.map(({crsId}) => crsId)).toEqual(['EPSG:5174']);
 });
 

@@ -10,11 +10,14 @@ import {
   Table,
   Text,
 } from '../../components/index.js';
-import VersionAuthor from '../../components/sync/VersionAuthor.jsx';
 import {useConflict} from '../../hooks/sync/useConflict.js';
+import {useMemberName} from '../../hooks/useMembers.js';
+import {formatDateTime} from '../../utils/dates.js';
 import {compareVersions, describeRecord} from '../../utils/describeVersions.js';
 
 const tone = ({differs}) => (differs ? 'warning' : undefined);
+
+const when = ({updatedAt}) => formatDateTime(updatedAt).replace(' ', '\n');
 
 const ConflictScreen = ({route}) => {
   const {t} = useTranslation();
@@ -23,6 +26,7 @@ const ConflictScreen = ({route}) => {
     collection,
     id,
   );
+  const nameOf = useMemberName(mine?.projectId);
 
   if (!mine) {
     return (
@@ -32,8 +36,18 @@ const ConflictScreen = ({route}) => {
     );
   }
 
+  const rows = [
+    {label: t('conflict.who'), a: nameOf(mine.updatedBy), b: nameOf(theirs.updatedBy)},
+    {label: t('conflict.when'), a: when(mine), b: when(theirs)},
+    ...compareVersions(t, collection, mine, theirs),
+  ];
   const columns = [
-    {title: t('conflict.value'), flex: 0.8, tone: () => 'muted', text: ({label}) => label},
+    {
+      title: t('conflict.value'),
+      flex: 0.75,
+      tone: () => 'muted',
+      text: ({label, differs}) => (differs ? `${label} ≠` : label),
+    },
     {title: t('conflict.mine'), tone, text: ({a}) => a},
     {title: t('conflict.theirs'), tone, text: ({b, apart}) => (apart ? `${b}\n${apart}` : b)},
   ];
@@ -55,15 +69,7 @@ const ConflictScreen = ({route}) => {
       </Text>
       {canKeepMine ? null : <Banner icon="lock-closed" message={t('store.notYours')} />}
       <Card>
-        <Row equal>
-          <VersionAuthor label={t('conflict.mine')} version={mine} />
-          <VersionAuthor label={t('conflict.theirs')} version={theirs} />
-        </Row>
-        <Table
-          label={t('conflict.title')}
-          columns={columns}
-          rows={compareVersions(t, collection, mine, theirs)}
-        />
+        <Table label={t('conflict.title')} columns={columns} rows={rows} />
       </Card>
     </Screen>
   );

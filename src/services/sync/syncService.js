@@ -3,11 +3,12 @@ import {cancellation, Problem} from '../../survey/problem.js';
 import {createConnection} from './cloud/connection.js';
 import {createAttention} from './store/attention.js';
 import {moveJob} from './store/moveJob.js';
+import {watchClashes} from './store/watchClashes.js';
 
-const totalsOf = ({tally, ...counts}) => {
+const totalsOf = ({tally, writes}) => {
   const total = (name) => tally.reduce((sum, entry) => sum + entry[name], 0);
   return {
-    ...counts,
+    writes,
     tally,
     unsent: total('unsent'),
     conflicts: total('conflicts'),
@@ -35,13 +36,14 @@ const until = (stores, isDone, signal) => {
 
 /**
  * `state` counts the records that are `unsent`, in `conflicts` or `rejected`, in all and by job
- * (`tally`), and the names that points share (`clashes`). `reached` is whether the server answers,
+ * (`tally`), and the shared names left to mend (`clashes`). `reached` is whether the server answers,
  * or null before it is known. `downloads` and `file` are what is being fetched.
  */
 export const createSyncService = (services) => {
   const {ledger, projects} = services;
   const state = createStore(() => ({
     ...totalsOf(ledger.state.getState()),
+    clashes: 0,
     connected: false,
     reached: null,
     failure: null,
@@ -49,6 +51,8 @@ export const createSyncService = (services) => {
     file: null,
   }));
   ledger.state.subscribe((counts) => state.setState(totalsOf(counts)));
+  const attention = createAttention(services);
+  watchClashes(services, attention.listClashes, (clashes) => state.setState({clashes}));
   const connection = createConnection(services, state);
 
   const requireServer = () => {
@@ -88,7 +92,7 @@ export const createSyncService = (services) => {
   };
 
   return {
-    ...createAttention(services),
+    ...attention,
     state,
     whenSent,
     refresh,

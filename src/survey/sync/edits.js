@@ -1,7 +1,7 @@
 import {nextRevision} from './envelope.js';
 
-// How a row's unsent edits are queued and taken off. An edit is never merged with another, so
-// what was sent once is the same when it is sent again.
+// How a row's unsent edits are queued and taken off. Only the oldest can have been sent, so it is
+// frozen. Those behind it merge into one, which bounds the row however long it stays offline.
 
 /** The row of a new record. Its first edit has no patch, since the record itself is that. */
 export const newRow = (collection, record) =>
@@ -14,12 +14,15 @@ export const nextToSend = ({record, base, edits}) =>
   base ? nextRevision(base, edits[0]) : (edits[0].created ?? record);
 
 export const withEdit = (row, edit) => {
-  const record = nextRevision(row.record, edit);
-  if (record.projectId === null) return {...row, record};
-  if (!row.edits) return {...row, record, base: row.record, edits: [edit]};
-  const [first, ...later] = row.edits;
-  const oldest = row.base ? first : {...first, created: nextToSend(row)};
-  return {...row, record, edits: [oldest, ...later, edit]};
+  if (!row.edits) {
+    const record = nextRevision(row.record, edit);
+    return {...row, record, ...(record.projectId !== null && {base: row.record, edits: [edit]})};
+  }
+  const [first, second] = row.edits;
+  const sent = nextToSend(row);
+  const later = {...edit, patch: {...second?.patch, ...edit.patch}};
+  const edits = [row.base ? first : {...first, created: sent}, later];
+  return {...row, record: nextRevision(sent, later), edits};
 };
 
 /** The row of the server's copy with `edits` queued on it. */

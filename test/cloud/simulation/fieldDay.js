@@ -5,7 +5,7 @@ import {editPoint, newPoint} from '../../unit/support/records.js';
 export const marksOf = ({note}) => note?.split(' ') ?? [];
 
 // Edits fall on the latest shots, so that devices often meet on one point.
-const RECENT_POINTS = 6;
+const RECENT_POINTS = 8;
 
 /** Resolves to null if the disk was full, which the app reports as "nothing was stored". */
 const unlessFull = (storing) =>
@@ -69,8 +69,8 @@ const syncNow = (day, {device}) => {
 
 /** What can happen to a device, each as often as its weight says. */
 export const HAPPENINGS = [
-  [shoot, 20],
-  [edit, 50],
+  [shoot, 12],
+  [edit, 58],
   [settleConflicts, 8],
   [switchNetwork, 8],
   [syncNow, 6],

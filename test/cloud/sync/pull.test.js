@@ -136,3 +136,13 @@ test('a denied listener is replaced when the member is let back in', async () =>
   await holds(crew, job, 1);
   expect(crew.projects.find(projectId)).toMatchObject({removed: false, role: 'lead'});
 });
+
+test('refreshing again and again, also just after reconnecting, finds the server', async () => {
+  const {crew} = await createSite();
+  await crew.sync.refresh();
+  await crew.sync.refresh();
+  await crew.setOnline(false);
+  await crew.setOnline(true);
+  await crew.sync.refresh();
+  expect(crew.sync.state.getState()).toMatchObject({reached: true, failure: null});
+});

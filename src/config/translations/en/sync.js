@@ -10,7 +10,8 @@ export const store = {
   notProjectOwner: 'Only the person who created the project can rename it.',
   notYours: 'Only the person who made this, or a lead, can change it.',
   readOnly: 'You are not a member of this project, so it is read-only.',
-  tooLarge: 'This record has too many unsent changes. Go online to send them, then try again.',
+  tooLarge:
+    'This record is too large to store. Go online to send its earlier changes, then try again.',
 };
 
 export const sharedFiles = {
@@ -47,7 +48,7 @@ export const syncWork = {
   allSent: 'All your project work is on the server',
   clashes: 'Same name',
   clashesHint:
-    'Both points are kept. Its surveyor or a lead can rename one. A name prefix in Settings prevents this.',
+    'Both points are kept. A point’s surveyor or a lead can rename it. A name prefix in Settings prevents this.',
   conflicts: 'Conflicts',
   conflictsHint: 'Someone else changed these too. Open one to choose a version.',
   discard: 'Discard my change',
@@ -66,7 +67,7 @@ export const syncWork = {
   rejected: 'Rejected',
   rejectedHint: 'The server refused these. They stay on this device.',
   removed:
-    'You are no longer a member of this project. Export your work, or ask a lead to invite you back, and it is sent.',
+    'You are no longer a member of this project. You can export your work. It is sent if a lead invites you back.',
   rename: 'Rename',
   renameOne: 'Rename {{name}}',
   retryAll: 'Retry all',
@@ -130,7 +131,9 @@ export const conflict = {
   theirs: 'Theirs',
   title: 'Conflict',
   vPrecision: 'V precision',
-  value: 'Value',
+  value: 'Version',
+  when: 'When',
+  who: 'Who',
 };
 
 export const pointHistory = {

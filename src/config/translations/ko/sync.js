@@ -10,7 +10,8 @@ export const store = {
   notProjectOwner: '프로젝트를 만든 사람만 이름을 바꿀 수 있습니다.',
   notYours: '작성자 또는 책임자만 수정할 수 있습니다.',
   readOnly: '이 프로젝트의 구성원이 아니므로 읽기만 할 수 있습니다.',
-  tooLarge: '이 기록에 미전송 변경이 너무 많습니다. 온라인에서 전송한 뒤 다시 시도하세요.',
+  tooLarge:
+    '기록이 너무 커서 저장할 수 없습니다. 온라인에서 이전 변경을 전송한 뒤 다시 시도하세요.',
 };
 
 export const sharedFiles = {
@@ -127,6 +128,8 @@ export const conflict = {
   title: '충돌',
   vPrecision: '수직 정밀도',
   value: '항목',
+  when: '수정 시각',
+  who: '수정자',
 };
 
 export const pointHistory = {

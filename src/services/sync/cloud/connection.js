@@ -39,6 +39,10 @@ export const createConnection = (services, state) => {
       return {downloads: progress ? [...others, {projectId, ...progress}] : others};
     });
 
+  const markLoaded = () => {
+    if (!projects.state.getState().loaded) projects.state.setState({loaded: true});
+  };
+
   const push = createPushWorker(services, {isConnected, onFailure: reportFailure('push')});
 
   const roster = keepAlive(({onHealthy, onError}) => {
@@ -47,9 +51,13 @@ export const createConnection = (services, state) => {
     const onAnswer = (reached) => {
       if (reached) onHealthy();
       state.setState({reached});
-      if (!projects.state.getState().loaded) projects.state.setState({loaded: true});
+      markLoaded();
     };
-    return watchProjects(services, {onAnswer, onError});
+    const handleError = (error) => {
+      onError(error);
+      markLoaded();
+    };
+    return watchProjects(services, {onAnswer, onError: handleError});
   }, reportFailure('roster'));
 
   const listenersOf = (id) => [
@@ -74,7 +82,7 @@ export const createConnection = (services, state) => {
       listeners.forEach((listener) => listener.setWanted(connected && isLive));
     });
     push.wake();
-    if (!connected && !projects.state.getState().loaded) projects.state.setState({loaded: true});
+    if (!connected) markLoaded();
   };
 
   const follow = (projectId) => {

@@ -8,7 +8,7 @@ import {append, dropFirst, readList} from './pagedList.js';
 
 /** The work that waits for the user, or for a network, and what the user can do about it. */
 export const createAttention = (services) => {
-  const {ledger} = services;
+  const {ledger, projects} = services;
 
   const prune = (list, holds) =>
     ledger.transact(async (tx) => {
@@ -29,12 +29,19 @@ export const createAttention = (services) => {
   /** Rows `{collection, record, server, hold}` that are in conflict or were rejected. */
   const listHeld = () => readPruned(HELD_KEY, (row) => row.hold);
 
-  /** Each group of a job's points that share a name, oldest first. */
+  /** Each group of a job's points that share a name, oldest first, in jobs that are in use. */
   const listClashes = async () => {
     const groups = await readPruned(CLASHES_KEY, (ids) => ids?.length > 1);
     const points = await ledger.readRecords('points', groups.flat());
     const byId = new Map(points.map((point) => [point.id, point]));
-    return groups.map((ids) => ids.map((id) => byId.get(id)).sort(byAge));
+    const clashes = groups.map((ids) => ids.map((id) => byId.get(id)).sort(byAge));
+    const jobs = await ledger.readRecords(
+      'jobs',
+      clashes.map(([{jobId}]) => jobId),
+    );
+    return clashes.filter(
+      ([{projectId}], i) => !jobs[i]?.deleted && projects.accessTo(projectId).canAdd,
+    );
   };
 
   /** The rows in a project's outbox, in the order that they will be sent. */

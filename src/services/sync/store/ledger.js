@@ -11,7 +11,7 @@ import {openTable} from './table.js';
  * `record` is what the user sees. While the server lacks some of it, the row also has:
  *
  * - `base`: the server's revision that the edits start from, or null for a new record
- * - `edits`: `{op, by, at, patch}`, oldest first; each is sent as one revision
+ * - `edits`: one or two `{op, by, at, patch}`, oldest first; each is sent as one revision
  * - `server`: a newer copy that arrived meanwhile
  * - `hold`: `{conflict: true}` or `{reason}`, while the edits wait for the user
  */

@@ -28,7 +28,7 @@ export const moveJob = async (services, jobId, projectId, options) => {
   if (!projects.accessTo(projectId).canAdd) throw new Problem('store.readOnly');
   const job = await store.get('jobs', jobId);
   requireLocal(job);
-  const geoid = await geoids.settle(projectId, job);
+  const geoid = await geoids.carry(job, projectId);
 
   await ledger.transact(async (tx) => {
     const stamp = createStamper(services);

@@ -33,7 +33,11 @@ export const dropFirst = (tx, key, count) => {
 export const readList = async (table, key, limit = Infinity) => {
   const {start, pages, tail} = (await table.read([key]))[0] ?? EMPTY;
   const end = Math.min(pages, pageAt(start + limit) + 1);
-  const items = (await table.read(pageKeys(key, pageAt(start), end))).flat().concat(tail);
-  const skipped = start % PAGE_SIZE;
-  return items.slice(skipped, skipped + limit);
+  const read = await table.read(pageKeys(key, pageAt(start), end));
+  // Outside a transaction, the first pages can be consumed between the two reads.
+  const skipped = read[0] === null ? 0 : start % PAGE_SIZE;
+  return read
+    .flatMap((page) => page ?? [])
+    .concat(tail)
+    .slice(skipped, skipped + limit);
 };

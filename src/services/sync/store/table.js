@@ -1,3 +1,4 @@
+import {Buffer} from 'buffer';
 import {cancellation, Problem} from '../../../survey/problem.js';
 import {batches} from '../../../survey/sync/batches.js';
 import {openJournal} from './journal.js';
@@ -6,7 +7,10 @@ const KEYS_PER_CALL = 900;
 const PAGE = {count: KEYS_PER_CALL, weight: 600_000, weigh: ([, text]) => text.length};
 
 // Android writes a row of any size, and then cannot read one over 2 MB.
-const MAX_ROW_CHARACTERS = 1_800_000;
+const MAX_ROW_BYTES = 1_900_000;
+
+const isTooLarge = (text) =>
+  text.length > MAX_ROW_BYTES / 3 && Buffer.byteLength(text) > MAX_ROW_BYTES;
 
 /** Throws a failed write as something that the user can act on. */
 export const failToStore = (error) => {
@@ -18,7 +22,7 @@ export const failToStore = (error) => {
 function* serialized(rows) {
   for (const [key, value] of rows) {
     const text = JSON.stringify(value);
-    if (text.length > MAX_ROW_CHARACTERS) throw new Problem('store.tooLarge');
+    if (isTooLarge(text)) throw new Problem('store.tooLarge');
     yield [key, text];
   }
 }

@@ -1,8 +1,10 @@
 import fc from 'fast-check';
+import {settleOutbox, readOutbox} from '../../../../src/services/sync/store/outbox.js';
 import {dec} from '../../../../src/survey/decimal.js';
+import {nextTurn} from '../../../../src/survey/slices.js';
 import {restoring} from '../../../../src/survey/sync/history.js';
 import {createTestDevice} from '../../support/device.js';
-import {editPoint, newJob, newPoint, newPoints} from '../../support/records.js';
+import {editJob, editPoint, newJob, newPoint, newPoints} from '../../support/records.js';
 import {createProjectJob, receive} from './projectJob.js';
 
 const names = (points) => points.map(({name}) => name);
@@ -43,7 +45,7 @@ test('lists, counts, names, views and the outbox agree after any edits and resta
       expect(await phone.store.findPointsByName(job.id, each)).toMatchObject(points);
     }
     const clashes = groups.filter(([, points]) => points.length > 1).length;
-    expect(phone.sync.state.getState().clashes).toBe(clashes);
+    expect(phone.ledger.state.getState().clashes).toBe(clashes);
     expect(await phone.sync.listClashes()).toHaveLength(clashes);
     const unsent = await phone.sync.listUnsent(job.projectId);
     expect(unsent).toHaveLength(phone.sync.state.getState().unsent);
@@ -166,4 +168,39 @@ test('a file over the limit, or whose manifest cannot be stored, leaves nothing 
   await expect(put(null, 64 * 2 ** 20 + 1)).rejects.toThrow('sharedFiles.tooLarge');
   await expect(put('not-mine', 1)).rejects.toThrow('store.readOnly');
   expect(phone.disk.contents.size).toBe(0);
+});
+
+test("a point pulled from another project does not enter this project's job", async () => {
+  const {phone, job} = await createProjectJob();
+  const [point] = await phone.store.commit([newPoint(job.id, 'P1')]);
+  await receive(phone, 'points', {...point, id: 'stray', projectId: 'other'});
+  expect(await phone.store.list('points', job.id)).toEqual([point]);
+});
+
+test('a shared name asks for a decision only from those who can make it', async () => {
+  const {phone, job} = await createProjectJob();
+  const [point] = await phone.store.commit([newPoint(job.id, 'P1')]);
+  for (const id of ['b', 'c']) {
+    await receive(phone, 'points', {...point, id, name: 'P2', createdBy: id});
+  }
+  const clashesAfter = (change) =>
+    change.then(nextTurn).then(() => phone.sync.state.getState().clashes);
+  expect(await clashesAfter(phone.projects.update(job.projectId, {role: 'member'}))).toBe(0);
+  expect(await clashesAfter(phone.projects.update(job.projectId, {role: 'lead'}))).toBe(1);
+  expect(await clashesAfter(phone.store.commit([editJob(job, {deleted: true})]))).toBe(0);
+});
+
+test('the unsent records can be listed while the outbox is being drained', async () => {
+  const {phone, job} = await createProjectJob();
+  const points = await phone.store.commit(newPoints(job.id, 100));
+  const batch = await readOutbox(phone.ledger, `outbox/${job.projectId}/records`, 71);
+  const {getMany} = phone.storage;
+  phone.storage.getMany = async (keys) => {
+    phone.storage.getMany = getMany;
+    const head = await getMany(keys);
+    await settleOutbox(phone, batch, new Map(batch.keys.map((key) => [key, {landed: true}])));
+    return head;
+  };
+  const unsent = await phone.sync.listUnsent(job.projectId);
+  expect(unsent.map(({record}) => record)).toEqual(points.slice(70));
 });

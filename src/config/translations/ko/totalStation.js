@@ -83,7 +83,7 @@ export const ts = {
   },
   read: '저장하지 않고 측정',
   readAngles: '각도 읽기',
-  reflectorless: '무타겟',
+  reflectorless: '무타깃',
   search: '프리즘 찾기',
   slope: '사거리',
   slopeMatches: '사거리 {{distance}}',
@@ -180,7 +180,7 @@ export const setup = {
   dHeightM: '높이 차',
   measureBacksight: '후시 측정',
   readingKind: '측정 항목',
-  targetHeight: '타겟고',
+  targetHeight: '타깃고',
   title: '기계 설치',
   withDistance: '각도와 거리',
 };

@@ -1,5 +1,6 @@
 import {test} from './support/fixtures.js';
 import {seePoint} from './support/frames.js';
+import {importDrawing, planOf, SITE, streetCorner} from './support/plan.js';
 
 // A 30 × 40 m rectangle, whose diagonal is 50 m at atan(4/3) = 53°07′48″.
 const CORNERS = [
@@ -51,4 +52,29 @@ test('inverse, area and intersection; a result is stored and staked', async ({ph
   await phone.tap('Store');
   await phone.backTo();
   await seePoint(phone, 'New', {Northing: '551800.000', Easting: '198012.500', Elevation: '9.000'});
+});
+
+test('an outline and its corners are picked by tapping the plan', async ({phone}) => {
+  const plan = planOf(phone);
+  // The rover's marker shows the test where a place lies on the screen.
+  const tapAt = async (east, north) => {
+    await phone.standAt({n: SITE.n + north, e: SITE.e + east});
+    const {x, y} = await plan.centreOf(plan.marker);
+    await phone.page.mouse.click(x, y);
+  };
+  await phone.startSurvey();
+  await importDrawing(phone, streetCorner());
+  await phone.backTo();
+  await phone.tapRow('Calculations');
+
+  await tapAt(4, 0);
+  await phone.control('button', /^Point A: (?!Choose)/).waitFor();
+  await tapAt(20, 22);
+  await phone.seeFigures({ΔN: '22.000', ΔE: '16.000'});
+
+  await phone.tap('Clear the points');
+  await phone.choose('Calculation', 'Area and perimeter');
+  await tapAt(20, 11);
+  await phone.seeFigures({Area: '352.00 m²', Perimeter: '76.000'});
+  await phone.inspect('calculate-outline');
 });

@@ -105,5 +105,6 @@ test('a lead recalculates the project, and the cloud and a second phone agree', 
   await second.signIn(phone.account);
   await second.tapRow('Riverside');
   await second.tapRow('Day 1');
-  await seePoint(second, 'Hall', IN_UTM);
+  // Keyed to the millimetre, the point is at N 4159640.6418 by PROJ.
+  await seePoint(second, 'Hall', {...IN_UTM, Northing: '4159640.642'});
 });

@@ -53,7 +53,7 @@ const ResidualPlot = ({pairs, residuals}) => {
           cy={y}
           r={RESIDUAL_LIMIT_M * magnify}
           fill="none"
-          stroke={tones.muted.solid}
+          stroke={tones.muted.text}
           strokeDasharray="3 3"
         />
         <Line

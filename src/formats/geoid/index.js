@@ -13,8 +13,10 @@ const ISG_FIELD = /^([^:=]+)[:=](.*)$/;
 const ASC_FIELD = /^\s*(\w+)\s(.*)$/;
 const LON_BEFORE_LAT = /^\W*(lon|경도).*(lat|위도)/i;
 
-const isNumbers = (words) =>
-  words.length > 0 && words.every((word) => /^[-+.]*\d[\d.e+-]*$|^-?nan$/i.test(word));
+const NUMBER = /^[-+.]*\d[\d.e+-]*$|^-?nan$/i;
+
+// Mostly numbers is enough, so that a first row with a fault in it is not passed over as a title.
+const isNumbers = (words) => 2 * words.filter((word) => NUMBER.test(word)).length > words.length;
 
 /** The lines above the first row of numbers, and that row. */
 const readHead = (lines) => {

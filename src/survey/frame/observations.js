@@ -12,9 +12,11 @@ export const tipHeight = ({antennaH, poleHeightM, antennaOffsetM, atTip}) => {
     .minus(antennaOffsetM ?? 0);
 };
 
+const asObserved = (degrees) => (typeof degrees === 'string' ? degrees : storedDegrees(degrees));
+
 const fromPlace = (frame, place) => {
   const {n, e, h, elev, noElev} = toJobPosition(frame, place);
-  return {n, e, h, elev, lat: storedDegrees(place.lat), lon: storedDegrees(place.lon), noElev};
+  return {n, e, h, elev, lat: asObserved(place.lat), lon: asObserved(place.lon), noElev};
 };
 
 /** Completes a position that is known in the job's coordinates. */

@@ -34,7 +34,7 @@ export const elevationOf = (frame, place) => {
   if (frame.geoidKind === 'none' && !dH) return without('noGeoid');
   const undulation = undulationOf(frame, place);
   if (undulation == null) return without(frame.geoid ? 'outsideGeoid' : 'geoidMissing');
-  const elev = dec(place.h).minus(undulation);
+  const elev = dec(place.h).minus(undulation.toFixed(6));
   return {elev: storedMetres(dH ? elev.plus(dH) : elev), noElev: null};
 };
 
@@ -45,13 +45,17 @@ const toJobPlane = (frame, place) => {
     : projected;
 };
 
+// A projection's plain result needs no arithmetic, so it is rounded without the cost of a decimal.
+const storedPlane = (value) =>
+  typeof value === 'number' ? String(Math.round(value * 1e6) / 1e6) : storedMetres(value);
+
 /** A place on the GNSS datum in the job's coordinates, as decimal strings or null. */
 export const toJobPosition = (frame, place) => {
   const plane = toJobPlane(frame, place);
   const {elev, noElev} = elevationOf(frame, place);
   return {
-    n: storedMetres(plane?.n),
-    e: storedMetres(plane?.e),
+    n: storedPlane(plane?.n),
+    e: storedPlane(plane?.e),
     h: storedMetres(place.h),
     elev,
     noElev,
@@ -91,7 +95,7 @@ const toDesign = (frame, crsId, {n, e}) => {
   return place && project(crsId, place);
 };
 
-const stored = (plane) => ({n: storedMetres(plane?.n), e: storedMetres(plane?.e)});
+const stored = (plane) => ({n: storedPlane(plane?.n), e: storedPlane(plane?.e)});
 
 /** Known coordinates in `crsId` (null for site coordinates) as the job's, in decimal strings. */
 export const designToJob = (frame, crsId, position) => stored(fromDesign(frame, crsId, position));

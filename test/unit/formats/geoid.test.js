@@ -96,6 +96,7 @@ test.each([
   ['wrongCount', '37 38 126 127 1 1\n20 22 24\n20 22 24'],
   ['wrongCount', `${LIST}36.5 127.0 2`],
   ['notNumber', '37 38 126 127 1 1\n20 22\n20 ***'],
+  ['notNumber', LIST.replace('20.5', '#REF!')],
   ['notThree', `${LIST}36.5 127.0\n`],
   ['notUndulation', '37 38 126 127 1 1\n20 22\n20 640'],
   ['notDegrees', 'ncols 2\nnrows 2\nxllcorner 198000\nyllcorner 551000\ncellsize 100\n1 2 3 4'],

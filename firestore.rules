@@ -113,6 +113,19 @@ service cloud.firestore {
         }
       }
 
+      match /codeLists/{id} {
+        allow read: if isMember();
+        allow create: if isMember() && isFirstRevision(sent(), id) && isValid(sent());
+        allow update: if isMember() && isNextRevision(sent(), resource.data) && isValid(sent());
+
+        function isValid(d) {
+          return hasOnly(d, [
+              'codes'
+            ])
+            && isList(d.codes, 1000);
+        }
+      }
+
       match /drawings/{id} {
         allow read: if isMember();
         allow create: if isMember() && isFirstRevision(sent(), id) && isValid(sent());

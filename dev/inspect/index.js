@@ -1,11 +1,13 @@
 // What does the app make of a file?
 //   npm run -s inspect -- read FILE [--columns PENZ]
+//   npm run -s inspect -- read FILE --as codes|landxml    a CSV of codes, or of a road
 //   npm run -s inspect -- solve FILE        FILE holds {op, inputs: [...]}
 import {readFileSync} from 'node:fs';
 import {parseArgs} from 'node:util';
 import {createI18n} from '../../src/config/i18n.js';
 import {detectFormat} from '../../src/formats/detect.js';
 import {describeError} from '../../src/utils/describeError.js';
+import * as codes from './codes.js';
 import * as drawings from './drawings.js';
 import * as frames from './frames.js';
 import * as gnss from './gnss.js';
@@ -13,14 +15,14 @@ import * as points from './points.js';
 import * as roads from './roads.js';
 import * as totalStation from './totalStation.js';
 
-const AREAS = [drawings, frames, gnss, points, roads, totalStation];
+const AREAS = [codes, drawings, frames, gnss, points, roads, totalStation];
 const readers = Object.assign({}, ...AREAS.map((area) => area.readers));
 const solvers = Object.assign({}, ...AREAS.map((area) => area.solvers));
 
 const COMMANDS = {
   read: (file, options) => {
     const bytes = new Uint8Array(readFileSync(file));
-    return readers[detectFormat(bytes)](bytes, options);
+    return readers[options.as ?? detectFormat(bytes)](bytes, options);
   },
   solve: (file) => {
     const {op, inputs} = JSON.parse(readFileSync(file, 'utf8'));
@@ -29,13 +31,13 @@ const COMMANDS = {
 };
 
 const {values, positionals} = parseArgs({
-  options: {columns: {type: 'string'}},
+  options: {columns: {type: 'string'}, as: {type: 'string'}},
   allowPositionals: true,
 });
 const [command, file] = positionals;
 
 if (!COMMANDS[command] || !file) {
-  console.error('Usage: npm run inspect -- read FILE [--columns PENZ] | solve FILE');
+  console.error('Usage: npm run inspect -- read FILE [--columns PENZ] [--as KIND] | solve FILE');
   process.exit(2);
 }
 

@@ -10,12 +10,22 @@ import Touchable from './Touchable.jsx';
  * A row of a card or list. `trailing` is part of the row, such as a pill; `accessory` is a
  * control of its own beside it.
  */
-const ListRow = ({icon, tone, title, subtitle, trailing, accessory, chevron = true, ...props}) => {
+const ListRow = ({
+  icon,
+  tone,
+  leading,
+  title,
+  subtitle,
+  trailing,
+  accessory,
+  chevron = true,
+  ...props
+}) => {
   const Body = props.onPress ? Touchable : View;
   return (
     <View style={[styles.row, accessory && styles.withAccessory]}>
       <Body style={[styles.row, layoutStyles.grow, styles.body]} {...props}>
-        {icon ? <IconDisc name={icon} tone={tone} /> : null}
+        {icon ? <IconDisc name={icon} tone={tone} /> : leading}
         <View style={layoutStyles.grow}>
           <Text variant="strong" numberOfLines={3}>
             {title}

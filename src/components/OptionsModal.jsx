@@ -8,7 +8,7 @@ import SearchBar from './SearchBar.jsx';
 import SheetModal from './SheetModal.jsx';
 import Toolbar from './Toolbar.jsx';
 
-const MOST_WITHOUT_SEARCH = 8;
+const MOST_WITHOUT_SEARCH = 10;
 
 const keyOf = (option) => String(option.value);
 

@@ -13,6 +13,7 @@ const openPoint = async (phone, name) => {
 const measure = async (phone, name) => {
   await phone.tap('Measure');
   await phone.see(`Stored ${name}`);
+  await expect(phone.input('Point name')).not.toHaveValue(name);
 };
 
 test.beforeEach(async ({phone, sim}) => {

@@ -20,7 +20,7 @@ const InspectCard = ({hit, onClose}) => {
         point.code,
         isJobPoint ? job.projectId && nameOf(point.createdBy) : t('plan.reference'),
       )
-    : joinParts(drawing.text, drawing.entityType, drawing.name);
+    : joinParts(drawing?.text, drawing?.entityType, drawing?.name ?? t('lines.title'));
 
   const leaveFor = (route, params) => {
     onClose();

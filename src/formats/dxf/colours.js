@@ -37,6 +37,12 @@ export const colourOf = (record) => {
   return record.has(62) ? (PALETTE[Math.abs(record.number(62))] ?? BY_LAYER) : BY_LAYER;
 };
 
+/** A CAD colour from 1 to 255 as `#RRGGBB`, with the foreground as black; null for any other. */
+export const hexOfColourIndex = (index) =>
+  index >= 1 && index <= 255
+    ? `#${Math.max(0, PALETTE[index]).toString(16).padStart(6, '0').toUpperCase()}`
+    : null;
+
 const distance = (a, b) =>
   Math.hypot(...[16, 8, 0].map((shift) => ((a >> shift) & 255) - ((b >> shift) & 255)));
 

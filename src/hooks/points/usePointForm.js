@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {object} from 'yup';
 import {useServices} from '../../context/ServicesContext.jsx';
+import {codeWord} from '../../survey/codes/codeList.js';
 import {HEIGHTS} from '../../survey/heights.js';
 import {isCheck, poleHeightOf} from '../../survey/observations.js';
 import {MAX_NOTE} from '../../survey/records/points.js';
@@ -8,12 +9,14 @@ import {COORDINATE_INPUTS, NAME_INPUTS} from '../../utils/pointInputs.js';
 import {message, optionalText, typedNumber} from '../../utils/validation.js';
 import {useForm} from '../useForm.js';
 
+export const LINE_MARKS = ['start', 'arc', 'end', 'close'];
+
 const WORDS = {...NAME_INPUTS, note: optionalText(MAX_NOTE)};
 
 /** What can be typed over: a keyed point's coordinates, or a measured one's pole height. */
 const inputsOf = (point) => {
   const {name, code, note, observation, n, e, elev} = point;
-  const words = {name, code, note: note ?? ''};
+  const words = {name, code, note: note ?? '', line: point.line ?? {}};
   const height = !observation.atTip && HEIGHTS[observation.source];
   if (height) {
     return {
@@ -39,6 +42,13 @@ export const usePointForm = (point, onSaved) => {
     }
     const words = Object.keys(WORDS).filter(changed);
     const patch = Object.fromEntries(words.map((field) => [field, values[field]]));
+    if (LINE_MARKS.some((mark) => values.line[mark] !== initialValues.line[mark])) {
+      patch.line = values.line;
+    }
+    // With another code the point joins that code's line, in the order that it was shot.
+    if (point.line && codeWord(values.code) !== codeWord(point.code)) {
+      patch.line = patch.line ? {...patch.line, run: null} : null;
+    }
     if (changed('heightM')) {
       const {key} = HEIGHTS[point.observation.source];
       patch.observation = {...point.observation, [key]: values.heightM};

@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {useDialogs} from '../../context/DialogContext.jsx';
 import {useServices} from '../../context/ServicesContext.jsx';
+import {differencesFrom} from '../../survey/checks/checkShot.js';
 import {checkAgainst} from '../../survey/checks/evaluateCheck.js';
 import {canRepeat, canReplace, isCheck} from '../../survey/observations.js';
-import {deltas} from '../../survey/plane.js';
 import {MAX_NAME} from '../../survey/records/points.js';
 import {describeError} from '../../utils/describeError.js';
 import {formatMetres} from '../../utils/format.js';
@@ -22,24 +22,32 @@ export const useStoreReading = () => {
   const {job, frame, deriver} = useJob();
   const {canEdit} = useAccess(job.projectId);
 
+  // A setup cannot place a point that it stands on or is oriented by.
+  const canChange = (existing, {observation: {setupId}}) =>
+    canEdit(existing) && !(setupId && deriver.setups.restsOn(setupId, existing.id));
+
   const askAboutDuplicate = (existing, fresh, plainShot) => {
     const placed = existing.n != null && fresh.n != null;
     const measured = plainShot && placed && fresh.solution !== 'keyed';
     const offered = {
       rename: true,
       check: measured,
-      repeat: plainShot && canEdit(existing) && canRepeat(existing, fresh),
-      overwrite: canEdit(existing),
+      repeat: plainShot && canChange(existing, fresh) && canRepeat(existing, fresh),
+      overwrite: canChange(existing, fresh),
       cancel: true,
     };
     const variants = {rename: 'primary', overwrite: 'danger', cancel: 'secondary'};
-    const {distance, dH} = placed ? deltas(existing, fresh) : {};
-    const apart = t('duplicate.apart', {distance: formatMetres(distance), dH: formatMetres(dH)});
+    const {distance, dH} = placed ? differencesFrom(existing, fresh) : {};
+    const sentences = [
+      distance && t('duplicate.apart', {distance: formatMetres(distance)}),
+      dH && t('duplicate.heightApart', {dH: formatMetres(dH.abs())}),
+      !canEdit(existing) && t('duplicate.teammate'),
+    ];
     return dialogs.choose({
       icon: 'copy',
       tone: 'warning',
       title: t('duplicate.title', {name: existing.name}),
-      message: canEdit(existing) ? apart : `${apart} ${t('duplicate.teammate')}`,
+      message: sentences.filter(Boolean).join(' '),
       choices: Object.keys(offered)
         .filter((value) => offered[value])
         .map((value) => ({
@@ -69,7 +77,7 @@ export const useStoreReading = () => {
       (repeat && canRepeat(existing, fresh) && 'repeat') ||
       (replace && canReplace(existing, fresh) && 'overwrite');
     const choice =
-      (canEdit(existing) && meant) ||
+      (canChange(existing, fresh) && meant) ||
       (await askAboutDuplicate(existing, fresh, !also && !replace && !draft.section));
     switch (choice) {
       case 'rename': {

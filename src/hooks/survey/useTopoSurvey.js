@@ -3,9 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {useDialogs} from '../../context/DialogContext.jsx';
 import {useServices} from '../../context/ServicesContext.jsx';
 import {shiftFor} from '../../survey/offsetShot.js';
+import {useCoding} from '../codes/useCoding.js';
 import {useAction} from '../useAction.js';
 import {useJob, useJobPoint} from '../useJob.js';
-import {useJobMemory, usePreference} from '../usePreference.js';
+import {useJobMemory} from '../usePreference.js';
 import {useShot} from '../useShot.js';
 import {usePointName} from './usePointName.js';
 
@@ -19,7 +20,7 @@ export const useTopoSurvey = () => {
   const {deriver} = useJob();
   const shot = useShot();
   const series = usePointName();
-  const [code, setCode] = usePreference('code', '');
+  const coding = useCoding();
   const [offset, setOffset] = useState(null);
   const [recentIds, setRecentIds] = useJobMemory('recentShots', NONE);
   const last = useJobPoint(recentIds[0]);
@@ -32,15 +33,17 @@ export const useTopoSurvey = () => {
     }),
   });
 
-  const [measure] = useAction(async () => {
+  const [measure, busy] = useAction(async (code = coding.code) => {
+    coding.setCode(code);
     const name = series.name.trim();
     const point = await shot.take((...measured) => ({
       name,
-      code: code.trim(),
+      ...coding.fieldsFor(code),
       ...(offset && offsetFields(...measured)),
     }));
     if (!point) return;
     setOffset(null);
+    coding.afterShot(point);
     // Undo deletes, so it is not for a point that existed before this shot.
     if (point.createdAt === point.updatedAt) {
       setRecentIds([point.id, ...recentIds].slice(0, UNDO_DEPTH));
@@ -53,6 +56,7 @@ export const useTopoSurvey = () => {
   const [redo] = useAction(async (point, ids) => {
     await points.restore(point);
     setRecentIds(ids);
+    coding.setCycle(coding.cycle);
     await series.advancePast(point);
   });
 
@@ -60,11 +64,14 @@ export const useTopoSurvey = () => {
     await points.remove(last);
     setRecentIds(recentIds.slice(1));
     series.setName(last.name);
+    coding.afterUndo(last);
     toast(t('point.deleted', {name: last.name}), {
       label: t('point.restore'),
       onPress: () => redo(last, recentIds),
     });
   });
 
-  return {shot, series, code, setCode, offset, setOffset, last, measure, undo};
+  // The next tap must wait until the name has moved on.
+  const ready = {...shot, canMeasure: shot.canMeasure && !busy};
+  return {shot: ready, series, coding, offset, setOffset, last, measure, undo};
 };

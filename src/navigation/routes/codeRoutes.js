@@ -1,1 +1,3 @@
-export const codeRoutes = {};
+import CodeListScreen from '../../screens/codes/CodeListScreen.jsx';
+
+export const codeRoutes = {CodeList: CodeListScreen};

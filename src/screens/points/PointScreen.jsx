@@ -6,6 +6,8 @@ import {Banner, Button, EmptyState, Row, Screen, Skeleton} from '../../component
 import EditPointModal from '../../components/points/EditPointModal.jsx';
 import ObservationCard from '../../components/points/ObservationCard.jsx';
 import PositionCard from '../../components/points/PositionCard.jsx';
+import SetupCard from '../../components/points/SetupCard.jsx';
+import PointOnDesign from '../../components/stakeout/PointOnDesign.jsx';
 import {usePointDetail} from '../../hooks/points/usePointDetail.js';
 import {isCheck} from '../../survey/observations.js';
 import {describeRule} from '../../utils/describeRule.js';
@@ -58,6 +60,7 @@ const PointScreen = ({navigation, route}) => {
         <Banner tone="warning" message={findings.map((each) => describeRule(t, each)).join('\n')} />
       ) : null}
       <PositionCard point={point} />
+      <PointOnDesign point={point} />
       {editable && point.solution !== 'keyed' && !isCheck(point) ? (
         <Button
           variant="tinted"
@@ -67,6 +70,7 @@ const PointScreen = ({navigation, route}) => {
         />
       ) : null}
       {point.repeats ? <SessionsCard point={point} /> : null}
+      {point.observation.setupId ? <SetupCard setupId={point.observation.setupId} /> : null}
       <ObservationCard point={point} author={author} />
       <CheckTies point={point} />
       {editing ? <EditPointModal point={point} onClose={() => setEditing(false)} /> : null}

@@ -1,1 +1,4 @@
-export const codeServices = {};
+import {createCodeService} from './codeService.js';
+import {createLineworkService} from './lineworkService.js';
+
+export const codeServices = {codes: createCodeService, linework: createLineworkService};

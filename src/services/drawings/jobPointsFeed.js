@@ -3,14 +3,20 @@ import {isCancellation} from '../../survey/problem.js';
 import {mapping, runInSlices} from '../../survey/slices.js';
 import {DEPTH} from './liveScene.js';
 
-export const feedJobPoints = ({session, uid}, {frame, scene}) => {
-  const source = createJobPointSource({frame, uid});
+export const feedJobPoints = ({session, codes, uid}, {frame, scene}) => {
+  // A teammate's point keeps the team's colour, so that it can be told from one's own.
+  const restyle = ({kind, code, createdBy}) => {
+    const entry = kind === 'topo' && codes.state.getState().featureOf(code);
+    return entry && {symbol: entry.symbol, ...(createdBy === uid && {ink: entry.colour})};
+  };
+  const source = createJobPointSource({frame, uid, restyle});
   const loading = new AbortController();
 
-  const unsubscribe = session.subscribe((change) => {
+  const update = (change) => {
     source.update(change);
     scene.refresh();
-  });
+  };
+  const stops = [session.subscribe(update), codes.state.subscribe(() => update({}))];
 
   // Each point is looked up when its turn comes, since it may change or go while the rest load.
   const load = (id) => session.points.has(id) && source.update({changed: [session.points.get(id)]});
@@ -22,7 +28,7 @@ export const feedJobPoints = ({session, uid}, {frame, scene}) => {
   scene.show(source, DEPTH.jobPoints);
 
   return () => {
-    unsubscribe();
+    stops.forEach((stop) => stop());
     loading.abort();
   };
 };

@@ -35,7 +35,8 @@ export const createExportService = (services) => {
     if (placed.length === 0) throw new Problem(`exporting.nonePlaced.${needs}`);
     const onRoad = options.columns?.some((column) => column === 'station' || column === 'offset');
     const points = onRoad ? await withStations(loaded, placed, task) : placed;
-    const work = write(points, {...options, title: loaded.job.name, now: Date.now()});
+    const codes = await services.codes.load(loaded.job.projectId);
+    const work = write(points, {...options, codes, title: loaded.job.name, now: Date.now()});
     const file = await runInSlices(work, task);
     return {...file, count: points.length, leftOut: surveyed.length - points.length};
   };

@@ -1,7 +1,9 @@
 import {createDeriver, keyedCrsId} from '../../survey/frame/index.js';
 import {freeName} from '../../survey/names.js';
 import {isCheck} from '../../survey/observations.js';
+import {Problem} from '../../survey/problem.js';
 import {mapping, runInSlices} from '../../survey/slices.js';
+import {pointIdsOf} from '../../survey/totalStation/setupSolver.js';
 
 const OBSERVED = ['observation', 'repeats', 'useMean', 'shift'];
 
@@ -52,13 +54,20 @@ export const createPointService = ({store, frames, session}) => {
 
   const edit = async (point, patch) => (await store.commit([revision(point, patch)]))[0];
 
+  const remove = async (point) => {
+    const setups = await store.list('setups', point.jobId);
+    const resting = setups.find((setup) => pointIdsOf(setup).includes(point.id));
+    if (resting) throw new Problem('point.underSetup', {name: point.name, setup: resting.name});
+    return edit(point, {deleted: true});
+  };
+
   return {
     prepare,
     revision,
     named,
     load,
     edit,
-    remove: (point) => edit(point, {deleted: true}),
+    remove,
     freeName: freeNameIn,
 
     /** A point whose name was given to another meanwhile comes back under the next free one. */

@@ -81,7 +81,8 @@ export const survey = {
 
 export const duplicate = {
   title: '{{name}} already exists',
-  apart: 'The new position is {{distance}} m from it, and {{dH}} m in elevation.',
+  apart: 'The new position is {{distance}} m from it.',
+  heightApart: 'Their heights differ by {{dH}} m.',
   teammate: 'Only its owner or a lead can change it.',
   rename: 'Rename',
   check: 'Store as check',
@@ -131,6 +132,8 @@ export const point = {
   gone: 'This point has been deleted',
   deleteTitle: 'Delete {{name}}?',
   deleteMessage: 'It leaves the job on every device. You can restore it from Deleted points.',
+  underSetup:
+    'The station setup {{setup}} rests on {{name}}, and its shots would lose their coordinates. Change or delete that setup first.',
   deleted: 'Deleted {{name}}',
   deletedPoints: 'Deleted points',
   noneDeleted: 'No point has been deleted',

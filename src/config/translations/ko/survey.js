@@ -80,7 +80,8 @@ export const survey = {
 
 export const duplicate = {
   title: '{{name}} 점명이 이미 있습니다',
-  apart: '새 위치와의 차이는 평면 {{distance}} m, 표고 {{dH}} m입니다.',
+  apart: '새 위치는 그 점에서 {{distance}} m 떨어져 있습니다.',
+  heightApart: '높이 차는 {{dH}} m입니다.',
   teammate: '저장한 사람이나 책임자만 바꿀 수 있습니다.',
   rename: '점명 바꾸기',
   check: '점검값으로 저장',
@@ -129,6 +130,8 @@ export const point = {
   gone: '삭제된 점입니다',
   deleteTitle: '{{name}} 점을 삭제할까요?',
   deleteMessage: '모든 기기의 작업에서 빠집니다. 삭제한 점 목록에서 복원할 수 있습니다.',
+  underSetup:
+    '기계점 설치 {{setup}}에서 {{name}} 점을 쓰고 있어, 삭제하면 그 관측점들의 좌표가 사라집니다. 먼저 기계점 설치를 고치거나 삭제하세요.',
   deleted: '{{name}} 삭제됨',
   deletedPoints: '삭제한 점',
   noneDeleted: '삭제한 점이 없습니다',

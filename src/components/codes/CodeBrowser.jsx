@@ -1,0 +1,56 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFavourites} from '../../hooks/codes/useCodes.js';
+import {describeCode, matchingCodes} from '../../utils/describeCode.js';
+import {joinParts} from '../../utils/format.js';
+import {EmptyState, IconButton, List, ListRow, SearchBar, Toolbar} from '../index.js';
+import CodeSwatch from './CodeSwatch.jsx';
+
+const keyOf = ({code}) => code;
+
+/** A searchable list of codes, each with the star that puts it on the code grid. */
+const CodeBrowser = ({codes, loading, notice, onPress}) => {
+  const {t} = useTranslation();
+  const {favourites, toggle} = useFavourites();
+  const [query, setQuery] = useState('');
+
+  const renderRow = (entry) => {
+    const starred = favourites.includes(entry.code);
+    return (
+      <ListRow
+        leading={<CodeSwatch entry={entry} size={28} />}
+        title={joinParts(entry.code, describeCode(t, entry))}
+        subtitle={joinParts(t(`codes.types.${entry.type}`), entry.layer)}
+        onPress={onPress && (() => onPress(entry))}
+        accessory={
+          <IconButton
+            role="checkbox"
+            aria-checked={starred}
+            icon={starred ? 'star' : 'star-outline'}
+            tone={starred ? 'brand' : 'muted'}
+            label={t('codes.favourite', {code: entry.code})}
+            onPress={() => toggle(entry.code)}
+          />
+        }
+      />
+    );
+  };
+
+  return (
+    <>
+      <Toolbar>
+        <SearchBar value={query} onChangeText={setQuery} />
+        {notice}
+      </Toolbar>
+      <List
+        items={loading ? [] : matchingCodes(t, codes, query)}
+        loading={loading}
+        keyOf={keyOf}
+        renderRow={renderRow}
+        empty={<EmptyState icon="pricetags" tone="muted" title={t('common.noMatches')} />}
+      />
+    </>
+  );
+};
+
+export default CodeBrowser;

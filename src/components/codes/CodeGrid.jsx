@@ -1,0 +1,90 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {makeStyles} from '../../context/ThemeContext.jsx';
+import {layoutStyles} from '../../css/layoutStyles.js';
+import {RADIUS, SPACE, TOUCH} from '../../css/theme.js';
+import {useFavourites, useJobCodes, useOpenLines} from '../../hooks/codes/useCodes.js';
+import {codeWord} from '../../survey/codes/codeList.js';
+import {describeCode} from '../../utils/describeCode.js';
+import {Button, Row, Text, Touchable} from '../index.js';
+import MeasureButton from '../survey/MeasureButton.jsx';
+import CodeSwatch from './CodeSwatch.jsx';
+
+const Key = ({code, entry, current, ...props}) => {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-label={t('codes.measure', {code})}
+      style={[layoutStyles.centred, styles.key, current && styles.current]}
+      {...props}>
+      <Row gap="xs" style={styles.name}>
+        <CodeSwatch entry={entry} size={16} />
+        <Text
+          variant="strong"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
+          style={layoutStyles.shrink}>
+          {code}
+        </Text>
+      </Row>
+      <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.1}>
+        {describeCode(t, entry)}
+      </Text>
+    </Touchable>
+  );
+};
+
+/** The favourite codes, those with a line open, and the current one. One tap measures with it. */
+const CodeGrid = ({shot, current, disabled, onMeasure, onChoose}) => {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {featureOf} = useJobCodes();
+  const {favourites} = useFavourites();
+  const open = useOpenLines().map(({code}) => code);
+  const codes = [...new Set([...favourites, ...open, current].map(codeWord))].filter((code) =>
+    featureOf(code),
+  );
+
+  if (codes.length === 0) {
+    return <Button large variant="tinted" icon="star" title={t('codes.star')} onPress={onChoose} />;
+  }
+
+  return (
+    <Row wrap>
+      {codes.map((code) => (
+        <Key
+          key={code}
+          code={code}
+          entry={featureOf(code)}
+          current={code === codeWord(current)}
+          disabled={disabled || !shot.canMeasure}
+          onPress={() => onMeasure(code)}
+        />
+      ))}
+      {shot.measuring ? (
+        <View style={[StyleSheet.absoluteFill, styles.cover]}>
+          <MeasureButton shot={shot} />
+        </View>
+      ) : null}
+    </Row>
+  );
+};
+
+const useStyles = makeStyles(({colors, tones}) => ({
+  key: {
+    flexBasis: '21%',
+    flexGrow: 1,
+    minHeight: TOUCH.large,
+    paddingHorizontal: SPACE.xs / 2,
+    borderWidth: 2,
+    borderColor: tones.brand.tint,
+    borderRadius: RADIUS.card,
+    backgroundColor: tones.brand.tint,
+  },
+  current: {borderColor: colors.primary},
+  name: {maxWidth: '100%'},
+  cover: {justifyContent: 'center', backgroundColor: colors.card},
+}));
+
+export default CodeGrid;

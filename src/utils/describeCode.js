@@ -1,0 +1,14 @@
+import {STARTER_CODES} from '../survey/codes/starterCodes.js';
+
+const STARTERS = new Set(STARTER_CODES.map(({code}) => code));
+
+/** A starter code that nobody has described is described in the reader's language. */
+export const describeCode = (t, {code, description}) =>
+  description || (STARTERS.has(code) ? t(`starterCodes.${code}`) : '');
+
+export const matchingCodes = (t, codes, query) => {
+  const text = query.trim().toLowerCase();
+  return codes.filter((entry) =>
+    `${entry.code} ${describeCode(t, entry)} ${entry.layer}`.toLowerCase().includes(text),
+  );
+};

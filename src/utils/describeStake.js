@@ -8,7 +8,9 @@ export const formatSize = (metres) => formatMetres(metres == null ? null : dec(m
 /** `L 3.500`, `R 3.500`, or `0.000` on the line. */
 export const formatOffset = (t, offset) => {
   const metres = formatSize(offset);
-  return Number(metres) ? t(`road.side.${offset < 0 ? 'left' : 'right'}`, {metres}) : metres;
+  if (offset == null) return metres;
+  const side = offset < 0 ? 'left' : 'right';
+  return t(`road.side.${Number(metres) ? side : 'centre'}`, {metres});
 };
 
 const HEIGHT_TONES = {cut: 'danger', fill: 'info', grade: 'success'};

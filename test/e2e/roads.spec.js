@@ -95,8 +95,8 @@ test('a road is staked and sectioned in a localized job, and follows a corrected
     await phone.tap('Next station');
     await standOnSite(phone, 17, 1.25, 35.1);
     await phone.seeFigures({
-      Forward: '3.000',
-      Left: '1.250',
+      'Go forward': '3.000',
+      'Go left': '1.250',
       Fill: '0.300',
       'You are at': '0+017.000 · R 1.250',
     });
@@ -107,7 +107,7 @@ test('a road is staked and sectioned in a localized job, and follows a corrected
     await phone.seeFigures({Fill: '0.250', Distance: '0.010'});
     await phone.inspect('road-staked');
     await phone.tap('Next: 0+040.000 CL');
-    await phone.seeFigures({Forward: '20.000'});
+    await phone.seeFigures({'Go forward': '20.000'});
     await phone.tap('Next station');
     await phone.see('0+050.000 · BC');
 
@@ -123,7 +123,7 @@ test('a road is staked and sectioned in a localized job, and follows a corrected
     await stake(phone, '0+060.000 L5-S1');
     await phone.seeFigures({Cut: '0.060', Distance: '0.000'});
     await phone.tap('R 5.000', 'radio');
-    await phone.seeFigures({Right: '10.000', Cut: '0.160'});
+    await phone.seeFigures({'Go right': '10.000', Cut: '0.160'});
     await phone.back();
   });
 

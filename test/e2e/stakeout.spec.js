@@ -96,15 +96,15 @@ test.describe('with three design points', () => {
     await phone.inspect('guidance');
     await phone.tap('Save');
     await phone.standAt(at(0, -3));
-    await phone.seeFigures({Forward: '3.000'});
+    await phone.seeFigures({'Go forward': '3.000'});
     await expect(phone.control('img', 'Direction to the target')).toBeVisible();
 
     await phone.standAt(at(0, -0.8));
-    await phone.seeFigures({Forward: '0.800'});
+    await phone.seeFigures({'Go forward': '0.800'});
     await phone.standAt(at(0.5, 0.4));
-    await phone.seeFigures({Back: '0.400', Right: '0.500'});
+    await phone.seeFigures({'Go back': '0.400', 'Go right': '0.500'});
     await phone.standAt(at(-0.3, -0.2));
-    await phone.seeFigures({Forward: '0.200', Left: '0.300'});
+    await phone.seeFigures({'Go forward': '0.200', 'Go left': '0.300'});
     await expect(phone.control('img', 'Bullseye')).toBeVisible();
     await expect(phone.control('img', 'Direction to the target')).toBeHidden();
     await phone.inspect('bullseye');
@@ -115,12 +115,12 @@ test.describe('with three design points', () => {
     await phone.tap('Choose two points');
     await chooseTwoPoints(phone, 'K1', 'K2');
     await phone.standAt(at(43, 2));
-    await phone.seeFigures({'Past the end': '43.000', Offset: 'R 2.000', Left: '2.000'});
+    await phone.seeFigures({'Past the end': '43.000', Offset: 'R 2.000', 'Go left': '2.000'});
     await phone.tap(/^Parallel at/);
     await phone.fill({Offset: '-1.5'});
     await phone.tap('Apply');
     await phone.standAt(at(12.5, -4));
-    await phone.seeFigures({Along: '12.500', Offset: 'L 4.000', Right: '2.500'});
+    await phone.seeFigures({Along: '12.500', Offset: 'L 4.000', 'Go right': '2.500'});
     await expectNoScrolling(phone);
     await phone.inspect('line-stakeout');
     await phone.standAt(at(17, -1.49));

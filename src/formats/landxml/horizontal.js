@@ -72,7 +72,8 @@ const isCentred = ({start, centre, end}) =>
   centre && Math.abs(roughChord(centre, start) - roughChord(centre, end)) <= LOOSE_M;
 
 const arc = (given) => {
-  const isSpeck = roughChord(given.start, given.end) < AGREE_M && !(given.length > 1);
+  // Rounding can put the end of a tiny arc behind its start, which is no reason to go right round.
+  const isSpeck = roughChord(given.start, given.end) < ROUNDING_M && !(given.length > 1);
   if (isSpeck) return line(given);
   return isCentred(given) ? arcAboutCentre(given) : arcOnChord(given);
 };
@@ -126,6 +127,8 @@ const single = (build) => (node, context, previousEnd) => {
     radius: radiusOf(context, node.attributes.radius),
     sense: SENSES.get(node.attributes.rot?.trim().toLowerCase()),
   };
+  const spans = given.start && given.end && roughChord(given.start, given.end) >= ROUNDING_M;
+  if (given.length?.isZero() && !spans) return [];
   const element = given.start && given.end && build(given, node, context);
   const statedStation = context.length(node.attributes.staStart);
   return element && [{...element, end: given.end, statedStation}];

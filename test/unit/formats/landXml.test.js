@@ -39,7 +39,8 @@ const read = (text) => runToEnd(readLandXml(text));
 const designIn = (parts) => read(fileOf(parts)).designs[0];
 const roadIn = (parts) => roadOf(designIn(parts).alignment);
 
-const SPECKS = `<Line length="0"><Start>1000 2000</Start><End>1000 2000</End></Line>
+const SPECKS = `<Spiral length="0"/>
+  <Line length="0"><Start>1000 2000</Start><End>1000 2000</End></Line>
   <Curve rot="ccw" radius="50" length="0"><Start>1000 2000</Start><Center>1000 1950</Center><End>1000 2000</End></Curve>`;
 
 test.each([

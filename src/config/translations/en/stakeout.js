@@ -76,14 +76,14 @@ export const guidance = {
   speechFailed:
     'This phone could not speak, so spoken prompts are now off. Install a text-to-speech voice in Android’s settings.',
   move: {
-    north: 'North',
-    south: 'South',
-    east: 'East',
-    west: 'West',
-    forward: 'Forward',
-    back: 'Back',
-    left: 'Left',
-    right: 'Right',
+    north: 'Go north',
+    south: 'Go south',
+    east: 'Go east',
+    west: 'Go west',
+    forward: 'Go forward',
+    back: 'Go back',
+    left: 'Go left',
+    right: 'Go right',
   },
   say: {
     north: 'North {{amount}}',
@@ -136,6 +136,7 @@ export const road = {
   side: {
     left: 'L {{metres}}',
     right: 'R {{metres}}',
+    centre: '{{metres}}',
   },
   offsetHint: 'Left is negative',
   interval: 'Interval',
@@ -186,7 +187,7 @@ export const road = {
 };
 
 export const crossSection = {
-  title: 'Cross-section survey',
+  title: 'Cross-section',
   section: 'Section',
   sections: 'Sections',
   ahead: 'Ahead of line',

@@ -76,14 +76,14 @@ export const guidance = {
   speechFailed:
     '음성을 낼 수 없어 음성 안내를 껐습니다. Android 설정에서 음성 합성 데이터를 설치하세요.',
   move: {
-    north: '북',
-    south: '남',
-    east: '동',
-    west: '서',
-    forward: '앞',
-    back: '뒤',
-    left: '좌',
-    right: '우',
+    north: '북쪽으로',
+    south: '남쪽으로',
+    east: '동쪽으로',
+    west: '서쪽으로',
+    forward: '앞으로',
+    back: '뒤로',
+    left: '왼쪽으로',
+    right: '오른쪽으로',
   },
   say: {
     north: '북쪽으로 {{amount}}',
@@ -133,6 +133,7 @@ export const road = {
   side: {
     left: '좌 {{metres}}',
     right: '우 {{metres}}',
+    centre: '중 {{metres}}',
   },
   offsetHint: '좌측은 음수',
   interval: '측점 간격',

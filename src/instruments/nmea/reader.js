@@ -48,7 +48,8 @@ export const createNmeaReader = ({onEpoch, now = Date.now}) => {
     }
     flush();
     // The precision of a fix says nothing about the float solution that follows it.
-    const degraded = open !== null && isWorseSolution(gga.solution, open.gga.solution);
+    const before = open?.gga.solution;
+    const degraded = gga.solution !== before && isWorseSolution(gga.solution, before);
     if (degraded && gst?.secondOfDay !== gga.secondOfDay) gst = null;
     if (usage) usage.secondOfDay ??= lastSecond;
     open = {

@@ -174,7 +174,7 @@ service cloud.firestore {
             && (d.get('localization', null) == null || isMap(d.localization, 8))
             && (d.get('previousId', null) == null || isId(d.previousId))
             && d.reason in ['created', 'edited', 'localized', 'recalculated']
-            && (d.get('retagged', null) == null || isList(d.retagged, 5000));
+            && (d.get('retagged', null) == null || isList(d.retagged, 20000));
         }
       }
 

@@ -19,7 +19,7 @@ export const useAmendment = () => {
   // The answer is true to apply, null to give up, or other options to plan with.
   const agreeOn = async (makePlan, view, options = {}) => {
     const plan = await withProgress(t('amend.working'), (task) => makePlan(task, options));
-    if (plan.movement.total === 0) return plan;
+    if (plan.movement.total === 0 && !plan.canKeepTyped) return plan;
     const answer = await ask({...view, plan, options});
     if (answer === true) return plan;
     return answer && agreeOn(makePlan, view, answer);

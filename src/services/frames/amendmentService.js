@@ -12,6 +12,10 @@ import {pickFields} from '../../survey/sync/collections.js';
 import {isSame} from '../../survey/sync/envelope.js';
 import {retagging, untagging} from './retagging.js';
 
+// Quick beside the deriving, which is what the progress bar follows.
+const mapInSlices = (items, transform, task) =>
+  runInSlices(mapping(items, transform), {signal: task?.signal});
+
 /** Looks records up by id, as they will be once `changes` are stored. */
 const lookUp = (collection, records, changes) => {
   const byId = new Map(records.map((record) => [record.id, record]));
@@ -30,8 +34,6 @@ const imagine = ({points, setups}, frame, changes = []) => {
 };
 
 const observedPart = (point) => pickFields(point, ['observation', 'repeats']);
-
-const isTyped = ({observation}) => observation.crsId != null;
 
 /**
  * Corrections to a job after it was measured. Each `plan…` stores nothing of the job and resolves
@@ -60,7 +62,7 @@ export const createAmendmentService = ({store, frames, geoids, projects}) => {
       change.collection === 'points'
         ? {...change, patch: {...change.patch, ...pickFields(after(change.id), DERIVED_FIELDS)}}
         : change;
-    const complete = await runInSlices(mapping(changes, withResults), {signal: task?.signal});
+    const complete = await mapInSlices(changes, withResults, task);
     return {job: survey.job, frame, movement, changes: complete};
   };
 
@@ -90,10 +92,10 @@ export const createAmendmentService = ({store, frames, geoids, projects}) => {
     const {job} = survey;
     const moves = wanted.crsId != null && wanted.crsId !== job.crsId;
     const becomesSite = wanted.crsId === SITE_CRS_ID && !job.localization;
-    const converts = moves && !survey.frame.site;
-    const canKeepTyped = converts && wanted.crsId !== SITE_CRS_ID && survey.points.some(isTyped);
-    const keeps = (canKeepTyped && keepTyped) || (converts && becomesSite);
-    const kept = keeps ? await retagging(store, survey, wanted) : {retagged: null, changes: []};
+    const typed = moves && !survey.frame.site ? await retagging(store, survey, wanted) : null;
+    const canKeepTyped = typed?.changes.length > 0 && wanted.crsId !== SITE_CRS_ID;
+    const keeps = canKeepTyped ? keepTyped : typed && becomesSite;
+    const kept = keeps ? typed : {retagged: null, changes: []};
     if (keeps && job.localization) {
       wanted.localization = {
         ...draftIn(survey.frame, job.localization),
@@ -137,9 +139,10 @@ export const createAmendmentService = ({store, frames, geoids, projects}) => {
   /** Each step is `{id, from, to}`. A point that no longer holds `from` is left as it is. */
   const planSteps = async (survey, steps, task) => {
     const getPoint = lookUp('points', survey.points, []);
-    const changes = steps
-      .filter(({id, from}) => getPoint(id) && isSame(observedPart(getPoint(id)), from))
-      .map(({id, to}) => ({collection: 'points', id, patch: to}));
+    const changeOf = ({id, from, to}) =>
+      getPoint(id) &&
+      isSame(observedPart(getPoint(id)), from) && {collection: 'points', id, patch: to};
+    const changes = (await mapInSlices(steps, changeOf, task)).filter(Boolean);
     return planObservations(survey, changes, task);
   };
 
@@ -147,13 +150,13 @@ export const createAmendmentService = ({store, frames, geoids, projects}) => {
   const planHeights = async (jobId, pointIds, correction, task) => {
     const survey = await load(jobId);
     const chosen = new Set(pointIds);
-    const steps = survey.points
-      .filter(({id}) => chosen.has(id))
-      .map((point) => ({
-        id: point.id,
-        from: observedPart(point),
-        to: withCorrectedHeight(point, correction),
-      }));
+    const points = survey.points.filter(({id}) => chosen.has(id));
+    const stepOf = (point) => ({
+      id: point.id,
+      from: observedPart(point),
+      to: withCorrectedHeight(point, correction),
+    });
+    const steps = await mapInSlices(points, stepOf, task);
     const back = steps.map(({id, from, to}) => ({id, from: to, to: from}));
     const undo = async (undoTask) => ({
       ...(await planSteps(await load(jobId), back, undoTask)),

@@ -1,9 +1,10 @@
-import {storedMetres} from '../decimal.js';
 import {poleHeightOf} from '../observations.js';
 
 /** The height of the pole or target in an observation; null where none was taken off. */
-export const rodHeightOf = (observation) =>
-  observation.atTip ? null : storedMetres(poleHeightOf(observation));
+export const rodHeightOf = (observation) => {
+  const heightM = observation.atTip ? null : poleHeightOf(observation);
+  return heightM == null ? null : String(Number(heightM));
+};
 
 const corrected = (observation, {heightM, antennaOffsetM}) =>
   observation.source === 'ts'

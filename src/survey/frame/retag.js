@@ -38,5 +38,16 @@ const retagSetup = ({station = null, azimuth = null, sights}, {from, to}) => {
 
 const retagDesign = ({crsId = null}, {from, to}) => (crsId === from ? {crsId: to} : null);
 
+const retagStake = ({design, line}, {from, to}) =>
+  bears(design, from)
+    ? {design: {...design, crsId: to}, ...(line && {line: {...line, crsId: to}})}
+    : null;
+
 /** By collection, for the job's other records that hold typed coordinates. */
-export const RETAGGERS = {setups: retagSetup, drawings: retagDesign, alignments: retagDesign};
+export const RETAGGERS = {
+  setups: retagSetup,
+  drawings: retagDesign,
+  alignments: retagDesign,
+  stakeTargets: retagStake,
+  stakeRecords: retagStake,
+};

@@ -40,7 +40,7 @@ export const frames = {
     previousId: optional(id),
     reason: oneOf('created', 'edited', 'localized', 'recalculated'),
     // Present where typed coordinates kept their numbers: the setups and designs that did.
-    retagged: optional(list(5000)),
+    retagged: optional(list(20000)),
   },
 };
 

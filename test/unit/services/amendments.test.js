@@ -135,6 +135,23 @@ describe('a change of frame', () => {
     expect(await northings()).toEqual([551885, 451885, 451885]);
   });
 
+  test('to site coordinates leaves typed points and targets where they are', async () => {
+    await startJob();
+    await keyIn('CP', {n: '1000', e: '5000'});
+    const design = {crsId: CENTRAL, n: '1010', e: '5000', elev: null};
+    const create = {jobId: job.id, targetId: 'corner', targetName: 'Corner', design};
+    const [{id}] = await device.store.commit([{collection: 'stakeTargets', create}]);
+    const tags = async () => [
+      (await point('CP')).observation.crsId,
+      (await device.store.get('stakeTargets', id)).design.crsId,
+    ];
+
+    expect((await change({crsId: 'SITE'})).movement.moved).toBe(0);
+    expect(await tags()).toEqual([null, null]);
+    await undo();
+    expect(await tags()).toEqual([CENTRAL, CENTRAL]);
+  });
+
   test('records the parameters as they are fitted again', async () => {
     await startJob({geoidKind: 'none'});
     await localize();

@@ -184,6 +184,12 @@ test('reference points reach another device, and stay there offline', async ({ph
     await other.see(/551800\.123.*198050\.456/);
   }
   await other.inspect('reference-points');
+  await other.tap('Close');
+  await other.tap(/Jobs/, 'tab');
+  await other.createJob();
+  await other.tap('Check shot');
+  await other.choose('Known point', 'P2', {role: 'button'});
+  await expect(other.control('button', /^Known point: P2/)).toBeVisible();
 
   await phone.tap('Options for Site control');
   await phone.tap('Remove');

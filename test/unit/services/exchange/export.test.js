@@ -115,7 +115,7 @@ test('DXF passes an audit, and GDAL reads back its coordinates, layers and Hangu
   const features = readWithGdal(bytes);
   expect(features[0].geometry.coordinates).toEqual([198765.4324, 551234.5675, -1.25]);
   expect(features.map(({properties}) => properties)).toMatchObject([
-    {Layer: 'POINTS-EP'},
+    {Layer: 'ROAD-EDGE'},
     {Layer: 'NAMES', Text: '도근1'},
     {Layer: 'ELEVATIONS', Text: '-1.250'},
     {Layer: 'POINTS-NO-ELEVATION'},

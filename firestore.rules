@@ -93,6 +93,22 @@ service cloud.firestore {
           && sent().bytes.size() <= 263168;
       }
 
+      match /acceptedFindings/{id} {
+        allow read: if isMember();
+        allow create: if isMember() && isFirstRevision(sent(), id) && isValid(sent());
+        allow update: if isMember() && isNextRevision(sent(), resource.data) && isValid(sent());
+
+        function isValid(d) {
+          return hasOnly(d, [
+              'jobId', 'subjectId', 'reasons', 'note'
+            ])
+            && isId(d.jobId)
+            && isId(d.subjectId)
+            && isList(d.reasons, 32)
+            && isText(d.note, 300);
+        }
+      }
+
       match /alignments/{id} {
         allow read: if isMember();
         allow create: if isMember() && isFirstRevision(sent(), id) && isValid(sent());
@@ -320,6 +336,10 @@ service cloud.firestore {
             && (d.get('crsId', null) == null || isText(d.crsId, 160))
             && (d.get('count', null) == null || d.count is int);
         }
+      }
+
+      match /reports/{id} {
+        allow read: if isMember();
       }
 
       match /setups/{id} {

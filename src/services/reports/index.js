@@ -1,1 +1,4 @@
-export const reportServices = {};
+import {createQualityService} from './qualityService.js';
+import {createReportService} from './reportService.js';
+
+export const reportServices = {quality: createQualityService, reports: createReportService};

@@ -1,5 +1,5 @@
 import {expect, test} from './support/fixtures.js';
-import {measurePairs} from './support/frames.js';
+import {measurePairs, seePoint} from './support/frames.js';
 import {chooseTwoPoints, expectNoScrolling, pickAlignmentFile, stake} from './support/stakeout.js';
 
 const N = 551900;
@@ -177,7 +177,10 @@ test('a road is staked and sectioned in a localized job, and follows a corrected
     await expect(phone.control('button', /^Access road 0\+020.000 CL/)).toContainText('Fill 0.350');
     await expect(phone.control('button', /^Access road 0\+060.000 L5/)).toContainText('Fill 0.040');
     await phone.inspect('staked-list');
+    await phone.tapRow('Access road 0+020.000 CL');
+    await phone.seeFigures({Fill: '0.350', 'Shown when staked': /Fill 0.250$/});
     await phone.backTo();
+    await seePoint(phone, 'X2', {Station: '0+000.050', Offset: '0.000'});
     await phone.tap('Cross-section');
     await expect(await sectionTable(phone, '0+040.000')).toHaveText([
       ...['X5', 'L 5.000', '35.900', 'Cut 0.200'],

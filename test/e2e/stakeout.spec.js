@@ -68,6 +68,10 @@ test.describe('with three design points', () => {
     await phone.inspect('stake-list');
     await phone.tap('Staked (2)', 'radio');
     await phone.see('0.050 m off, out of tolerance');
+    await phone.tapRow('K3');
+    await phone.seeFigures({ΔN: '-0.030', ΔE: '-0.040'});
+    await phone.inspect('staked-point');
+    await phone.back();
     await phone.tap('To do (1)', 'radio');
     await phone.tapRow('K2');
     await phone.seeFigures({ΔN: '39.970'});

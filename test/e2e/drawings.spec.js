@@ -69,7 +69,7 @@ test('a drawing outlasts a restart offline, and can be deleted and brought back'
   await phone.tapRow('Continue surveying');
   await phone.backTo();
   await phone.tap('Plan');
-  await expect(planOf(phone).labels.getByText('세종대로')).toHaveCount(0);
+  await expect(planOf(phone).drawn).toHaveCount(4);
   await phone.tap('Zoom in');
   await expect(planOf(phone).labels.getByText('세종대로')).toHaveCount(1);
 

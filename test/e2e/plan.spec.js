@@ -1,5 +1,6 @@
-import {expect, test} from './support/fixtures.js';
+import {createAccount, expect, test} from './support/fixtures.js';
 import {importDrawing, planOf, SITE, streetCorner} from './support/plan.js';
+import {invite} from './support/team.js';
 
 const offset = (east, north) => ({n: SITE.n + north, e: SITE.e + east});
 
@@ -101,4 +102,42 @@ test('a survey screen follows the rover, on imagery online and a grid offline', 
   await phone.setAirplaneMode(true);
   await expect(phone.page.getByTestId('imagery')).toHaveCount(0);
   await expect(plan.canvas.getByTestId('sketch-grid')).toBeVisible();
+});
+
+test('a member sees the reference data and a teammate’s point, also offline', async ({
+  phone,
+  newPhone,
+}) => {
+  const account = await createAccount({displayName: 'Crew A'});
+  await phone.createProject();
+  await invite(phone, account.email);
+  await phone.tap(/Reference data/, 'tab');
+  await phone.pickFile('Upload DXF or CSV', {name: 'site.dxf', content: streetCorner()});
+  await phone.tap('Import (Metres)');
+  const control = `Name,N,E,Z\nCP1,${SITE.n + 30},${SITE.e},30`;
+  await phone.pickFile('Upload DXF or CSV', {name: 'control.csv', content: control});
+  await phone.tap('Share 1 point');
+  await phone.tap(/Jobs/, 'tab');
+  await phone.createJob();
+  await phone.keyIn({name: 'BM1', code: 'NAIL', ...offset(-30, -20)});
+
+  const member = await newPhone();
+  const plan = planOf(member);
+  await member.signIn(account);
+  for (const offline of [false, true]) {
+    if (offline) await member.setUnreachable(true).then(member.restart);
+    await member.tapRow('Riverside');
+    await member.tapRow('Day 1');
+    await member.tap('Plan');
+    // One path for each of the drawing's four colours, and one for the control.
+    await expect(plan.drawn).toHaveCount(5);
+    await expect(plan.labels).toHaveText(['BM1', 'CP1']);
+  }
+  await member.page.mouse.click(...(await findOnScreen(plan, -30, -20)));
+  await member.see('NAIL · Lead');
+  await member.inspect('plan-team');
+
+  await member.page.mouse.click(...(await findOnScreen(plan, 50, -40)));
+  await member.tap('Stake this out');
+  await expect(member.control('button', /Sewer/)).toBeVisible();
 });

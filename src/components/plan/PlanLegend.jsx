@@ -27,7 +27,7 @@ const PlanLegend = ({scale, credit}) => {
         <Svg width={12} height={18}>
           <Path d="M6 0L12 18L6 13L0 18Z" fill={colors.text} />
         </Svg>
-        <Text variant="caption">{t('coordinate.n')}</Text>
+        <Text variant="caption">{t('plan.north')}</Text>
       </Row>
       <View>
         <Text variant="caption" align="center" maxFontSizeMultiplier={1.2}>

@@ -5,19 +5,21 @@ import {makeStyles, useTheme} from '../../context/ThemeContext.jsx';
 import {RADIUS, SPACE} from '../../css/theme.js';
 import {useSize} from '../../hooks/plan/useSize.js';
 import {unionOf} from '../../survey/plan/bounds.js';
-import {fitted, HOME} from '../../survey/plan/camera.js';
+import {fitted, HOME, panned} from '../../survey/plan/camera.js';
 import {overlayBounds, sketchGrid, sketchOverlays} from '../../survey/plan/overlays.js';
 import {createSketcher, sceneBounds, switchReader} from '../../survey/plan/scene.js';
 import PlanLegend from './PlanLegend.jsx';
 import SketchSvg from './SketchSvg.jsx';
 
 const NONE = [];
-const PADDING = {x: 36, y: 32};
+const PADDING = {x: 40, y: 26};
+/** Content sits this far above the middle, to keep clear of the scale bar. */
+const LIFT = 12;
 const asSaved = switchReader({});
 
 const compose = (sources, overlays, size) => {
   const bounds = unionOf([sceneBounds(sources, asSaved), overlayBounds(overlays)]);
-  const view = {...(fitted(bounds, size, PADDING) ?? HOME), ...size};
+  const view = {...panned(fitted(bounds, size, PADDING) ?? HOME, 0, -LIFT), ...size};
   const scene = createSketcher(view, asSaved)(sources);
   return {view, sketches: [sketchGrid(view), ...scene, sketchOverlays(overlays, view)]};
 };

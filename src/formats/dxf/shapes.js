@@ -3,18 +3,20 @@ import {CLOSED, segmentsOf, TRACED, VERTEX_SIZE} from '../../survey/drawing/mode
 import {Problem} from '../../survey/problem.js';
 import {addShape} from './builder.js';
 import {MAX_VERTICES, soundOrNaN} from './limits.js';
-import {circleSense, compose, lengthOf, move, turn} from './transform.js';
+import {circleSense, compose, lengthOf, turn} from './transform.js';
 
 // A placement says where entities land: `{builder, transform, flags, tolerance}`.
 
 const hasArcs = (values) => values.some((value, i) => i % VERTEX_SIZE === 3 && value !== 0);
 
-const moved = (values, transform, sense) => {
-  const result = [];
+const moved = (values, {x, y, z, origin}, sense) => {
+  const result = values.slice();
   for (let i = 0; i < values.length; i += VERTEX_SIZE) {
-    const point = move(transform, [values[i], values[i + 1], values[i + 2]]);
-    const bulge = values[i + 3] && values[i + 3] * sense;
-    result.push(soundOrNaN(point[0]), soundOrNaN(point[1]), soundOrNaN(point[2]), bulge);
+    for (let axis = 0; axis < 3; axis += 1) {
+      const turned = x[axis] * values[i] + y[axis] * values[i + 1] + z[axis] * values[i + 2];
+      result[i + axis] = soundOrNaN(origin[axis] + turned);
+    }
+    if (sense < 0) result[i + 3] = 0 - values[i + 3];
   }
   return result;
 };
@@ -44,7 +46,8 @@ export const placePath = (placement, entity, layer, colour) => {
   let flags = placement.flags | (entity.closed ? CLOSED : 0) | (entity.traced ? TRACED : 0);
   let values = entity.vertices;
   if (transform) {
-    const sense = circleSense(transform);
+    // All the entities of an insert share one transform, so this is worked out once.
+    const sense = (transform.sense ??= circleSense(transform));
     if (sense === 0 && hasArcs(values) && !values.includes(NaN)) {
       values = withArcsTraced(entity, toleranceBefore(transform, placement.tolerance));
       flags |= TRACED;

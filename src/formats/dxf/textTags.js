@@ -11,13 +11,9 @@ export function* textTags(bytes) {
   const lineEnd = bytes.subarray(0, CHUNK_BYTES).includes(LINE_FEED) ? '\n' : '\r';
   let unfinished = '';
   for (let at = 0; at < bytes.length; at += CHUNK_BYTES) {
-    const isLast = at + CHUNK_BYTES >= bytes.length;
-    const chunk = strFromU8(bytes.subarray(at, at + CHUNK_BYTES), true);
-    unfinished += chunk;
-    if (isLast || chunk.includes(lineEnd)) {
-      const tags = unfinished.split(lineEnd);
-      if (!isLast) unfinished = tags.pop();
-      yield {tags, progress: at / bytes.length};
-    }
+    const tags = strFromU8(bytes.subarray(at, at + CHUNK_BYTES), true).split(lineEnd);
+    tags[0] = unfinished + tags[0];
+    if (at + CHUNK_BYTES < bytes.length) unfinished = tags.pop();
+    yield {tags, progress: at / bytes.length};
   }
 }

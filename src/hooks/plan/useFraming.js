@@ -23,6 +23,8 @@ export const useFraming = ({camera, size, bounds, focus, guideTargets, follow}) 
   if (choice.request !== request) setChoice({request});
   const {mode = follow ? 'follow' : 'focus', ownZoom} = choice;
   const wasFollowing = useRef(false);
+  // Until there has been something to look at, moving the blank grid does not take the camera over.
+  const hasFramed = useRef(false);
 
   const ideal = () => {
     const {position} = live.state.getState();
@@ -41,7 +43,9 @@ export const useFraming = ({camera, size, bounds, focus, guideTargets, follow}) 
 
   const reframe = useEffectEvent(() => {
     const next = ideal();
-    if (next) camera.moveTo(next);
+    if (!next) return;
+    hasFramed.current = true;
+    camera.moveTo(next);
   });
 
   const content = JSON.stringify([bounds, boundsOf(targets)]);
@@ -60,16 +64,15 @@ export const useFraming = ({camera, size, bounds, focus, guideTargets, follow}) 
   };
 
   const zoomBy = (factor) => {
-    const keepsFollowing = mode === 'follow' && wasFollowing.current;
-    setChoice({request, mode: keepsFollowing ? 'follow' : 'free', ownZoom: true});
+    const next = mode === 'follow' && wasFollowing.current ? 'follow' : 'free';
+    if (hasFramed.current) setChoice({request, mode: next, ownZoom: true});
     camera.moveTo(zoomed(camera.settled, factor));
   };
 
-  const release = useCallback(
-    () =>
-      setChoice((last) => (last.mode === 'free' ? last : {request: last.request, mode: 'free'})),
-    [],
-  );
+  const release = useCallback(() => {
+    if (!hasFramed.current) return;
+    setChoice((last) => (last.mode === 'free' ? last : {request: last.request, mode: 'free'}));
+  }, []);
 
   return {mode, choose, zoomBy, release};
 };

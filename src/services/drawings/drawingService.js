@@ -14,8 +14,8 @@ const CURVE_TOLERANCE_M = 0.001;
 
 function* prepare(parsed, {units, swapped, encoding, rough}) {
   const tolerance = rough ? Infinity : CURVE_TOLERANCE_M / DRAWING_UNITS[units];
-  const read = yield* completeDxf(parsed, {tolerance, encoding});
-  const drawing = yield* inMetres(read.drawing, {units, swapped});
+  const read = yield* stage(completeDxf(parsed, {tolerance, encoding}), 0, 0.8);
+  const drawing = yield* stage(inMetres(read.drawing, {units, swapped}), 0.8, 1);
   return {...read, drawing, count: entityCount(drawing)};
 }
 

@@ -67,6 +67,13 @@ function* indexRuns(shapes, vertices) {
   return {runs, usedLayers};
 }
 
+/** In CAD's order, where L2 comes before L10. */
+const byName = (layers) =>
+  layers
+    .map((layer) => [layer.name.toUpperCase().replace(/\d+/g, (n) => n.padStart(12, '0')), layer])
+    .sort(([a], [b]) => (a > b) - (a < b))
+    .map(([, layer]) => layer);
+
 /** Makes a source of a drawing in metres and in `crsId`, as `frame` places it. Sliceable work. */
 export function* buildDrawingSource({key, name, drawing, frame, crsId}) {
   const convert = designConverter(frame, crsId);
@@ -83,7 +90,7 @@ export function* buildDrawingSource({key, name, drawing, frame, crsId}) {
   return {
     key,
     name,
-    layers: layers.filter((_, i) => usedLayers.has(i)),
+    layers: byName(layers.filter((_, i) => usedLayers.has(i))),
     bounds: () => bounds,
     draw: (sketch, isOn) => drawDrawing(placed, sketch, isOn),
     pick: (probe, isOn) => pickDrawing(placed, probe, isOn),

@@ -90,7 +90,7 @@ export const createPen = (view, grain = 0) => {
     if (bulge) drawArc(paths, x0, y0, x1, y1, bulge);
     else if (startsOn && x1 >= 0 && x1 <= width && y1 >= 0 && y1 <= height) {
       put(paths, x0, y0, x1, y1);
-    } else {
+    } else if (!misses(x0, y0, x1, y1, 0)) {
       const part = clipSegment(x0, y0, x1, y1, view);
       if (part) put(paths, ...part);
     }

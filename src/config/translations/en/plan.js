@@ -29,6 +29,7 @@ export const plan = {
   myPoints: 'My points',
   names: 'Names',
   noMapsKey: 'This build has no Google Maps key, so the plan shows a grid.',
+  north: 'N',
   notOnEarth: 'Localize this job to place it on the imagery.',
   notShown_one: '{{count}} file is not shown',
   notShown_other: '{{count}} files are not shown',

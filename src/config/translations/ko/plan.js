@@ -28,6 +28,7 @@ export const plan = {
   myPoints: '내 점',
   names: '점명',
   noMapsKey: '이 빌드에는 Google 지도 키가 없어 격자로 표시합니다.',
+  north: 'N',
   notOnEarth: '위성 영상에 겹치려면 현장 보정을 먼저 하세요.',
   notShown_other: '파일 {{count}}개 표시 안 됨',
   offline: '오프라인에서는 격자로 표시합니다.',

@@ -21,16 +21,20 @@ const merge = (fresh, kept) => {
  */
 export const createDerivedPoints = ({derive, onChange, onPause}) => {
   const points = new Map();
-  const waiting = new Set();
+  // Iterators over ids. The last goes first, so that a new shot overtakes a long pass.
+  const waiting = [];
   const unlisted = new Set();
   let listed = [];
   let working = false;
 
-  const deriveBatch = (ids) => {
+  const deriveBatch = () => {
     const change = {changed: [], removed: []};
-    for (let count = 0; count < BATCH && waiting.size > 0; count += 1) {
-      const id = ids.next().value;
-      waiting.delete(id);
+    for (let count = 0; count < BATCH && waiting.length > 0; count += 1) {
+      const {value: id, done} = waiting[waiting.length - 1].next();
+      if (done) {
+        waiting.pop();
+        continue;
+      }
       const point = derive(id);
       if (point === points.get(id)) continue;
       unlisted.add(id);
@@ -46,12 +50,11 @@ export const createDerivedPoints = ({derive, onChange, onPause}) => {
   };
 
   function* drain() {
-    const ids = waiting.values();
     try {
-      deriveBatch(ids);
-      while (waiting.size > 0) {
+      deriveBatch();
+      while (waiting.length > 0) {
         yield;
-        deriveBatch(ids);
+        deriveBatch();
       }
     } finally {
       working = false;
@@ -64,14 +67,16 @@ export const createDerivedPoints = ({derive, onChange, onPause}) => {
     isIdle: () => !working,
 
     refresh: (ids) => {
-      for (const id of ids) waiting.add(id);
+      waiting.push(ids[Symbol.iterator]());
       if (working) return;
       working = true;
       runInSlices(drain(), {onProgress: onPause});
     },
 
     clear: () => {
-      [points, waiting, unlisted].forEach((collection) => collection.clear());
+      points.clear();
+      unlisted.clear();
+      waiting.length = 0;
       listed = [];
     },
 

@@ -14,6 +14,7 @@ const CLOSED = {job: null, frame: null, deriver: null, memory: null, loaded: fal
 export const createSessionService = ({store, frames, projects, prefs, storage}) => {
   const state = createStore(() => ({...CLOSED, version: 0}));
   const changes = createEmitter();
+  const lastDerived = new WeakMap();
   let views = null;
   let unsubscribers = [];
   let consulted = new Set();
@@ -31,7 +32,10 @@ export const createSessionService = ({store, frames, projects, prefs, storage}) 
   const derived = createDerivedPoints({
     derive: (id) => {
       const record = views.points.records.get(id);
-      return record && state.getState().deriver.derive(record);
+      if (!record) return undefined;
+      const point = state.getState().deriver.derive(lastDerived.get(record) ?? record);
+      if (point !== record) lastDerived.set(record, point);
+      return point;
     },
     onChange: publish,
     onPause: updateLoaded,
@@ -56,13 +60,13 @@ export const createSessionService = ({store, frames, projects, prefs, storage}) 
     if (moved) derived.clear();
     state.setState({job, frame, deriver, ...(moved && {loaded: false})});
     if (moved) publish({reset: true});
-    derived.refresh([...points.records.keys(), ...derived.points.keys()]);
+    derived.refresh(points.records.keys());
   };
 
   const handlePoints = ({changed, removed}) => {
     const ids = changed.map(({id}) => id).concat(removed);
     if (ids.some((id) => consulted.has(id))) deriveAll();
-    else derived.refresh(ids);
+    derived.refresh(ids);
   };
 
   // Nobody may go on working in a job that could not be read whole.

@@ -1,1 +1,1 @@
-export {};
+export {generateReport} from './generateReport.js';

@@ -13,7 +13,8 @@ const emsOf = (character) => {
   return character >= 'A' && character <= 'Z' ? 0.76 : 0.66;
 };
 
-const widthOf = (line) => Array.from(line).reduce((ems, character) => ems + emsOf(character), 0);
+export const widthOf = (line) =>
+  Array.from(line).reduce((ems, character) => ems + emsOf(character), 0);
 
 const shortened = (line) =>
   line.length > MAX_LINE_LENGTH ? `${line.slice(0, MAX_LINE_LENGTH)}…` : line;
@@ -35,7 +36,7 @@ export const boxesOf = ({x, y, angleRad, column, top, width, height}) => {
   });
 };
 
-const createSpace = ({width, height}) => {
+export const createSpace = ({width, height}) => {
   const columns = Math.ceil(width / CELL);
   const rows = Math.ceil(height / CELL);
   const taken = new Uint8Array(columns * rows);

@@ -2,10 +2,11 @@
 import fc from 'fast-check';
 import {createCloudDevice, stopDevices} from '../support/device.js';
 import {createSite, eventually, openProject} from '../support/site.js';
-import {HAPPENINGS, marksOf, settleConflicts} from './fieldDay.js';
+import {HAPPENINGS, marksOf, regroup, settleConflicts, shoot} from './fieldDay.js';
 
 const OPERATIONS = Number(process.env.OPERATIONS ?? 500);
 const TIMEOUT_MS = 300_000 + 300 * OPERATIONS;
+const REGROUP_EVERY = 125;
 const DAY_MS = 86_400_000;
 
 afterAll(stopDevices);
@@ -22,14 +23,16 @@ const startDay = async () => {
   });
   await openProject(tablet, site.projectId);
   const seats = [site.lead, site.crew, tablet].map((device) => ({device}));
-  const tallies = {conflicts: 0, restarts: 0, failedWrites: 0};
+  const tallies = {shared: 0, conflicts: 0, restarts: 0, failedWrites: 0};
   return {...site, ...tallies, seats, shots: [], edits: [], givenUp: new Set()};
 };
 
 const work = async (day) => {
   const draw = (count) => fc.noBias(fc.nat(count - 1));
   const script = fc.sample(fc.tuple(draw(HAPPENINGS.length), draw(3), draw(4200)), OPERATIONS);
+  for (const mark of ['s1', 's2', 's3', 's4']) await shoot(day, day.seats[1], {mark});
   for (const [index, [happening, seat, pick]] of script.entries()) {
+    if (index % REGROUP_EVERY === 0) await regroup(day);
     await HAPPENINGS[happening](day, day.seats[seat], {mark: `m${index}`, pick});
     // One round trip, so that pushes and pulls are caught at every stage.
     await day.server.get('jobs', day.job.id);
@@ -37,12 +40,7 @@ const work = async (day) => {
 };
 
 const comeHome = async (day) => {
-  for (const {device} of day.seats) {
-    device.disk.beforeWrite = null;
-    await device.setOnline(false);
-    device.relay.cut();
-    await device.setOnline(true);
-  }
+  await regroup(day);
   await eventually(async () => {
     for (const [pick, seat] of day.seats.entries()) await settleConflicts(day, seat, {pick});
     expect(day.seats.map(({device}) => device.sync.state.getState().tally)).toEqual([[], [], []]);
@@ -84,6 +82,7 @@ test(
     expect(await silentlyReplaced(day)).toEqual([]);
 
     const {shots, edits, conflicts, restarts, failedWrites} = day;
+    expect(conflicts).toBeGreaterThan(0);
     console.info({shots: shots.length, edits: edits.length, conflicts, restarts, failedWrites});
   },
   TIMEOUT_MS,

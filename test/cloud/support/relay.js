@@ -33,6 +33,7 @@ export const startRelay = async (host, port) => {
     loseAnswers: () => {
       deaf = true;
     },
+    isLosingAnswers: () => deaf,
     cut,
     stop: () => {
       cut();

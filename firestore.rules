@@ -350,7 +350,7 @@ service cloud.firestore {
         function isValid(d) {
           return hasOnly(d, [
               'jobId', 'name', 'method', 'instrumentHeightM', 'station', 'sights', 'azimuth',
-              'fixedScale', 'checks', 'instrument', 'importId'
+              'fixedScale', 'scaleCrsId', 'checks', 'instrument', 'importId'
             ])
             && isId(d.jobId)
             && isText(d.name, 64)
@@ -360,6 +360,7 @@ service cloud.firestore {
             && isList(d.sights, 16)
             && (d.get('azimuth', null) == null || isMap(d.azimuth, 4))
             && (d.get('fixedScale', null) == null || isDecimal(d.fixedScale))
+            && (d.get('scaleCrsId', null) == null || isText(d.scaleCrsId, 100))
             && (d.get('checks', null) == null || isList(d.checks, 20))
             && (d.get('instrument', null) == null || isText(d.instrument, 64))
             && (d.get('importId', null) == null || isId(d.importId));

@@ -86,8 +86,13 @@ const systemsAround = (frame, anchor) => {
   if (!place) return [null];
   const national = crsById(suggestCrsId(place)).korean ? KOREAN_SYSTEMS : [];
   const zones = UTM_SYSTEMS.filter(({lon0}) => Math.abs(lon0 - place.lon) < 9);
-  const others = [...national, ...zones].map(({id}) => id).filter((id) => id !== frame.gridCrsId);
-  return [keyedCrsId(frame), ...others];
+  return [...new Set([keyedCrsId(frame), ...[...national, ...zones].map(({id}) => id)])];
+};
+
+/** On a site, a system's name may leave the numbers as they are, which is no other reading. */
+const isDistinct = (reading, search) => {
+  const crsId = keyedCrsId(search.frame);
+  return reading.crsId === crsId || reading.distanceM !== distanceOf({...reading, crsId}, search);
 };
 
 /**
@@ -103,7 +108,7 @@ export const findGridReadings = ({given, ...search}) => {
       Array.from(units.values(), (metresPerUnit) => ({...reading, metresPerUnit})),
     )
     .map((reading) => ({...reading, distanceM: distanceOf(reading, search)}))
-    .filter(({distanceM}) => isNear(distanceM, search.frame))
+    .filter((reading) => isNear(reading.distanceM, search.frame) && isDistinct(reading, search))
     .map((reading) => ({...reading, agrees: agreesWithDegrees(reading, search.positions)}));
 };
 

@@ -19,6 +19,7 @@ export const rawRecords = (raw, {crsId, onJobGrid, newId}) => {
       sights: setup.sights.map((sight) => ({...sight, target: placeOf(sight.target)})),
       azimuth: setup.azimuth ? {...setup.azimuth, crsId} : null,
       fixedScale: takesJobScale ? null : setup.fixedScale,
+      scaleCrsId: crsId,
     };
   };
 

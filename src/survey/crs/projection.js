@@ -53,17 +53,26 @@ export const convertGrid = ({n, e}, fromCrsId, toCrsId) => {
   return place && project(toCrsId, place);
 };
 
-/** The Gaussian mean radius of curvature at a latitude, in metres. */
-export const earthRadiusM = (ellipsoid, lat) => {
-  const {a, rf} = ELLIPSOIDS[ellipsoid];
-  const e2 = (2 - 1 / rf) / rf;
-  return (a * Math.sqrt(1 - e2)) / (1 - e2 * Math.sin(toRadians(lat)) ** 2);
-};
+const {a: EQUATOR_M, rf: INVERSE_FLATTENING} = ELLIPSOIDS.GRS80;
+const E2 = (2 - 1 / INVERSE_FLATTENING) / INVERSE_FLATTENING;
 
-/** Grid metres per ground metre at a place, within 0.1 ppm up to 400 km from the meridian. */
-export const combinedScale = (crsId, place) => {
-  const {ellipsoid, k0, falseE} = projectionOf(crsId).crs;
-  const radiusM = earthRadiusM(ellipsoid, place.lat);
-  const pointScale = k0 * Math.cosh((project(crsId, place).e - falseE) / (k0 * radiusM));
-  return (pointScale * radiusM) / (radiusM + Number(place.h ?? 0));
+const normalRadiusM = (lat) => EQUATOR_M / Math.sqrt(1 - E2 * Math.sin(toRadians(lat)) ** 2);
+
+/** Ground metres at the height `h` per metre on the ellipsoid, by its Gaussian mean radius. */
+export const heightFactor = ({lat, h}) =>
+  1 + (Number(h ?? 0) * EQUATOR_M) / (normalRadiusM(lat) ** 2 * Math.sqrt(1 - E2));
+
+const HALF_SPAN_DEG = 0.001;
+
+/**
+ * Grid metres per ground metre at a place. It is measured along a short piece of the parallel, so
+ * that it takes in what a datum shift does to lengths.
+ */
+export const combinedScale = (crsId, {lat, lon, h}) => {
+  const [west, east] = [-1, 1].map((side) =>
+    project(crsId, {lat, lon: Number(lon) + side * HALF_SPAN_DEG, h}),
+  );
+  const parallelRadiusM = normalRadiusM(lat) * Math.cos(toRadians(lat));
+  const groundM = parallelRadiusM * toRadians(2 * HALF_SPAN_DEG) * heightFactor({lat, h});
+  return Math.hypot(east.n - west.n, east.e - west.e) / groundM;
 };

@@ -1,6 +1,6 @@
 import {toDegrees, toRadians, wrapTurn} from '../plane.js';
 import {crsById, customCrsId, KOREAN_SYSTEMS, UTM_SYSTEMS} from './catalogue.js';
-import {earthRadiusM} from './projection.js';
+import {heightFactor} from './projection.js';
 
 // Work often runs a little over a zone's edge on purpose, to keep one site in one system.
 const OVERLAP_DEG = 0.5;
@@ -46,7 +46,7 @@ export const groundCrsId = ({lat, lon, h}) =>
     ellipsoid: 'GRS80',
     lat0: Number(lat).toFixed(6),
     lon0: Number(lon).toFixed(6),
-    k0: 1 + Number(h ?? 0) / earthRadiusM('GRS80', lat),
+    k0: heightFactor({lat, h}),
     falseE: 0,
     falseN: 0,
   });

@@ -1,6 +1,7 @@
 import {dec} from '../decimal.js';
 import {azimuthBetween, pointAlong, toRadians} from '../plane.js';
 import {createSetupSolver} from '../totalStation/setupSolver.js';
+import {designToJobScale} from './designs.js';
 import {fromPlane, gnssPosition, keyedPosition, meanPosition} from './observations.js';
 import {groundToGridScale, toJobPosition} from './positions.js';
 
@@ -27,7 +28,8 @@ export const createDeriver = ({frame, getPoint = nothing, getSetup = nothing}) =
   };
 
   const scaleAt = (place) => groundToGridScale(frame, place);
-  const setups = createSetupSolver({scaleAt, getSetup, getPoint, locate});
+  const stretchOf = (crsId, place) => designToJobScale(frame, crsId, place);
+  const setups = createSetupSolver({scaleAt, stretchOf, getSetup, getPoint, locate});
 
   const position = (observation) => {
     if (observation.source === 'gnss') return gnssPosition(frame, observation);

@@ -1,5 +1,6 @@
 import {dec, storedDegrees, storedMetres, sum} from '../decimal.js';
-import {designToJob, elevationOf, fromJobPosition, toJobPosition} from './positions.js';
+import {designToJob} from './designs.js';
+import {elevationOf, fromJobPosition, toJobPosition} from './positions.js';
 
 // A position is `{n, e, h, elev, lat, lon, noElev}`, in decimal strings, with null for unknown.
 

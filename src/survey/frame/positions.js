@@ -1,6 +1,6 @@
 import {
   combinedScale,
-  convertGrid,
+  crsById,
   hasDatumShift,
   project,
   SITE_CRS_ID,
@@ -11,9 +11,9 @@ import {isOutsideArea} from '../localization/controlArea.js';
 import {applySimilarity} from '../localization/fit.js';
 import {undulationOf} from './resolve.js';
 
-const isLocalizedInPlan = (frame) => frame.localization?.planCount > 0;
+export const isLocalizedInPlan = (frame) => frame.localization?.planCount > 0;
 
-const isOnEarth = (frame) => frame.crsId !== SITE_CRS_ID || isLocalizedInPlan(frame);
+export const isOnEarth = (frame) => frame.crsId !== SITE_CRS_ID || isLocalizedInPlan(frame);
 
 /** True while the frame cannot place a GNSS position well enough to store or stake it. */
 export const needsLocalization = (frame) =>
@@ -38,7 +38,7 @@ export const elevationOf = (frame, place) => {
   return {elev: storedMetres(dH ? elev.plus(dH) : elev), noElev: null};
 };
 
-const toJobPlane = (frame, place) => {
+export const toJobPlane = (frame, place) => {
   const projected = isOnEarth(frame) ? project(frame.projectionId, place) : null;
   return projected && isLocalizedInPlan(frame)
     ? applySimilarity(frame.localization.params, projected)
@@ -46,7 +46,7 @@ const toJobPlane = (frame, place) => {
 };
 
 // A projection's plain result needs no arithmetic, so it is rounded without the cost of a decimal.
-const storedPlane = (value) =>
+export const storedPlane = (value) =>
   typeof value === 'number' ? String(Math.round(value * 1e6) / 1e6) : storedMetres(value);
 
 /** A place on the GNSS datum in the job's coordinates, as decimal strings or null. */
@@ -78,51 +78,23 @@ export const fromJobPosition = (frame, position) => {
   );
 };
 
-const isJobGrid = (frame, crsId) =>
-  crsId == null || crsId === SITE_CRS_ID || crsId === frame.gridCrsId || !isOnEarth(frame);
-
-const fromDesign = (frame, crsId, {n, e}) => {
-  if (isJobGrid(frame, crsId)) return {n, e};
-  if (frame.gridCrsId) return convertGrid({n, e}, crsId, frame.gridCrsId);
-  const place = unproject(crsId, {n, e});
-  return place && toJobPlane(frame, place);
-};
-
-const toDesign = (frame, crsId, {n, e}) => {
-  if (isJobGrid(frame, crsId) || n == null) return {n, e};
-  if (frame.gridCrsId) return convertGrid({n, e}, frame.gridCrsId, crsId);
-  const place = fromJobPosition(frame, {n, e});
-  return place && project(crsId, place);
-};
-
-const stored = (plane) => ({n: storedPlane(plane?.n), e: storedPlane(plane?.e)});
-
-/** Known coordinates in `crsId` (null for site coordinates) as the job's, in decimal strings. */
-export const designToJob = (frame, crsId, position) => stored(fromDesign(frame, crsId, position));
-
-/** The job's localized position in a design's coordinates, in decimal strings. */
-export const jobToDesign = (frame, crsId, position) => stored(toDesign(frame, crsId, position));
-
-/**
- * `designToJob` in plain numbers, for drawing: a function of `{n, e}` that gives NaN for a place
- * off the projection. Null where the design needs no converting.
- */
-export const designConverter = (frame, crsId) => {
-  if (isJobGrid(frame, crsId)) return null;
-  return (position) => {
-    const plane = fromDesign(frame, crsId, position);
-    return {n: Number(plane?.n), e: Number(plane?.e)};
-  };
-};
-
 const heightFromElevation = (frame, place, elev) =>
   elev == null
     ? 0
     : Number(elev) + (undulationOf(frame, place) ?? 0) - Number(frame.localization?.params.dH ?? 0);
 
-/** Job metres per ground metre, as a plain number. A job in site coordinates is on the ground. */
+// The named systems all have their 0, 0 out at sea or far outside the zone.
+const ASSUMED_WITHIN_M = 30_000;
+
+/** True for coordinates such as 1000, 5000 that were made up in a job left in its default system. */
+const isAssumed = (frame, {n, e}) =>
+  !isLocalizedInPlan(frame) &&
+  crsById(frame.crsId).epsg != null &&
+  Math.hypot(n, e) < ASSUMED_WITHIN_M;
+
+/** Job metres per ground metre, as a plain number: 1 for site coordinates with no localization. */
 export const groundToGridScale = (frame, position) => {
-  const place = frame.crsId === SITE_CRS_ID ? null : fromJobPosition(frame, position);
+  const place = isAssumed(frame, position) ? null : fromJobPosition(frame, position);
   if (!place) return 1;
   const h = position.h ?? heightFromElevation(frame, place, position.elev);
   const localScale = Number(frame.localization?.params.scale ?? 1);

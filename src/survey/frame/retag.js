@@ -25,11 +25,14 @@ export const untagPoint = ({observation}, {from, to}) => {
   return {observation: {...observation, crsId: to, formerCrsIds: former.slice(0, -1)}};
 };
 
-const retagSetup = ({station = null, azimuth = null, sights}, {from, to}) => {
+const retagSetup = (setup, {from, to}) => {
+  const {station = null, azimuth = null, sights, fixedScale, scaleCrsId = null} = setup;
+  const scaled = fixedScale != null && scaleCrsId === from;
   const places = [station, azimuth, ...sights.map(({target}) => target)];
-  if (!places.some((place) => bears(place, from))) return null;
+  if (!scaled && !places.some((place) => bears(place, from))) return null;
   const retag = (place) => (bears(place, from) ? {...place, crsId: to} : place);
   return {
+    ...(scaled && {scaleCrsId: to}),
     station: retag(station),
     azimuth: retag(azimuth),
     sights: sights.map((sight) => (sight.target ? {...sight, target: retag(sight.target)} : sight)),

@@ -2,13 +2,10 @@ import {combinedScale, convertGrid, groundCrsId, SITE_CRS_ID} from '../crs/index
 import {Decimal, storedMetres} from '../decimal.js';
 import {planePairs, projectionOf} from '../frame/resolve.js';
 import {diagnose} from './diagnosis.js';
-import {fitLocalization, fitObstacle} from './fit.js';
+import {fitLocalization, fitObstacle, MOST_SHIFT_IN_SYSTEM_M} from './fit.js';
 
 // A draft is a localization being put together: `{pairs, holdScale, site, controlCrsId}`, where
 // `site` is null until the user has said whose coordinates the known ones are.
-
-// Control in the job's own system is out by a few metres at worst, even on the old datum.
-const MOST_SHIFT_IN_SYSTEM_M = 20;
 
 export const EMPTY_DRAFT = {pairs: [], holdScale: false, site: null, controlCrsId: null};
 

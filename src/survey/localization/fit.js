@@ -8,6 +8,9 @@ export const MIN_PAIRS = 2;
 export const RESIDUAL_LIMIT_M = 0.05;
 export const PAIR_MODES = ['both', 'horizontal', 'vertical'];
 
+/** Control in the job's own system is out by a few metres at worst, even on the old datum. */
+export const MOST_SHIFT_IN_SYSTEM_M = 20;
+
 // Control closer together than this fixes no direction.
 const MIN_SPREAD_M = 0.1;
 

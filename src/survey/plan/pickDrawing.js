@@ -70,14 +70,17 @@ const asSpot = ({n, e}) => ({x: Number(e), y: Number(n)});
 export const pickDrawing = (placed, probe, isOn) => {
   const {drawing, vertices, runs, frame, crsId} = placed;
   const tap = asSpot(probe);
-  const exactly = (locate) => locate(drawing.vertices, asSpot(jobToDesign(frame, crsId, probe)));
+  const exactly = (run, locate) => {
+    const {x, y} = vertexAt(drawing.vertices, runs.starts[run]);
+    return locate(drawing.vertices, asSpot(jobToDesign(frame, crsId, probe, {n: y, e: x})));
+  };
   return runsIn(placed, boundsAround(probe, probe.reachM), isOn)
     .slice(0, MAX_RUNS)
     .flatMap((run) =>
       offersOf(placed, run).map(({type, locate}) => ({
         rank: RANK[type],
         gapM: gapBetween(locate(vertices, tap), tap),
-        hit: () => hitAt(placed, runs.rows[run], type, exactly(locate)),
+        hit: () => hitAt(placed, runs.rows[run], type, exactly(run, locate)),
       })),
     );
 };

@@ -1,4 +1,5 @@
 import {decimal, id, list, map, oneOf, optional, text} from './fields.js';
+import {MAX_CRS_ID} from './frames.js';
 import {MAX_NAME} from './points.js';
 
 export const MAX_SIGHTS = 16;
@@ -22,8 +23,9 @@ export const setups = {
     sights: list(MAX_SIGHTS),
     // `{deg, crsId, n, e}`: the azimuth of the first sight, and the grid and spot it was given for.
     azimuth: optional(map(4)),
-    // Takes the place of the job's ground-to-grid scale.
+    // Takes the place of the job's ground-to-grid scale, in the grid that it was given for.
     fixedScale: optional(decimal),
+    scaleCrsId: optional(text(MAX_CRS_ID)),
     // Later readings to the backsight, each with its `sightIndex` and time `at`, oldest first.
     checks: optional(list(MAX_CHECKS)),
     instrument: optional(text(64)),

@@ -14,7 +14,7 @@ export const roadInJob = (frame, alignment) => {
   const crsId = alignment.crsId ?? null;
   const toJob = (position) => designToJob(frame, crsId, position);
   const inDesign = (position, compute) => {
-    const converted = jobToDesign(frame, crsId, position);
+    const converted = jobToDesign(frame, crsId, position, road.elements[0].start);
     return converted.n == null ? null : compute(converted);
   };
 

@@ -91,10 +91,14 @@ const byResection = (setup, base, {locate, gridAt}) => {
   return resectOn({...rough, grid: gridAt(asMark(rough))}, sighted);
 };
 
-/** The station of a setup, or a `Problem` that says why it has none. */
-export const solveSetup = (setup, {locate, scaleAt, earth = overCurvedEarth}) => {
+/**
+ * The station of a setup, or a `Problem` that says why it has none. `stretchOf(crsId, mark)` gives
+ * the job's metres per metre of another grid.
+ */
+export const solveSetup = (setup, {locate, scaleAt, stretchOf, earth = overCurvedEarth}) => {
+  const ownScale = (mark) => setup.fixedScale * (stretchOf?.(setup.scaleCrsId, mark) ?? 1);
   const gridAt = (mark) =>
-    setup.fixedScale == null ? gridAround(mark, scaleAt) : uniformGrid(setup.fixedScale);
+    setup.fixedScale == null ? gridAround(mark, scaleAt) : uniformGrid(ownScale(mark));
   const solve = setup.method === 'resection' ? byResection : onKnownPoint;
   const base = {earth, instrumentHeightM: Number(setup.instrumentHeightM)};
   const station = solve(setup, base, {locate, gridAt});

@@ -2,15 +2,17 @@ import {
   createDeriver,
   designConverter,
   designToJob,
-  groundToGridScale,
   isOutsideControl,
   jobToDesign,
   keyedCrsId,
   needsLocalization,
   resolveFrame,
 } from '../../../src/survey/frame/index.js';
+import {findGridReadings} from '../../../src/survey/gridFinder.js';
 import {makePair} from '../../../src/survey/localization/pairs.js';
+import {roadInJob} from '../../../src/survey/roads/jobRoad.js';
 import {computePairs, flatModel, HALL, misses, shotAt, SITE_CONTROL} from '../support/frames.js';
+import {alignmentOf, line} from '../support/roads.js';
 import {goodObservation} from '../support/shots.js';
 
 const CENTRAL = 'KR-TM-CENTRAL';
@@ -130,12 +132,43 @@ test('site and Bessel jobs need a localization for GNSS', () => {
   });
 });
 
-test('a localized site job is on the ground, and takes grid designs through its localization', () => {
-  const frame = resolveFrame(localized('SITE', onSiteGrid));
-  const {mark, site} = SITE_CONTROL[2];
-  expect(groundToGridScale(frame, site)).toBe(1);
-  expect(misses(designToJob(frame, CENTRAL, mark), {n: 700, e: 5000})).toEqual([]);
-  expect(misses(jobToDesign(frame, CENTRAL, site), {n: mark.n, e: mark.e})).toEqual([]);
+describe.each(['SITE', CENTRAL])('on a site that was localized in %s', (localizedIn) => {
+  const job = localized(localizedIn, onSiteGrid);
+  const site = {n: 700, e: 5000};
+  const TRUE = {[CENTRAL]: {n: 551000, e: 198300}, [UTM]: {n: 4158750.6327, e: 321649.0255}};
+
+  test.each([
+    [localizedIn, CENTRAL],
+    [localizedIn, UTM],
+    [UTM, UTM],
+  ])('and is now in %s, a design in %s goes through the localization', (crsId, designedIn) => {
+    const frame = resolveFrame({...job, crsId});
+    const design = TRUE[designedIn];
+    expect(misses(designToJob(frame, designedIn, design), site)).toEqual([]);
+    expect(misses(designConverter(frame, designedIn)(design), site)).toEqual([]);
+    const road = roadInJob(frame, alignmentOf([line(50)], {crsId: designedIn, start: design}));
+    expect(misses(road.locate(road.place(20, -3)), {station: 20, offset: -3})).toEqual([]);
+  });
+
+  test('site coordinates that bear a system’s name stay as they are', () => {
+    const frame = resolveFrame(job);
+    expect(misses(designToJob(frame, CENTRAL, site), site)).toEqual([]);
+    expect(misses(jobToDesign(frame, CENTRAL, site, site), site)).toEqual([]);
+  });
+
+  test('the grid finder knows a file on the national grid, and one on the site’s', () => {
+    const search = {frame: resolveFrame(job), anchors: [site], given: {}};
+    const systemsOf = (position) =>
+      findGridReadings({...search, positions: [position]}).map(({crsId}) => crsId);
+    expect(systemsOf(TRUE[CENTRAL])).toContain(CENTRAL);
+    expect(systemsOf(site)).toEqual([null]);
+  });
+});
+
+test('a site job that was localized on grid control does not shift that grid’s designs', () => {
+  const frame = resolveFrame(localized('SITE', twoMetresOff));
+  const control = twoMetresOff(SITE_CONTROL[1]);
+  expect(misses(designToJob(frame, CENTRAL, control), control)).toEqual([]);
 });
 
 test.each([

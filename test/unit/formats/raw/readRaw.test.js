@@ -184,7 +184,8 @@ describe('coordinates', () => {
 describe('shots', () => {
   test('take the job’s scale on its grid, or else the file’s own', () => {
     // 198 km from the central meridian the scale is 1.000483, less 8 ppm for 50 m of height.
-    expectNear(storedIn('KR-TM-CENTRAL', read(FILES.rw5)).at(-1), {e: 2050.0238});
+    const onGrid = read(edited('rw5', ',N 1', ',N 551'));
+    expectNear(storedIn('KR-TM-CENTRAL', onGrid).at(-1), {e: 2050.0238});
     const scaled = read(edited('rw5', 'SF1.00000000', 'SF0.9996'));
     expectNear(storedIn('KR-TM-CENTRAL', scaled).at(-1), {e: 2049.98});
   });

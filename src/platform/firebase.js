@@ -4,6 +4,7 @@ import {getReactNativePersistence, initializeAuth} from 'firebase/auth';
 import {initializeFirestore} from 'firebase/firestore';
 import {getFunctions} from 'firebase/functions';
 import {CLOUD_REGION} from '../config/constants.js';
+import {FIRESTORE_SETTINGS} from './firestoreSettings.js';
 
 /** `{auth, db, functions}`, or `{missing}` with the names of the settings that the build lacks. */
 export const connectFirebase = (authStorage) => {
@@ -21,8 +22,7 @@ export const connectFirebase = (authStorage) => {
   });
   return {
     auth: initializeAuth(app, {persistence: getReactNativePersistence(authStorage)}),
-    // React Native's fetch cannot stream a response.
-    db: initializeFirestore(app, {experimentalForceLongPolling: true}),
+    db: initializeFirestore(app, FIRESTORE_SETTINGS),
     functions: getFunctions(app, CLOUD_REGION),
   };
 };

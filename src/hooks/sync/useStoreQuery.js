@@ -2,8 +2,8 @@ import {useQuery} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {useSyncState} from './useSyncState.js';
 
-/** What `read` finds on the device, read again after each write. Undefined until it is known. */
-export const useStoreQuery = (queryKey, read) => {
+/** What `read` finds on the device, or undefined at first. Unless `paused`, each write renews it. */
+export const useStoreQuery = (queryKey, read, {paused} = {}) => {
   const writes = useSyncState((state) => state.writes);
   const {data, isFetching, refetch} = useQuery({
     queryKey,
@@ -12,7 +12,7 @@ export const useStoreQuery = (queryKey, read) => {
     structuralSharing: false,
     throwOnError: true,
   });
-  const isStale = !isFetching && data?.writes !== writes;
+  const isStale = !paused && !isFetching && data?.writes !== writes;
 
   useEffect(() => {
     if (isStale) refetch();

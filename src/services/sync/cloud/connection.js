@@ -97,12 +97,14 @@ export const createConnection = (services, state) => {
   const renew = () => {
     roster.restart();
     followed.forEach((listeners) => listeners.forEach((listener) => listener.revive()));
+    push.forgetFailures();
     push.wake();
   };
 
   // Left to itself, Firestore can take a minute to notice that the network is back.
   const handleNetwork = ({online}, before) => {
     if (online === before.online) return;
+    push.forgetFailures();
     switchedOff = !online;
     (online ? enableNetwork : disableNetwork)(platform.firebase.db);
     update();

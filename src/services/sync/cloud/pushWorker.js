@@ -56,5 +56,5 @@ export const createPushWorker = (services, {isConnected, onFailure}) => {
     onFailure(isConnected() ? failure : null);
   };
 
-  return {wake};
+  return {wake, forgetFailures: backoff.reset};
 };

@@ -26,7 +26,8 @@ const findDependencies = () => {
     for (const name of Object.keys(manifestIn(parent).dependencies ?? {})) {
       const folder = locate(name, parent);
       if (!queue.includes(folder)) queue.push(folder);
-      if (!folders.has(name)) folders.set(name, folder);
+      // Firebase's parts are listed as one, under the licence that they share.
+      if (!folders.has(name) && !name.startsWith('@firebase/')) folders.set(name, folder);
     }
   }
   return folders;

@@ -1,5 +1,6 @@
-import {checkOn, shootAt} from './support/checks.js';
+import {checkOn} from './support/checks.js';
 import {expect, test} from './support/fixtures.js';
+import {measureAt} from './support/frames.js';
 
 const MARK = {n: 551800, e: 198000};
 
@@ -16,7 +17,7 @@ test('a failed check names its likely cause', async ({phone}) => {
 test('a taken name can be stored as a check, or as another observation', async ({phone}) => {
   await phone.startSurvey();
   await phone.tap('Topo survey');
-  await shootAt(phone, 'P1', MARK);
+  await measureAt(phone, 'P1', MARK);
   await phone.standAt({...MARK, n: MARK.n + 0.02});
   const measureAgain = async (choice) => {
     await expect(phone.input('Point name')).toHaveValue('P2');

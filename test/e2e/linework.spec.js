@@ -31,7 +31,7 @@ test('an edge, a kerb arc and a building, at one tap a shot, reach the DXF', asy
   await phone.startSurvey();
   await phone.tap('Topo survey');
   await phone.tap('Install');
-  await installGeoid(phone, /national/i, flatGeoid('flat.gri', 23));
+  await installGeoid(phone, 'Install NGII’s file', flatGeoid('flat.gri', 23));
   await phone.back();
   await phone.tap('Code grid', 'switch');
 

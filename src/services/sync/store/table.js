@@ -108,8 +108,10 @@ export const openTable = async (storage) => {
     return outcome;
   };
 
+  /** Takes no new transaction, and resolves when those under way have ended. */
   const close = () => {
     closed = true;
+    return queue;
   };
 
   return {read, transact, close};

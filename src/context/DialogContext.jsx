@@ -9,7 +9,10 @@ const DialogContext = createContext(null);
 let asked = 0;
 
 const createDialogs = (state, t) => {
-  /** Asks with `choices: [{value, label, variant}]`. Resolves to a value, or null if dismissed. */
+  /**
+   * Asks with `choices: [{value, label, variant}]`. Resolves to a value, or null if dismissed with
+   * Back. Where that would lose work, pass `dismissible: false`.
+   */
   const choose = (question) =>
     new Promise((resolve) => {
       const entry = {

@@ -28,7 +28,7 @@ const useInstrumentReady = () => {
 export const useShot = () => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {measure, checks} = useServices();
+  const {measure, checks, receiver} = useServices();
   const dialogs = useDialogs();
   const {job, frame, deriver} = useJob();
   const {canAdd} = useAccess(job.projectId);
@@ -70,12 +70,14 @@ export const useShot = () => {
   /** A reading that meets the job's rules or that the user accepted; null if they did not. */
   const observe = async (kind = 'topo') => {
     const reading = await measure.observe(kind);
-    const unmet = unmetRules({...reading, kind}, rulesOf(job));
+    const rules = rulesOf(job);
+    const unmet = unmetRules({...reading, kind}, rules);
     if (unmet.length === 0) return reading;
-    if (exceedsPrecision(unmet)) setExceededAt(reading.observation.endedAt);
+    if (exceedsPrecision(reading, rules)) setExceededAt(reading.observation.endedAt);
     const accepted = await dialogs.confirm({
       icon: 'warning',
       tone: 'warning',
+      dismissible: false,
       title: t('survey.belowStandard'),
       message: unmet.map((rule) => describeRule(t, rule)).join('\n'),
       confirmLabel: t('survey.storeAnyway'),
@@ -91,6 +93,9 @@ export const useShot = () => {
    */
   const [take, busy] = useAction(async (draft, options = {}) => {
     const {kind = draft.kind, forLocalization} = options;
+    if (active === 'gnss' && !receiver.state.getState().confirmed) {
+      return navigation.navigate('ReceiverProfile');
+    }
     if (active === 'gnss' && needsLocalization(frame) && !forLocalization) {
       return leadToLocalization();
     }
@@ -103,13 +108,13 @@ export const useShot = () => {
     const fields = typeof draft === 'function' ? draft(position, reading) : draft;
     const point = await storeReading(reading, fields, options);
     if (!point) return null;
-    dialogs.toast(t('survey.stored', {name: point.name}));
     if (isCheck(point)) navigation.navigate('CheckResult', {pointId: point.id});
+    else dialogs.toast(t('survey.stored', {name: point.name}));
     return point;
   });
 
   const measuring = useStore(measure.state, (state) => state.measuring);
-  const canMeasure = useInstrumentReady() && canAdd && !busy;
+  const canMeasure = useInstrumentReady() && canAdd && !job.deleted && !busy;
   useFocusEffect(useCallback(() => measure.cancel, [measure]));
 
   return {take, observe, cancel: measure.cancel, measuring, canMeasure};

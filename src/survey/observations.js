@@ -7,6 +7,9 @@ const WORST_FIRST = ['single', 'dgps', 'float', 'fixed', 'ts', 'keyed'];
 /** A point's first observation and those added to it since. */
 export const observationsOf = (point) => [point.observation, ...(point.repeats ?? [])];
 
+/** Whether a pole stood on the spot. A keyed point and a resected station were not shot. */
+export const wasShot = ({source, atStation}) => source !== 'keyed' && !atStation;
+
 /** The pole or target height that an observation was made with; null for a keyed one. */
 export const poleHeightOf = (observation) =>
   observation.poleHeightM ?? observation.targetHeightM ?? null;

@@ -14,6 +14,7 @@ test('a receiver shows its status, loses it with the link, and comes back by its
   await phone.see('Simulated receiver');
   await phone.inspect('instrument-devices');
   await phone.tapRow('Simulated receiver');
+  await phone.confirmReceiver();
   await phone.seeFigures({
     Fix: 'fixed',
     Satellites: '19',
@@ -61,6 +62,7 @@ test('without Bluetooth permission the screen explains it, and Wi-Fi still works
   await phone.inspect('instrument-wifi');
   await phone.fill({Host: '127.0.0.1'});
   await phone.tap('Connect');
+  await phone.confirmReceiver();
   await phone.seeFigures({Fix: 'fixed'});
   await phone.tap('Disconnect');
 
@@ -72,10 +74,11 @@ test('without Bluetooth permission the screen explains it, and Wi-Fi still works
   sim.receiver.set({inRange: true});
   await phone.tapRow('Scan for Bluetooth LE');
   await phone.tapRow('Simulated BLE rover');
+  await phone.confirmReceiver();
   await phone.seeFigures({Fix: 'fixed'});
 });
 
-test('a receiver profile sets the receiver up and takes its antenna offset off', async ({
+test('a new receiver gives no height and no point until its antenna offset is entered', async ({
   phone,
   sim,
 }) => {
@@ -83,7 +86,12 @@ test('a receiver profile sets the receiver up and takes its antenna offset off',
   sim.world.place({lat: 37.5, lon: 127, h: 60});
   await openInstrument(phone);
   await phone.tapRow('Simulated receiver');
-  await phone.tapRow('Receiver profile');
+  await expect(phone.input('Antenna offset')).toHaveValue('');
+  await phone.backTo();
+  await phone.tap('Topo survey');
+  await phone.seeFigures({E: '200000.000', Elevation: '—'});
+  await phone.see(/^Enter this receiver’s antenna offset/);
+  await phone.tap('Measure');
   await phone.fill({'Antenna offset': '134'});
   await phone.tap('Save');
   await phone.see('Enter a value from -1 to 1');
@@ -91,9 +99,15 @@ test('a receiver profile sets the receiver up and takes its antenna offset off',
   await phone.choose('Set-up commands', 'u-blox ZED-F9P');
   await phone.inspect('receiver-profile');
   await phone.tap('Save');
-  await phone.see('Antenna offset 0.134 m · Set-up accepted');
-
-  await phone.backTo();
-  await phone.tap('Topo survey');
   await phone.seeFigures({'Ellipsoidal h': '60.000'});
+
+  await phone.tapRow('fixed');
+  await phone.see('Antenna offset 0.134 m · Set-up accepted');
+  await phone.tapRow('Receiver profile');
+  await phone.tap('Pole tip', 'radio');
+  await phone.tap('Save');
+  await phone.see(/^Reports the pole tip/);
+  await phone.back();
+  await phone.seeFigures({'Ellipsoidal h': '62.134'});
+  await expect(phone.input('Pole (m)')).not.toBeEditable();
 });

@@ -53,6 +53,7 @@ const ReceiverPanel = ({receiver, send}) => {
       )}
       <Facts
         facts={{
+          'Antenna offset': `${receiver.antennaOffsetM} m`,
           'TCP port': receiver.port,
           Connections: receiver.clients,
           'RTCM frames received': receiver.frames,

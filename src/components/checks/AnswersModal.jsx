@@ -1,8 +1,8 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {object} from 'yup';
 import {useServices} from '../../context/ServicesContext.jsx';
-import {useAction} from '../../hooks/useAction.js';
-import {Button, ChipGroup, SheetModal, Text} from '../index.js';
+import {useForm} from '../../hooks/useForm.js';
+import {ChipGroup, Field, FormModal, Text} from '../index.js';
 
 // Items 2, 3, 4 and 9 of Annex 39. The observations answer the other eight.
 const QUESTIONS = ['skyOpen', 'noInterference', 'heightConfirmed', 'reinitialized'];
@@ -10,10 +10,13 @@ const QUESTIONS = ['skyOpen', 'noInterference', 'heightConfirmed', 'reinitialize
 const AnswersModal = ({point, onClose}) => {
   const {t} = useTranslation();
   const {points} = useServices();
-  const [answers, setAnswers] = useState(point.answers ?? {});
-  const [handleSave, busy] = useAction(async () => {
-    await points.edit(point, {answers});
-    onClose();
+  const form = useForm({
+    schema: object(),
+    initialValues: point.answers ?? {},
+    onSubmit: async (answers) => {
+      await points.edit(point, {answers});
+      onClose();
+    },
   });
   const options = [
     {value: true, label: t('control.yes')},
@@ -21,21 +24,18 @@ const AnswersModal = ({point, onClose}) => {
   ];
 
   return (
-    <SheetModal
-      title={t('control.checklist')}
-      onClose={onClose}
-      footer={<Button title={t('common.save')} busy={busy} onPress={handleSave} />}>
+    <FormModal form={form} title={t('control.checklist')} onClose={onClose}>
       <Text tone="muted">{t('control.checklistIntro', {name: point.name})}</Text>
-      {QUESTIONS.map((question) => (
-        <ChipGroup
-          key={question}
-          label={t(`control.questions.${question}`)}
+      {QUESTIONS.map((name) => (
+        <Field
+          key={name}
+          as={ChipGroup}
+          name={name}
+          label={t(`control.questions.${name}`)}
           options={options}
-          value={answers[question]}
-          onChange={(answer) => setAnswers({...answers, [question]: answer})}
         />
       ))}
-    </SheetModal>
+    </FormModal>
   );
 };
 

@@ -1,12 +1,13 @@
 import {useTranslation} from 'react-i18next';
-import {useBrackets} from '../../hooks/checks/useChecks.js';
+import {useReview} from '../../hooks/checks/useChecks.js';
 import {Card, Section} from '../index.js';
 import CheckRow from './CheckRow.jsx';
 
 /** The checks that were made before and after a shot. */
 const CheckTies = ({point}) => {
   const {t} = useTranslation();
-  const bracket = useBrackets().find(({shots}) => shots.some((shot) => shot.point.id === point.id));
+  const {brackets} = useReview();
+  const bracket = brackets.find(({shots}) => shots.some((shot) => shot.point.id === point.id));
   const roles = ['before', 'after'].filter((role) => bracket?.[role]);
   if (roles.length === 0) return null;
   return (

@@ -4,7 +4,7 @@ import {makeStyles} from '../../context/ThemeContext.jsx';
 import {layoutStyles} from '../../css/layoutStyles.js';
 import {RADIUS, SPACE, TOUCH} from '../../css/theme.js';
 import {useFavourites, useJobCodes, useOpenLines} from '../../hooks/codes/useCodes.js';
-import {codeWord} from '../../survey/codes/codeList.js';
+import {BLANK_CODE, codeWord} from '../../survey/codes/codeList.js';
 import {describeCode} from '../../utils/describeCode.js';
 import {Button, Row, Text, Touchable} from '../index.js';
 import MeasureButton from '../survey/MeasureButton.jsx';
@@ -35,16 +35,19 @@ const Key = ({code, entry, current, ...props}) => {
   );
 };
 
-/** The favourite codes, those with a line open, and the current one. One tap measures with it. */
+/**
+ * The favourite codes, those with a line open, and the current one, which keeps any remark typed
+ * after it. One tap measures.
+ */
 const CodeGrid = ({shot, current, disabled, onMeasure, onChoose}) => {
   const {t} = useTranslation();
   const styles = useStyles();
   const {featureOf} = useJobCodes();
   const {favourites} = useFavourites();
   const open = useOpenLines().map(({code}) => code);
-  const codes = [...new Set([...favourites, ...open, current].map(codeWord))].filter((code) =>
-    featureOf(code),
-  );
+  const listed = [...favourites, ...open].filter((code) => featureOf(code));
+  const codes = [...new Set([...listed, current].map(codeWord))].filter(Boolean);
+  const isCurrent = (code) => code === codeWord(current);
 
   if (codes.length === 0) {
     return <Button large variant="tinted" icon="star" title={t('codes.star')} onPress={onChoose} />;
@@ -56,10 +59,10 @@ const CodeGrid = ({shot, current, disabled, onMeasure, onChoose}) => {
         <Key
           key={code}
           code={code}
-          entry={featureOf(code)}
-          current={code === codeWord(current)}
+          entry={featureOf(code) ?? BLANK_CODE}
+          current={isCurrent(code)}
           disabled={disabled || !shot.canMeasure}
-          onPress={() => onMeasure(code)}
+          onPress={() => onMeasure(isCurrent(code) ? current : code)}
         />
       ))}
       {shot.measuring ? (

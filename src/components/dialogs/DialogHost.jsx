@@ -13,7 +13,7 @@ import DialogModal from './DialogModal.jsx';
 import Toast from './Toast.jsx';
 
 const Question = ({question}) => {
-  const {choices, answer, input, icon = 'help-circle', ...dialog} = question;
+  const {choices, answer, input, dismissible = true, icon = 'help-circle', ...dialog} = question;
   const [text, setText] = useState(input?.initialText);
   const buttons = choices.map(({value, submits, label, variant}) => (
     <Button
@@ -25,7 +25,7 @@ const Question = ({question}) => {
     />
   ));
   return (
-    <DialogModal icon={icon} onDismiss={() => answer(null)} {...dialog}>
+    <DialogModal icon={icon} onDismiss={() => dismissible && answer(null)} {...dialog}>
       {input ? (
         <Input
           label={input.label}

@@ -10,20 +10,21 @@ const FACTS = {
     vPrec: formatMetres(vPrecM),
     epochs,
     poleHeight: observation.atTip ? t('point.atTip') : formatMetres(observation.poleHeightM),
-    antennaOffset: formatMetres(observation.antennaOffsetM),
+    ...(!observation.atTip && {antennaOffset: formatMetres(observation.antennaOffsetM)}),
     satellites: observation.satellites,
     pdop: formatFixed(observation.pdop, 1),
     correctionAge: formatFixed(observation.correctionAgeS, 1),
     mountpoint: observation.mountpoint,
     receiver: observation.receiver,
   }),
-  ts: (t, {observation}) => ({
-    hz: formatDms(observation.hzDeg),
-    zenith: formatDms(observation.zenithDeg),
-    slope: formatMetres(observation.slopeM),
-    targetHeight: formatMetres(observation.targetHeightM),
-    prism: formatMillimetres(observation.prismConstantM),
-  }),
+  ts: (t, {observation}) =>
+    !observation.atStation && {
+      hz: formatDms(observation.hzDeg),
+      zenith: formatDms(observation.zenithDeg),
+      slope: formatMetres(observation.slopeM),
+      targetHeight: formatMetres(observation.targetHeightM),
+      prism: formatMillimetres(observation.prismConstantM),
+    },
   keyed: (t, {observation: {n, crsId}}) =>
     n == null ? {} : {givenIn: crsId ? crsLabel(t, crsId) : t('point.siteCoordinates')},
 };

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {useReceiver} from '../../hooks/instruments/useInstruments.js';
 import {useJob} from '../../hooks/useJob.js';
 import {useActiveInstrument} from '../../hooks/useLivePosition.js';
 import {useJobMemory} from '../../hooks/usePreference.js';
@@ -12,10 +13,17 @@ const PoleHeightInput = ({compact = true}) => {
   const active = useActiveInstrument();
   const {key, ...range} = HEIGHTS[active];
   const [text, setText] = useJobMemory(key, formatMetres(useJob().job.antennaHeightM));
+  const {profile} = useReceiver();
+  const label = t(`survey.${compact ? 'shortHeight' : 'height'}.${active}`);
+
+  // A height typed here would change nothing.
+  if (active === 'gnss' && profile?.atTip) {
+    return <Input readOnly compact={compact} label={label} value={t('survey.heightInReceiver')} />;
+  }
   return (
     <Input
       compact={compact}
-      label={t(`survey.${compact ? 'shortHeight' : 'height'}.${active}`)}
+      label={label}
       keyboardType="numeric"
       selectTextOnFocus
       maxLength={8}

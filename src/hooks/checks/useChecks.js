@@ -1,8 +1,7 @@
-import {useMemo} from 'react';
+import {keepPreviousData, useQuery} from '@tanstack/react-query';
 import {useStore} from 'zustand';
 import {useServices} from '../../context/ServicesContext.jsx';
-import {bracketShots} from '../../survey/checks/brackets.js';
-import {useJob, useJobPoint, useJobPoints} from '../useJob.js';
+import {useJob, useJobPoint} from '../useJob.js';
 
 /** The open job's check shots, newest first. */
 export const useChecks = () => useStore(useServices().checks.state, ({checks}) => checks);
@@ -15,9 +14,19 @@ export const useCheckResult = (point) => {
   return point && checks.evaluate(point);
 };
 
-/** The open job's shots, grouped by the checks around them. */
-export const useBrackets = () => {
-  const {points, loaded} = useJobPoints();
-  const any = useChecks().length > 0;
-  return useMemo(() => (loaded && any ? bracketShots(points) : []), [points, loaded, any]);
+/** `{brackets, findingsOf}` of the open job. What the checks say of a shot arrives a moment later. */
+export const useReview = () => {
+  const {checks, session} = useServices();
+  const version = useStore(session.state, (state) => state.loaded && state.version);
+  const {data} = useQuery({
+    queryKey: ['review', version],
+    queryFn: ({signal}) => checks.review({signal}),
+    enabled: Boolean(version),
+    placeholderData: keepPreviousData,
+    structuralSharing: false,
+    staleTime: Infinity,
+    gcTime: 0,
+    throwOnError: true,
+  });
+  return data ?? checks.untiedReview();
 };

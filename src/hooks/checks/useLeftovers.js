@@ -14,7 +14,10 @@ export const useLeftovers = () => {
   const unsent = useSyncState((state) => state.unsent);
   const {data} = useQuery({
     queryKey: ['leftovers', version],
-    queryFn: async () => ({...(await checks.leftovers()), ...(await stakeout.openWork())}),
+    queryFn: async ({signal}) => ({
+      ...(await checks.leftovers({signal})),
+      ...(await stakeout.openWork()),
+    }),
     enabled: useIsFocused(),
     placeholderData: keepPreviousData,
     structuralSharing: false,

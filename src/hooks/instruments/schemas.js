@@ -1,4 +1,4 @@
-import {boolean, number, object, string} from 'yup';
+import {boolean, mixed, number, object, string} from 'yup';
 import {HOST_PATTERN} from '../../instruments/ntrip/request.js';
 import {message, optionalText, requiredText, typedNumber} from '../../utils/validation.js';
 
@@ -25,7 +25,9 @@ export const casterSchema = object({
 
 export const receiverProfileSchema = object({
   name: requiredText(64),
-  antennaOffsetM: typedNumber({min: -1, max: 1}),
+  antennaOffsetM: mixed().when('atTip', ([atTip]) =>
+    atTip ? mixed().strip() : typedNumber({min: -1, max: 1}),
+  ),
   elevationMaskDeg: typedNumber({min: 0, max: 60, whole: true}),
   customCommands: optionalText(2000).matches(/^[ -~\r\n]*$/, {
     message: message('receiver.asciiOnly'),

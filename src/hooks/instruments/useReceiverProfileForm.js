@@ -1,6 +1,5 @@
 import {useServices} from '../../context/ServicesContext.jsx';
 import {COMMAND_SETS} from '../../instruments/gnss/commandSets.js';
-import {formatMetres} from '../../utils/format.js';
 import {useForm} from '../useForm.js';
 import {receiverProfileSchema} from './schemas.js';
 
@@ -11,7 +10,7 @@ export const useReceiverProfileForm = (profile, onSaved) => {
     schema: receiverProfileSchema,
     initialValues: {
       ...profile,
-      antennaOffsetM: Number(profile.antennaOffsetM) ? profile.antennaOffsetM : formatMetres(0),
+      antennaOffsetM: profile.antennaOffsetM ?? '',
       elevationMaskDeg: String(profile.elevationMaskDeg),
     },
     onSubmit: async (values) => {

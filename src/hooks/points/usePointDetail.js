@@ -1,23 +1,24 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {useStore} from 'zustand';
 import {useDialogs} from '../../context/DialogContext.jsx';
 import {useServices} from '../../context/ServicesContext.jsx';
 import {useAccess} from '../useAccess.js';
 import {useAction} from '../useAction.js';
-import {useJob, useJobPoint, useJobPoints} from '../useJob.js';
+import {useJob, useJobPoint} from '../useJob.js';
 import {useMemberName} from '../useMembers.js';
 import {usePointFindings} from './usePointFindings.js';
 
 export const usePointDetail = (pointId) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {points} = useServices();
+  const {points, session} = useServices();
   const {confirm, toast, showError} = useDialogs();
   const {projectId} = useJob().job;
   const {canEdit} = useAccess(projectId);
   const nameOf = useMemberName(projectId);
   const point = useJobPoint(pointId);
-  const {loaded} = useJobPoints();
+  const loaded = useStore(session.state, (state) => state.loaded);
   const findingsOf = usePointFindings();
 
   const [remove] = useAction(async () => {

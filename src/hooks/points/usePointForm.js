@@ -2,8 +2,9 @@ import {useState} from 'react';
 import {object} from 'yup';
 import {useServices} from '../../context/ServicesContext.jsx';
 import {codeWord} from '../../survey/codes/codeList.js';
+import {rodHeightOf, withCorrectedHeight} from '../../survey/frame/heights.js';
 import {HEIGHTS} from '../../survey/heights.js';
-import {isCheck, poleHeightOf} from '../../survey/observations.js';
+import {isCheck} from '../../survey/observations.js';
 import {MAX_NOTE} from '../../survey/records/points.js';
 import {COORDINATE_INPUTS, NAME_INPUTS} from '../../utils/pointInputs.js';
 import {message, optionalText, typedNumber} from '../../utils/validation.js';
@@ -17,16 +18,19 @@ const WORDS = {...NAME_INPUTS, note: optionalText(MAX_NOTE)};
 const inputsOf = (point) => {
   const {name, code, note, observation, n, e, elev} = point;
   const words = {name, code, note: note ?? '', line: point.line ?? {}};
-  const height = !observation.atTip && HEIGHTS[observation.source];
-  if (height) {
+  const heightM = rodHeightOf(observation);
+  if (heightM != null) {
     return {
-      schema: object({...WORDS, heightM: typedNumber(height)}),
-      initialValues: {...words, heightM: poleHeightOf(observation)},
+      schema: object({...WORDS, heightM: typedNumber(HEIGHTS[observation.source])}),
+      initialValues: {...words, heightM},
     };
   }
   return observation.n == null
     ? {schema: object(WORDS), initialValues: words}
-    : {schema: object({...WORDS, ...COORDINATE_INPUTS}), initialValues: {...words, n, e, elev}};
+    : {
+        schema: object({...WORDS, ...COORDINATE_INPUTS}),
+        initialValues: {...words, n, e, elev: elev ?? ''},
+      };
 };
 
 /** The form that edits a point. Only the fields that the user changed are written. */
@@ -35,7 +39,8 @@ export const usePointForm = (point, onSaved) => {
   const [{schema, initialValues}] = useState(() => inputsOf(point));
 
   const onSubmit = async (values, {setFieldError}) => {
-    const changed = (field) => values[field] !== initialValues[field];
+    const before = schema.cast(initialValues, {assert: false});
+    const changed = (field) => values[field] !== before[field];
     if (changed('name') && !isCheck(point) && (await points.named(point.jobId, values.name))) {
       setFieldError('name', message('point.nameTaken'));
       return;
@@ -49,13 +54,9 @@ export const usePointForm = (point, onSaved) => {
     if (point.line && codeWord(values.code) !== codeWord(point.code)) {
       patch.line = patch.line ? {...patch.line, run: null} : null;
     }
-    if (changed('heightM')) {
-      const {key} = HEIGHTS[point.observation.source];
-      patch.observation = {...point.observation, [key]: values.heightM};
-    }
-    if (Object.keys(COORDINATE_INPUTS).some(changed)) {
-      patch.observation = points.keyedReading(values).observation;
-    }
+    if (changed('heightM')) Object.assign(patch, withCorrectedHeight(point, values));
+    if (changed('n') || changed('e')) patch.observation = points.keyedReading(values).observation;
+    else if (changed('elev')) patch.observation = {...point.observation, elev: values.elev};
     if (Object.keys(patch).length > 0) await points.edit(point, patch);
     onSaved();
   };

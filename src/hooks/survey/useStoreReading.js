@@ -3,7 +3,7 @@ import {useDialogs} from '../../context/DialogContext.jsx';
 import {useServices} from '../../context/ServicesContext.jsx';
 import {differencesFrom} from '../../survey/checks/checkShot.js';
 import {checkAgainst} from '../../survey/checks/evaluateCheck.js';
-import {canRepeat, canReplace, isCheck} from '../../survey/observations.js';
+import {canRepeat, canReplace, isCheck, observationsOf} from '../../survey/observations.js';
 import {MAX_NAME} from '../../survey/records/points.js';
 import {describeError} from '../../utils/describeError.js';
 import {formatMetres} from '../../utils/format.js';
@@ -38,14 +38,17 @@ export const useStoreReading = () => {
     };
     const variants = {rename: 'primary', overwrite: 'danger', cancel: 'secondary'};
     const {distance, dH} = placed ? differencesFrom(existing, fresh) : {};
+    const sessions = observationsOf(existing).length;
     const sentences = [
       distance && t('duplicate.apart', {distance: formatMetres(distance)}),
       dH && t('duplicate.heightApart', {dH: formatMetres(dH.abs())}),
+      offered.overwrite && sessions > 1 && t('duplicate.sessions', {sessions}),
       !canEdit(existing) && t('duplicate.teammate'),
     ];
     return dialogs.choose({
       icon: 'copy',
       tone: 'warning',
+      dismissible: false,
       title: t('duplicate.title', {name: existing.name}),
       message: sentences.filter(Boolean).join(' '),
       choices: Object.keys(offered)
@@ -75,7 +78,7 @@ export const useStoreReading = () => {
     const fresh = points.prepare({...reading, ...draft});
     const meant =
       (repeat && canRepeat(existing, fresh) && 'repeat') ||
-      (replace && canReplace(existing, fresh) && 'overwrite');
+      (replace && !existing.repeats && canReplace(existing, fresh) && 'overwrite');
     const choice =
       (canChange(existing, fresh) && meant) ||
       (await askAboutDuplicate(existing, fresh, !also && !replace && !draft.section));
@@ -104,6 +107,7 @@ export const useStoreReading = () => {
       const again = await dialogs.confirm({
         icon: 'alert-circle',
         tone: 'warning',
+        dismissible: false,
         title: t('survey.notStored'),
         message: describeError(t, error),
         confirmLabel: t('common.retry'),

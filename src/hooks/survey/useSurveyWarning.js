@@ -5,7 +5,7 @@ import {useServices} from '../../context/ServicesContext.jsx';
 import {hasOldCorrections, MAX_CORRECTION_AGE_S} from '../../instruments/gnss/warnings.js';
 import {hasPosition} from '../../instruments/nmea/epoch.js';
 import {describeRule} from '../../utils/describeRule.js';
-import {useEpoch, useLinkState} from '../instruments/useInstruments.js';
+import {useEpoch, useLinkState, useReceiver} from '../instruments/useInstruments.js';
 import {useAccess} from '../useAccess.js';
 import {useJob} from '../useJob.js';
 import {useActiveInstrument} from '../useLivePosition.js';
@@ -29,7 +29,9 @@ export const useSurveyWarning = () => {
   const {t} = useTranslation();
   const {live} = useServices();
   const checking = useRoute().name === 'CheckShot';
-  const {canAdd} = useAccess(useJob().job.projectId);
+  const {job} = useJob();
+  const {canAdd} = useAccess(job.projectId);
+  const {confirmed} = useReceiver();
   const active = useActiveInstrument();
   const {status} = useLinkState(active);
   const streamTrouble = useEpoch(troubleWith);
@@ -38,6 +40,7 @@ export const useSurveyWarning = () => {
   const unmet = useStore(live.state, (state) => state.unmet[0] && describeRule(t, state.unmet[0]));
 
   if (!canAdd) return {tone: 'danger', message: t('job.readOnly')};
+  if (job.deleted) return {tone: 'danger', message: t('job.deleted')};
   if (status === 'reconnecting') return {tone: 'danger', message: t('survey.trouble.reconnecting')};
   if (active === 'ts') return null;
   if (trouble) {
@@ -47,6 +50,10 @@ export const useSurveyWarning = () => {
       label: t(trouble === 'idle' ? 'survey.connect' : 'survey.open'),
       route: trouble === 'oldCorrections' ? 'Corrections' : 'Instrument',
     };
+  }
+  if (!confirmed) {
+    const message = t('receiver.unconfirmed');
+    return {tone: 'warning', message, label: t('survey.open'), route: 'ReceiverProfile'};
   }
   if (unmet) return {tone: 'warning', message: unmet};
   if (!due || checking) return null;

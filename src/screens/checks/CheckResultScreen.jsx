@@ -12,8 +12,9 @@ import {
   Toolbar,
 } from '../../components/index.js';
 import PointRow from '../../components/points/PointRow.jsx';
-import {useBrackets, useCheckResult} from '../../hooks/checks/useChecks.js';
-import {useJob, useJobPoint} from '../../hooks/useJob.js';
+import {useCheckResult, useReview} from '../../hooks/checks/useChecks.js';
+import {usePointDetail} from '../../hooks/points/usePointDetail.js';
+import {useJob} from '../../hooks/useJob.js';
 import {pointsBeside} from '../../survey/checks/brackets.js';
 import {rulesOf} from '../../survey/rules/profiles.js';
 import {formatMetres} from '../../utils/format.js';
@@ -30,7 +31,7 @@ const Against = ({label, value, limit, passed}) => {
   );
 };
 
-const Verdict = ({result, toRepeat}) => {
+const Verdict = ({result, toRepeat, onDelete}) => {
   const {t} = useTranslation();
   const {repeatHM, repeatVM} = rulesOf(useJob().job).limits;
   const {passed, cause, distance, dH, planPassed, heightPassed} = result;
@@ -51,6 +52,9 @@ const Verdict = ({result, toRepeat}) => {
           <Against label={t('checks.height')} value={dH} limit={repeatVM} passed={heightPassed} />
         )}
       </Card>
+      {onDelete && !passed ? (
+        <Button variant="ghost" title={t('checks.wrongMark')} onPress={onDelete} />
+      ) : null}
       {toRepeat > 0 ? (
         <Text role="heading" aria-level={2} variant="strong">
           {t('checks.toRepeat', {count: toRepeat})}
@@ -62,9 +66,9 @@ const Verdict = ({result, toRepeat}) => {
 
 const CheckResultScreen = ({navigation, route}) => {
   const {t} = useTranslation();
-  const point = useJobPoint(route.params.pointId);
+  const {point, editable, remove} = usePointDetail(route.params.pointId);
   const result = useCheckResult(point);
-  const brackets = useBrackets();
+  const {brackets} = useReview();
   const toRepeat = result && !result.passed ? pointsBeside(brackets, point) : [];
   const openPoint = ({id}) => navigation.push('Point', {pointId: id});
 
@@ -90,7 +94,9 @@ const CheckResultScreen = ({navigation, route}) => {
       {result ? (
         <List
           items={toRepeat}
-          header={<Verdict result={result} toRepeat={toRepeat.length} />}
+          header={
+            <Verdict result={result} toRepeat={toRepeat.length} onDelete={editable && remove} />
+          }
           renderRow={(shot) => <PointRow point={shot} onPress={() => openPoint(shot)} />}
         />
       ) : (

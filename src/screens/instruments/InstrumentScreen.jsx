@@ -11,9 +11,9 @@ import {useLinkState} from '../../hooks/instruments/useInstruments.js';
 
 const KIND_ICONS = {gnss: 'navigate', ts: 'telescope'};
 
-const InstrumentScreen = () => {
+const InstrumentScreen = ({navigation}) => {
   const {t} = useTranslation();
-  const {instruments} = useServices();
+  const {instruments, receiver} = useServices();
   const {showError} = useDialogs();
   const kind = useStore(instruments.state, ({active}) => active);
   const {status, device} = useLinkState(kind);
@@ -25,6 +25,12 @@ const InstrumentScreen = () => {
     icon,
     label: t(`link.kind.${value}`),
   }));
+
+  const handleChoose = async (chosen) => {
+    await link.connect(chosen);
+    const isNew = kind === 'gnss' && !receiver.state.getState().confirmed;
+    if (isNew && navigation.isFocused()) navigation.navigate('ReceiverProfile');
+  };
 
   const footer = device && (
     <Button
@@ -49,7 +55,7 @@ const InstrumentScreen = () => {
         <DeviceChooser
           kind={kind}
           takenId={other.device?.id}
-          onChoose={(chosen) => link.connect(chosen).catch(showError)}
+          onChoose={(chosen) => handleChoose(chosen).catch(showError)}
         />
       )}
       {kind === 'gnss' && device && status !== 'connecting' ? (

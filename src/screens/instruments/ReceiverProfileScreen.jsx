@@ -69,7 +69,7 @@ const ReceiverProfileScreen = ({navigation}) => {
         hint={t(atTip ? 'receiver.tipHint' : 'receiver.antennaHint')}
         options={places}
       />
-      {atTip && !form.errors.antennaOffsetM ? null : (
+      {atTip ? null : (
         <NumberField
           name="antennaOffsetM"
           label={t('receiver.offset')}

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Card, ListRow, Row, Screen, Section} from '../../components/index.js';
+import {Banner, Card, ListRow, Row, Screen, Section} from '../../components/index.js';
 import JobSummary from '../../components/job/JobSummary.jsx';
 import TaskTile from '../../components/job/TaskTile.jsx';
 import ConnectionBanner from '../../components/sync/ConnectionBanner.jsx';
@@ -21,6 +21,7 @@ const JobScreen = ({navigation}) => {
       subtitle={project?.name}
       actions={[{icon: 'settings-outline', label: t('job.settings'), onPress: go('JobEditor')}]}>
       <ConnectionBanner />
+      {job.deleted ? <Banner tone="danger" message={t('job.deleted')} /> : null}
       <JobSummary job={job} />
       <Row wrap>
         {TASKS.map(({key, route, ...look}) => (

@@ -21,11 +21,12 @@ const MeasureAgainScreen = ({navigation, route}) => {
   }, [point, deriver]);
 
   const keptFields = (position, {observation}) => {
-    const {name, kind, shift, section = null, station = null, offset = null} = point;
+    const {name, code, kind, shift, section = null, station = null, offset = null} = point;
     const turnRad =
       deriver.referenceAzimuth(point.observation) - deriver.referenceAzimuth(observation);
     return {
       name,
+      code,
       kind,
       section,
       station,

@@ -9,7 +9,7 @@ import PositionCard from '../../components/points/PositionCard.jsx';
 import SetupCard from '../../components/points/SetupCard.jsx';
 import PointOnDesign from '../../components/stakeout/PointOnDesign.jsx';
 import {usePointDetail} from '../../hooks/points/usePointDetail.js';
-import {isCheck} from '../../survey/observations.js';
+import {isCheck, wasShot} from '../../survey/observations.js';
 import {describeRule} from '../../utils/describeRule.js';
 
 const PointScreen = ({navigation, route}) => {
@@ -61,7 +61,7 @@ const PointScreen = ({navigation, route}) => {
       ) : null}
       <PositionCard point={point} />
       <PointOnDesign point={point} />
-      {editable && point.solution !== 'keyed' && !isCheck(point) ? (
+      {editable && wasShot(point.observation) && !isCheck(point) ? (
         <Button
           variant="tinted"
           icon="locate"

@@ -11,6 +11,7 @@ export const createLineworkService = ({uid, store, session, points, codes}) => {
   const announced = new Set();
   let linework = createLinework(codes.state.getState().codes);
   let waiting = new Map();
+  let joined = false;
   let settled = Promise.resolve();
 
   const announce = (change) => {
@@ -22,11 +23,13 @@ export const createLineworkService = ({uid, store, session, points, codes}) => {
 
   // Points load newest first, so lines are joined once all are there and not again for each page.
   const catchUp = async () => {
-    if (waiting.size === 0 || !session.state.getState().loaded) return;
+    if ((joined && waiting.size === 0) || !session.state.getState().loaded) return;
     const [target, batch] = [linework, waiting];
     waiting = new Map();
     const change = await runInSlices(target.update(batch));
-    if (target === linework && change.added.length + change.removed.length > 0) announce(change);
+    if (target !== linework) return;
+    joined = true;
+    if (change.added.length + change.removed.length > 0) announce(change);
   };
 
   const schedule = () => (settled = settled.then(catchUp));
@@ -34,6 +37,7 @@ export const createLineworkService = ({uid, store, session, points, codes}) => {
   const startOver = () => {
     linework = createLinework(codes.state.getState().codes);
     waiting = new Map(session.points);
+    joined = false;
     announced.clear();
     announce({reset: true, added: [], removed: []});
     schedule();
@@ -52,8 +56,8 @@ export const createLineworkService = ({uid, store, session, points, codes}) => {
   /** The `line` of this user's next shot with a code; null for a code that draws none. */
   const marksFor = (code, {start = false, arc = false} = {}) => {
     if (!drawsLines(codes.state.getState().featureOf(code))) return null;
-    // Until the job has loaded nothing is known of the open line, and a shot with no run joins it.
-    if (!start && !session.state.getState().loaded) return {arc};
+    // Until the lines are joined nothing is known of the open one, and a shot with no run joins it.
+    if (!start && !joined) return {arc};
     const open = start ? null : linework.openLine(uid, code);
     const run = open?.points.find(({line}) => line?.run)?.line.run;
     return {start: !open, arc, run: run ?? store.newId().slice(-12)};

@@ -8,7 +8,7 @@ const LAST_REPLY_MS = 1000;
 const MAX_REPLY_CHARACTERS = 200_000;
 
 const DEFAULT_PROFILE = {
-  antennaOffsetM: '0',
+  antennaOffsetM: null,
   atTip: false,
   commandSet: 'none',
   port: null,
@@ -19,8 +19,9 @@ const DEFAULT_PROFILE = {
 
 /**
  * The profile of the receiver in use. Each device has its own, so that changing receivers never
- * carries an antenna offset over. Its set-up commands are sent at every connection, and `setup`
- * is how that went: null, `sending`, `accepted`, `refused` or, with no reply, `sent`.
+ * carries an antenna offset over, and no height is known until it is `confirmed`. Its set-up
+ * commands are sent at every connection, and `setup` is how that went: null, `sending`, `accepted`,
+ * `refused` or, with no reply, `sent`.
  */
 export const createReceiverService = ({instruments: {gnss: link}, prefs}) => {
   const savedProfiles = () => prefs.get('receiverProfiles') ?? [];

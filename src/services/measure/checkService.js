@@ -4,9 +4,9 @@ import {dueCheck} from '../../survey/checks/dueCheck.js';
 import {evaluateCheck} from '../../survey/checks/evaluateCheck.js';
 import {leftoverPoints} from '../../survey/checks/leftovers.js';
 import {isCheck} from '../../survey/observations.js';
-import {createRuleCheck} from '../../survey/rules/pointFindings.js';
+import {reviewPoints} from '../../survey/rules/pointFindings.js';
 import {rulesOf} from '../../survey/rules/profiles.js';
-import {runInSlices} from '../../survey/slices.js';
+import {runInSlices, runToEnd} from '../../survey/slices.js';
 
 /** The open job's check shots, kept apart so that asking about them never walks its points. */
 export const createCheckService = ({uid, session, corrections}) => {
@@ -35,14 +35,17 @@ export const createCheckService = ({uid, session, corrections}) => {
 
   const getPoint = (id) => session.points.get(id);
 
-  const ruleCheck = ({job, frame, deriver}, points) =>
-    createRuleCheck({job, frame, deriver, points, getPoint});
+  const reviewOf = (points) => reviewPoints({...session.state.getState(), points, getPoint});
 
-  const leftovers = async () => {
+  const review = async (options) => {
     await session.whenLoaded();
-    const points = session.list();
-    const findingsOf = ruleCheck(session.state.getState(), points);
-    return runInSlices(leftoverPoints({points, findingsOf, uid, now: Date.now()}));
+    return runInSlices(reviewOf(session.list()), options);
+  };
+
+  const leftovers = async (options) => {
+    const reviewed = await review(options);
+    const work = leftoverPoints({...reviewed, points: session.list(), uid, now: Date.now()});
+    return runInSlices(work, options);
   };
 
   const evaluate = (point) => {
@@ -74,5 +77,14 @@ export const createCheckService = ({uid, session, corrections}) => {
     return reason && {reason, occasion};
   };
 
-  return {state, evaluate, due, ruleCheck, leftovers, dispose: session.subscribe(handleChange)};
+  return {
+    state,
+    evaluate,
+    due,
+    review,
+    leftovers,
+    /** A review that is ready at once, as it leaves out the ties between shots and checks. */
+    untiedReview: () => runToEnd(reviewOf([])),
+    dispose: session.subscribe(handleChange),
+  };
 };

@@ -7,12 +7,18 @@ import {unmetRules} from '../../survey/rules/unmetRules.js';
 const NOWHERE = {position: null, unmet: []};
 
 /** Where the pole tip is now, in the open job's frame, and the rules that a shot would break. */
-export const createLiveService = ({session, instruments, gnss, totalStation}) => {
+export const createLiveService = ({session, instruments, receiver, gnss, totalStation}) => {
   const state = createStore(() => NOWHERE);
 
+  /** Null while a height cannot be had: what was typed is not one, or the receiver is new. */
   const poleHeight = () => {
     const {job, memory} = session.state.getState();
     const {active} = instruments.state.getState();
+    if (active === 'gnss') {
+      const {confirmed, profile} = receiver.state.getState();
+      if (!confirmed) return null;
+      if (profile.atTip) return '0';
+    }
     return parseHeight(memory.get(HEIGHTS[active].key) ?? job.antennaHeightM, active);
   };
 
@@ -57,7 +63,7 @@ export const createLiveService = ({session, instruments, gnss, totalStation}) =>
 
   const unsubscribers = [
     session.state.subscribe(handleSession),
-    ...[instruments, gnss, totalStation].map((source) => source.state.subscribe(update)),
+    ...[instruments, receiver, gnss, totalStation].map((source) => source.state.subscribe(update)),
     () => forgetMemory?.(),
   ];
 

@@ -1,11 +1,12 @@
 import {createStore} from 'zustand/vanilla';
+import {DEFAULT_EPOCHS} from '../../config/constants.js';
+import {codeWord} from '../../survey/codes/codeList.js';
 import {HEIGHTS} from '../../survey/heights.js';
 import {withObservation} from '../../survey/observations.js';
 import {Problem} from '../../survey/problem.js';
 import {MAX_RAW_CHARACTERS} from '../../survey/records/points.js';
 import {rulesOf} from '../../survey/rules/profiles.js';
 import {secondsFor} from '../../survey/rules/unmetRules.js';
-import {DEFAULT_EPOCHS} from '../../config/constants.js';
 
 // What an overwritten point must not keep from its earlier self.
 const BLANK = Object.fromEntries(
@@ -26,7 +27,7 @@ const rawChanges = ({id, jobId}, raw) => {
 
 /** Takes readings with whichever instrument is active, and stores them as points. */
 export const createMeasureService = (services) => {
-  const {store, prefs, session, points, live, instruments, gnss, totalStation} = services;
+  const {store, clock, prefs, session, points, live, instruments, gnss, totalStation} = services;
   const state = createStore(() => ({measuring: false, progress: 0}));
   let controller = null;
 
@@ -72,11 +73,19 @@ export const createMeasureService = (services) => {
     return commit(change, {...existing, ...change.patch}, raw, also);
   };
 
+  /** With its code, a point keeps its place in its line. With another, it is that code's latest shot. */
+  const overwrite = (existing, {raw, ...reading}, {line, ...draft}, also) => {
+    const recoded = codeWord(draft.code ?? existing.code) !== codeWord(existing.code);
+    const marks = recoded && {line: line ? {...line, at: clock.now()} : null};
+    return revise(existing, {...BLANK, kind: 'topo', ...reading, ...draft, ...marks}, raw, also);
+  };
+
   const cancel = () => controller?.abort();
 
   return {
     state,
     observe,
+    overwrite,
     cancel,
     dispose: cancel,
 
@@ -84,9 +93,6 @@ export const createMeasureService = (services) => {
       const point = points.prepare({...reading, ...draft});
       return commit({collection: 'points', create: point}, point, raw, also);
     },
-
-    overwrite: (existing, {raw, ...reading}, draft, also) =>
-      revise(existing, {...BLANK, kind: 'topo', ...reading, ...draft}, raw, also),
 
     addObservation: (existing, {observation, raw}, fields) => {
       const {useMean} = rulesOf(session.state.getState().job);

@@ -80,9 +80,9 @@ export const createDerivedPoints = ({derive, onChange, onPause}) => {
       listed = [];
     },
 
-    /** Newest first. The same array until something changes. */
-    list: () => {
-      if (unlisted.size === 0) return listed;
+    /** Newest first. The same array until something changes or, while `loading`, until it doubles. */
+    list: ({loading}) => {
+      if (unlisted.size === 0 || (loading && unlisted.size < listed.length)) return listed;
       const fresh = Array.from(unlisted, (id) => points.get(id)).filter(Boolean);
       const kept = listed.filter(({id}) => !unlisted.has(id));
       listed = merge(fresh.sort(newestFirst), kept);

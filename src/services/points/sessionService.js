@@ -19,9 +19,11 @@ export const createSessionService = ({store, frames, projects, prefs, storage}) 
   let unsubscribers = [];
   let consulted = new Set();
 
+  const advance = (fields) => state.setState(({version}) => ({...fields, version: version + 1}));
+
   const publish = (change) => {
     changes.emit({changed: [], removed: [], reset: false, ...change});
-    state.setState(({version}) => ({version: version + 1}));
+    advance();
   };
 
   const updateLoaded = () => {
@@ -74,12 +76,13 @@ export const createSessionService = ({store, frames, projects, prefs, storage}) 
 
   let latestResolve = 0;
   const followJob = async () => {
-    const current = state.getState();
-    const job = views.jobs.records.get(current.job.id) ?? current.job;
+    const {id, projectId} = state.getState().job;
     const turn = ++latestResolve;
+    const job = await store.get('jobs', id);
     const frame = await frames.resolve(job);
     if (turn !== latestResolve) return;
-    if (frame.tag === state.getState().frame.tag) state.setState({job});
+    if (job.projectId !== projectId) await open(id);
+    else if (frame.tag === state.getState().frame.tag) advance({job});
     else deriveAll({job, frame});
   };
 
@@ -99,8 +102,8 @@ export const createSessionService = ({store, frames, projects, prefs, storage}) 
   const open = async (jobId) => {
     const job = await store.get('jobs', jobId);
     if (!job || job.deleted) throw new Problem('job.gone');
-    const current = state.getState().job;
-    if (current?.id === jobId && current.projectId === job.projectId) return;
+    const {job: current, error} = state.getState();
+    if (current?.id === jobId && current.projectId === job.projectId && !error) return;
 
     const [frame, memory] = await Promise.all([
       frames.resolve(job),
@@ -113,7 +116,7 @@ export const createSessionService = ({store, frames, projects, prefs, storage}) 
     release();
     views = {setups, points: store.view('points', jobId), jobs: store.view('jobs', job.projectId)};
     derived.clear();
-    state.setState({job, frame, memory, loaded: false});
+    state.setState({job, frame, memory, loaded: false, error: null});
     forgetPoints();
     deriveAll();
     unsubscribers = [
@@ -127,16 +130,18 @@ export const createSessionService = ({store, frames, projects, prefs, storage}) 
   };
 
   const whenLoaded = () =>
-    new Promise((resolve) => {
-      const settle = ({loaded}) => {
-        if (!loaded) return;
+    new Promise((resolve, reject) => {
+      const settle = ({loaded, error}) => {
+        if (!loaded && !error) return;
         unsubscribe();
-        resolve();
+        if (error) reject(error);
+        else resolve();
       };
       const unsubscribe = state.subscribe(settle);
       settle(state.getState());
     });
 
-  const {points, list} = derived;
+  const {points} = derived;
+  const list = () => derived.list({loading: !state.getState().loaded});
   return {state, points, list, subscribe: changes.subscribe, open, whenLoaded, dispose: close};
 };

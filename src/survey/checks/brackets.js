@@ -1,6 +1,7 @@
-import {isCheck, observationsOf} from '../observations.js';
+import {isCheck, observationsOf, wasShot} from '../observations.js';
 import {breach} from '../rules/profiles.js';
-import {exceedsPrecision, unmetRules} from '../rules/unmetRules.js';
+import {exceedsPrecision} from '../rules/unmetRules.js';
+import {mapping} from '../slices.js';
 
 /** A pause this long ends a day's work: no check vouches for a shot across it. */
 export const NEW_DAY_MS = 6 * 3600 * 1000;
@@ -10,46 +11,57 @@ export const visitsOf = (point) =>
   point.importId
     ? []
     : observationsOf(point)
-        .filter(({source}) => source !== 'keyed')
+        .filter(wasShot)
         .map((observation) => ({point, observation, at: observation.endedAt ?? point.createdAt}));
 
-/** The visits of one person with one kind of instrument on one day, each list in time order. */
-const workingDays = (points) => {
+const entryOf = (map, key, create) => map.get(key) ?? map.set(key, create()).get(key);
+
+/**
+ * The visits of each person with each kind of instrument, in time order. They are sorted a few
+ * hours at a time, so that no step waits on the size of the job.
+ */
+function* visitsByCrew(points) {
   const crews = new Map();
-  for (const visit of points.flatMap(visitsOf)) {
+  const file = (visit) => {
     const crew = `${visit.point.createdBy} ${visit.observation.source}`;
-    if (!crews.has(crew)) crews.set(crew, []);
-    crews.get(crew).push(visit);
+    const spells = entryOf(crews, crew, () => new Map());
+    entryOf(spells, Math.floor(visit.at / NEW_DAY_MS), () => []).push(visit);
+  };
+  yield* mapping(points, (point) => visitsOf(point).forEach(file));
+
+  const ordered = [];
+  for (const spells of crews.values()) {
+    const visits = [];
+    for (const [, spell] of [...spells].sort(([a], [b]) => a - b)) {
+      spell.sort((a, b) => a.at - b.at).forEach((visit) => visits.push(visit));
+      yield 1;
+    }
+    ordered.push(visits);
   }
-  const days = [];
-  for (const visits of crews.values()) {
-    visits.sort((a, b) => a.at - b.at);
-    visits.forEach((visit, i) => {
-      if (i === 0 || visit.at - visits[i - 1].at > NEW_DAY_MS) days.push([]);
-      days[days.length - 1].push(visit);
-    });
-  }
-  return days;
-};
+  return ordered;
+}
 
 /**
  * Ties shots to checks: a list of `{before, shots, after}`, where `shots` are the visits made
- * between two checks. A check that was not made is null.
+ * between two checks of one day. A check that was not made is null. Sliceable work.
  */
-export const bracketShots = (points) =>
-  workingDays(points).flatMap((visits) => {
-    const brackets = [{before: null, shots: [], after: null}];
-    for (const visit of visits) {
+export function* bracketShots(points) {
+  const brackets = [];
+  const begin = (before) => brackets.push({before, shots: [], after: null});
+  for (const visits of yield* visitsByCrew(points)) {
+    yield* mapping(visits, (visit, i) => {
+      if (i === 0 || visit.at - visits[i - 1].at > NEW_DAY_MS) begin(null);
       const open = brackets[brackets.length - 1];
       if (isCheck(visit.point)) {
         open.after = visit;
-        brackets.push({before: visit, shots: [], after: null});
+        begin(visit);
       } else {
         open.shots.push(visit);
       }
-    }
-    return brackets.filter(({shots}) => shots.length > 0);
-  });
+    });
+  }
+  return brackets.filter(({shots}) => shots.length > 0);
+}
 
 /** The points that were shot just before or after one check. */
 export const pointsBeside = (brackets, check) => [
@@ -64,28 +76,25 @@ export const pointsBeside = (brackets, check) => [
  * What the checks say against each shot, as a Map from point id to broken rules. A shot beside a
  * failed check is to be repeated under any profile; a missing check counts where checks are demanded.
  */
-export const checkFindings = (points, rules, hasFailed) => {
+export function* checkFindings(brackets, rules, hasFailed) {
   const findings = new Map();
-  if (!rules.demandsChecks && !points.some(isCheck)) return findings;
-
   const note = ({id}, rule) => {
-    const found = findings.get(id) ?? [];
-    if (!found.some((each) => each.rule === rule)) {
-      findings.set(id, [...found, breach(rules, rule)]);
-    }
+    const found = entryOf(findings, id, () => []);
+    if (!found.some((each) => each.rule === rule)) found.push(breach(rules, rule));
   };
 
-  for (const {before, shots, after} of bracketShots(points)) {
+  for (const {before, shots, after} of brackets) {
     const failed = [before, after].some((check) => check && hasFailed(check.point));
     let precisionWasExceeded = false;
-    for (const {point, observation} of shots) {
+    yield* mapping(shots, ({point, observation}) => {
       if (failed) note(point, 'failedCheck');
-      if (!rules.demandsChecks || observation.source !== 'gnss') continue;
+      if (!rules.demandsChecks || observation.source !== 'gnss') return;
       const sameStream = before && before.observation.streamId === observation.streamId;
       if (!sameStream || precisionWasExceeded) note(point, 'noCheckBefore');
       if (!after) note(point, 'noCheckAfter');
-      precisionWasExceeded ||= exceedsPrecision(unmetRules(point, rules));
-    }
+      precisionWasExceeded ||= exceedsPrecision(point, rules);
+    });
+    yield 1;
   }
   return findings;
-};
+}

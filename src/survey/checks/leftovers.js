@@ -1,6 +1,6 @@
 import {isCheck} from '../observations.js';
 import {mapping} from '../slices.js';
-import {bracketShots, NEW_DAY_MS} from './brackets.js';
+import {NEW_DAY_MS} from './brackets.js';
 
 const GROUP_OF_RULE = {
   noCheckAfter: 'unchecked',
@@ -12,16 +12,17 @@ const GROUP_OF_RULE = {
 };
 
 /** Today's shots by `uid` that no check has followed yet. */
-const unclosedShots = (points, uid, now) =>
+const unclosedShots = (brackets, uid, now) =>
   new Set(
-    bracketShots(points.filter(({createdBy}) => createdBy === uid))
+    brackets
+      .filter(({shots}) => shots[0].point.createdBy === uid)
       .filter(({after, shots}) => !after && now - shots[shots.length - 1].at < NEW_DAY_MS)
       .flatMap(({shots}) => shots.map(({point}) => point)),
   );
 
 /** Sorts out the points that would send a crew back to site, as sliceable work. */
-export function* leftoverPoints({points, findingsOf, uid, now}) {
-  const unclosed = unclosedShots(points, uid, now);
+export function* leftoverPoints({points, brackets, findingsOf, uid, now}) {
+  const unclosed = unclosedShots(brackets, uid, now);
   const groups = {unchecked: [], toRepeat: [], control: [], notFixed: [], otherRules: []};
   yield* mapping(points, (point) => {
     if (isCheck(point)) return;

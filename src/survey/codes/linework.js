@@ -8,8 +8,13 @@ import {verticesOf} from './lineShape.js';
 //   arc                 the middle of a three-point arc
 //   run                 shared by the shots of one line, which so stays apart from the next even
 //                       when the point that ended it is deleted
+//   at                  when it was shot, for a shot that took an older point's name
 
 const stringKey = (uid, code) => `${uid} ${codeWord(code)}`;
+
+const shotAt = ({line, createdAt}) => line?.at ?? createdAt;
+
+const inOrderShot = (a, b) => shotAt(a) - shotAt(b) || byAge(a, b);
 
 const finishes = ({line}) => Boolean(line?.end || line?.close);
 
@@ -58,7 +63,7 @@ export const createLinework = (codes) => {
       const key = stringKey(point.createdBy, point.code);
       if (!touched.has(key)) touched.set(key, {oldest: point, arrivals: []});
       const string = touched.get(key);
-      if (byAge(point, string.oldest) < 0) string.oldest = point;
+      if (inOrderShot(point, string.oldest) < 0) string.oldest = point;
       return string;
     };
     let count = 0;
@@ -81,11 +86,11 @@ export const createLinework = (codes) => {
       if (!strings.has(key)) strings.set(key, []);
       const lines = strings.get(key);
       let from = lines.length - 1;
-      while (from > 0 && byAge(lines[from].points[0], oldest) > 0) from -= 1;
+      while (from > 0 && inOrderShot(lines[from].points[0], oldest) > 0) from -= 1;
       const stale = lines.splice(Math.max(0, from));
       stale.forEach((line) => removed.push(line));
       const kept = stale.flatMap(({points}) => points).filter(({id}) => !changes.has(id));
-      for (const points of cut(kept.concat(arrivals).sort(byAge))) {
+      for (const points of cut(kept.concat(arrivals).sort(inOrderShot))) {
         lines.push(lineThrough(points));
         if (added.push(lastOf(lines)) % 128 === 0) yield 1;
       }

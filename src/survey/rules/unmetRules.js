@@ -1,4 +1,3 @@
-import {dec} from '../decimal.js';
 import {observationsOf} from '../observations.js';
 import {breach} from './profiles.js';
 
@@ -6,8 +5,18 @@ import {breach} from './profiles.js';
 export const secondsFor = ({limits}, kind) =>
   Number((kind === 'control' ? limits.controlSeconds : limits.detailSeconds) ?? 0);
 
+// A test is `[rule, value, comparison, limit]`. Figures this short compare exactly as numbers.
+const under = (value, limit) => value < limit;
+const atMost = (value, limit) => value <= limit;
+const atLeast = (value, limit) => value >= limit;
+
+const isMet = ([, value, holds, limit]) =>
+  limit == null || (value != null && holds(Number(value), Number(limit)));
+
+const knowsPrecision = ({hPrecM, vPrecM}) => hPrecM != null && vPrecM != null;
+
 const precisionTests = ({hPrecM, vPrecM}, {limits, underPrecision}) => {
-  const comparison = underPrecision ? 'lt' : 'lte';
+  const comparison = underPrecision ? under : atMost;
   return [
     ['hPrecision', hPrecM, comparison, limits.hTolM],
     ['vPrecision', vPrecM, comparison, limits.vTolM],
@@ -18,11 +27,11 @@ const observationTests = (observation, rules, kind) => {
   const {limits, underCorrectionAge} = rules;
   const {pdop, satellites, gpsOnly, correctionAgeS, startedAt, endedAt, fixedForS} = observation;
   return [
-    ['pdop', pdop, 'lt', limits.pdop],
-    ['satellites', satellites, 'gte', (gpsOnly && limits.gpsSatellites) || limits.satellites],
-    ['correctionAge', correctionAgeS, underCorrectionAge ? 'lt' : 'lte', limits.correctionAgeS],
-    ['duration', (endedAt - startedAt) / 1000, 'gte', (kind && secondsFor(rules, kind)) || null],
-    ['settle', fixedForS, 'gte', kind === 'check' ? limits.settleSeconds : null],
+    ['pdop', pdop, under, limits.pdop],
+    ['satellites', satellites, atLeast, (gpsOnly && limits.gpsSatellites) || limits.satellites],
+    ['correctionAge', correctionAgeS, underCorrectionAge ? under : atMost, limits.correctionAgeS],
+    ['duration', (endedAt - startedAt) / 1000, atLeast, (kind && secondsFor(rules, kind)) || null],
+    ['settle', fixedForS, atLeast, kind === 'check' ? limits.settleSeconds : null],
   ];
 };
 
@@ -33,7 +42,7 @@ const observationTests = (observation, rules, kind) => {
 export const unmetRules = (shot, rules) => {
   const observations = observationsOf(shot).filter(({source}) => source === 'gnss');
   if (observations.length === 0) return [];
-  const precisionKnown = shot.hPrecM != null && shot.vPrecM != null;
+  const precisionKnown = knowsPrecision(shot);
   const unmet = [];
   if (shot.solution !== 'fixed') unmet.push(breach(rules, 'notFixed', shot.solution));
   if (!precisionKnown) unmet.push(breach(rules, 'precisionUnknown'));
@@ -45,14 +54,11 @@ export const unmetRules = (shot, rules) => {
     ...(precisionKnown ? precisionTests(shot, rules) : []),
     ...observations.flatMap((observation) => observationTests(observation, rules, shot.kind)),
   ];
-  for (const [rule, value, comparison, limit] of tests) {
-    const met = limit == null || (value != null && dec(value)[comparison](limit));
-    if (!met && !unmet.some((each) => each.rule === rule)) {
-      unmet.push(breach(rules, rule, value, limit));
-    }
+  for (const [rule, value, , limit] of tests.filter((test) => !isMet(test))) {
+    if (!unmet.some((each) => each.rule === rule)) unmet.push(breach(rules, rule, value, limit));
   }
   return unmet;
 };
 
-export const exceedsPrecision = (unmet) =>
-  unmet.some(({rule}) => rule === 'hPrecision' || rule === 'vPrecision');
+export const exceedsPrecision = (shot, rules) =>
+  knowsPrecision(shot) && !precisionTests(shot, rules).every(isMet);

@@ -44,10 +44,17 @@ export const errandsOf = (phone, sim) => {
     await control('button', 'Topo survey').waitFor();
   };
 
+  /** Answers what the first connection to a receiver asks. */
+  const confirmReceiver = async () => {
+    await fill({'Antenna offset': 0});
+    await tap('Save');
+  };
+
   /** From the job's menu, and back to it. */
   const connectReceiver = async () => {
     await tap('Instrument');
     await tapRow('Simulated receiver');
+    await confirmReceiver();
     await see('Connected');
     await back();
   };
@@ -57,6 +64,7 @@ export const errandsOf = (phone, sim) => {
     chooseCrs,
     createProject,
     createJob,
+    confirmReceiver,
     connectReceiver,
 
     /** From Projects to the menu of a new job in a new project, with the receiver connected. */

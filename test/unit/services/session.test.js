@@ -55,6 +55,39 @@ test('opening another job leaves nothing of the first', async () => {
   expect(device.session.list()).toEqual([]);
 });
 
+test('the open job shows that it was deleted, and keeps a shot that was under way', async () => {
+  const setDeleted = (deleted) =>
+    Promise.all([
+      until((state) => state.job?.deleted === deleted),
+      device.store.commit([{collection: 'jobs', id: job.id, patch: {deleted}}]),
+    ]);
+  await setDeleted(true);
+  await shoot('P1');
+  await setDeleted(false);
+  expect(device.session.list()).toMatchObject([{name: 'P1'}]);
+});
+
+test('the open job follows its move into a project', async () => {
+  await shoot('P1');
+  const project = await device.projects.create({name: 'Road', defaultCrsId: 'UTM-52N'});
+  const moved = until((state) => state.job?.projectId === project.id && state.loaded);
+  await device.sync.moveJob(job.id, project.id);
+  await moved;
+  await changeCrs('UTM-52N');
+  expect(device.session.list()).toMatchObject([{name: 'P1', projectId: project.id}]);
+});
+
+test('a job that could not be read does not spoil the next', async () => {
+  jest.spyOn(device.frames, 'resolve').mockRejectedValueOnce(new Error('Unreadable'));
+  const failed = until(({error}) => error);
+  await device.store.commit([{collection: 'jobs', id: job.id, patch: {name: 'Yard'}}]);
+  await failed;
+  await expect(device.session.whenLoaded()).rejects.toThrow('Unreadable');
+
+  await device.session.open((await device.jobs.create({name: 'Other', crsId: 'UTM-52N'})).id);
+  expect(device.session.state.getState().error).toBeNull();
+});
+
 test('an offset shot stays on its spot when the grid turns under it', async () => {
   const {deriver} = device.session.state.getState();
   const shift = shiftFor(

@@ -1,7 +1,8 @@
-import {checkFindings} from '../../../src/survey/checks/brackets.js';
+import {bracketShots, checkFindings} from '../../../src/survey/checks/brackets.js';
 import {compareWithKnown, likelyCause} from '../../../src/survey/checks/checkShot.js';
 import {dueCheck} from '../../../src/survey/checks/dueCheck.js';
 import {rulesOf} from '../../../src/survey/rules/profiles.js';
+import {runToEnd} from '../../../src/survey/slices.js';
 import {goodReading} from '../support/shots.js';
 
 const STANDARD = rulesOf({hTolM: '0.03', vTolM: '0.05'});
@@ -61,7 +62,8 @@ describe('shots and the checks around them', () => {
       const reading = {...goodReading({minute, streamId}), ...poor};
       return {id, name: word, kind, createdBy: createdBy(word), ...reading};
     });
-    const found = checkFindings(points.reverse(), rules, ({name}) => name === '!');
+    const brackets = runToEnd(bracketShots(points.reverse()));
+    const found = runToEnd(checkFindings(brackets, rules, ({name}) => name === '!'));
     return Object.fromEntries(
       points
         .filter(({id}) => found.has(id))
@@ -80,6 +82,12 @@ describe('shots and the checks around them', () => {
 
   test('tomorrow’s check says nothing about today', () =>
     expect(findingsOf('+ A / ! B +', PUBLIC)).toEqual({A: 'noCheckAfter', B: 'failedCheck'}));
+
+  test('a long day with no pause is one day', () => {
+    const names = Array.from({length: 800}, (_, i) => `P${i}`);
+    const findings = findingsOf(`+ ${names.join(' ')} !`, PUBLIC);
+    expect(findings).toEqual(Object.fromEntries(names.map((name) => [name, 'failedCheck'])));
+  });
 
   test('another crew’s check says nothing about mine', () =>
     expect(findingsOf('A B !', STANDARD, (name) => (name === 'A' ? 'a' : 'b'))).toEqual({

@@ -100,7 +100,7 @@ export const sky = {
 
 export const receiver = {
   title: 'Receiver profile',
-  unconfirmed: 'Enter the antenna offset before you measure heights',
+  unconfirmed: 'Enter this receiver’s antenna offset before you measure.',
   offsetIs: 'Antenna offset {{offset}} m',
   reportsTip: 'Reports the pole tip',
   nameHint: 'Stored with each point and printed in reports.',
@@ -112,7 +112,7 @@ export const receiver = {
     'For tilt compensation. Set the pole height in the receiver: Tribrach subtracts nothing.',
   offset: 'Antenna offset',
   offsetHint:
-    'From the top of the pole to the L1 phase centre. It is often on the receiver’s label.',
+    'From the top of the pole to the L1 phase centre. It is often on the receiver’s label. Enter 0 if the receiver already takes it off.',
   setUp: 'Set-up commands',
   setUpHint: 'Sent at each connection.',
   commandSet: {

@@ -1,6 +1,8 @@
 export const job = {
   gone: 'This job has been deleted, or has not reached this device yet.',
   readOnly: 'You are no longer in this project. You can still view and export its points.',
+  deleted:
+    'This job was deleted. Its points are kept, and a lead can restore it from Deleted jobs.',
   settings: 'Job settings',
   topo: 'Topo survey',
   stakeout: 'Point stakeout',
@@ -57,6 +59,7 @@ export const survey = {
   editLast: 'Edit or add a note to {{name}}',
   height: {gnss: 'Pole height', ts: 'Target height'},
   shortHeight: {gnss: 'Pole (m)', ts: 'Target (m)'},
+  heightInReceiver: 'Receiver',
   heightRange: '{{min}} to {{max}} m',
   heightNeeded: 'Enter the height of the pole in metres, from {{min}} to {{max}}.',
   connect: 'Connect',
@@ -83,6 +86,7 @@ export const duplicate = {
   title: '{{name}} already exists',
   apart: 'The new position is {{distance}} m from it.',
   heightApart: 'Their heights differ by {{dH}} m.',
+  sessions: 'Overwrite drops its {{sessions}} sessions.',
   teammate: 'Only its owner or a lead can change it.',
   rename: 'Rename',
   check: 'Store as check',

@@ -65,6 +65,7 @@ export const checks = {
   within: '{{value}}, {{limit}} 이내',
   over: '{{value}}, {{limit}} 초과',
   noHeight: '두 점 중 하나에 표고가 없어 높이는 점검하지 못했습니다.',
+  wrongMark: '다른 점을 관측했다면 이 점검 삭제',
   toRepeat_other: '재관측할 점 {{count}}개',
   dueTitle: '점검이 필요합니다',
   now: '지금 점검',

@@ -94,7 +94,7 @@ export const sky = {
 
 export const receiver = {
   title: '수신기 프로필',
-  unconfirmed: '높이를 측정하기 전에 안테나 오프셋을 입력하세요',
+  unconfirmed: '측정하기 전에 이 수신기의 안테나 오프셋을 입력하세요.',
   offsetIs: '안테나 오프셋 {{offset}} m',
   reportsTip: '폴 끝 위치 출력',
   nameHint: '점마다 기록되고 보고서에 표시됩니다.',
@@ -104,7 +104,8 @@ export const receiver = {
   antennaHint: '폴 높이와 안테나 오프셋을 앱에서 뺍니다.',
   tipHint: '기울기 보정용입니다. 폴 높이는 수신기에 설정하세요. 앱에서는 빼지 않습니다.',
   offset: '안테나 오프셋',
-  offsetHint: '폴 상단에서 L1 위상중심까지의 높이입니다. 보통 수신기 라벨에 적혀 있습니다.',
+  offsetHint:
+    '폴 상단에서 L1 위상중심까지의 높이입니다. 보통 수신기 라벨에 적혀 있습니다. 수신기가 이미 빼고 출력하면 0을 입력하세요.',
   setUp: '설정 명령',
   setUpHint: '연결할 때마다 전송합니다.',
   commandSet: {

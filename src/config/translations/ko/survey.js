@@ -1,6 +1,7 @@
 export const job = {
   gone: '삭제되었거나 아직 이 기기에 내려받지 않은 작업입니다.',
   readOnly: '더 이상 이 프로젝트의 구성원이 아닙니다. 점을 보고 내보낼 수는 있습니다.',
+  deleted: '삭제된 작업입니다. 점은 남아 있으며, 책임자가 삭제한 작업 목록에서 복원할 수 있습니다.',
   settings: '작업 설정',
   topo: '현황측량',
   stakeout: '점 측설',
@@ -57,6 +58,7 @@ export const survey = {
   editLast: '{{name}} 편집 또는 메모',
   height: {gnss: '안테나고', ts: '타깃고'},
   shortHeight: {gnss: '안테나고', ts: '타깃고'},
+  heightInReceiver: '수신기',
   heightRange: '{{min}}~{{max}} m',
   heightNeeded: '폴 높이를 {{min}}~{{max}} m 범위로 입력하세요.',
   connect: '연결',
@@ -82,6 +84,7 @@ export const duplicate = {
   title: '{{name}} 점명이 이미 있습니다',
   apart: '새 위치는 그 점에서 {{distance}} m 떨어져 있습니다.',
   heightApart: '높이 차는 {{dH}} m입니다.',
+  sessions: '덮어쓰면 기존 {{sessions}}개 세션이 빠집니다.',
   teammate: '저장한 사람이나 책임자만 바꿀 수 있습니다.',
   rename: '점명 바꾸기',
   check: '점검값으로 저장',

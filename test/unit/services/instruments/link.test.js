@@ -137,7 +137,7 @@ describe('a receiver profile', () => {
     await link.connect(ROVER);
     await save({antennaOffsetM: '0.134'});
     await link.connect({...ROVER, id: 'other'});
-    expect(receiver()).toMatchObject({confirmed: false, profile: {antennaOffsetM: '0'}});
+    expect(receiver()).toMatchObject({confirmed: false, profile: {antennaOffsetM: null}});
     await link.connect(ROVER);
     expect(receiver()).toMatchObject({confirmed: true, profile: {antennaOffsetM: '0.134'}});
   });

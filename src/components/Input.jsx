@@ -18,6 +18,7 @@ const Input = ({
   trailing,
   hint,
   error,
+  selectTextOnFocus,
   onBlur,
   ...props
 }) => {
@@ -52,6 +53,8 @@ const Input = ({
             disableFullscreenUI
             maxFontSizeMultiplier={compact ? 1.3 : undefined}
             placeholderTextColor={tones.muted.text}
+            // Left on, it has Android select all again at the next layout, in the middle of typing.
+            selectTextOnFocus={selectTextOnFocus && !focused}
             onFocus={() => setFocused(true)}
             onBlur={handleBlur}
             style={[styles.input, compact && styles.compact, props.multiline && styles.multiline]}

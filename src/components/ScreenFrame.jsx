@@ -1,18 +1,13 @@
-import {KeyboardAvoidingView, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {View} from 'react-native';
 import {useTheme} from '../context/ThemeContext.jsx';
 import {layoutStyles} from '../css/layoutStyles.js';
+import {useClearance} from '../hooks/useClearance.js';
 
 /** Keeps a whole screen clear of the keyboard and the system bars. Its header takes the top one. */
 const ScreenFrame = ({children}) => {
-  const {left, right, bottom} = useSafeAreaInsets();
+  const clearance = useClearance();
   const backgroundColor = useTheme().colors.page;
-  const clear = {paddingLeft: left, paddingRight: right, paddingBottom: bottom, backgroundColor};
-  return (
-    <KeyboardAvoidingView behavior="padding" style={layoutStyles.fill}>
-      <View style={[layoutStyles.fill, clear]}>{children}</View>
-    </KeyboardAvoidingView>
-  );
+  return <View style={[layoutStyles.fill, clearance, {backgroundColor}]}>{children}</View>;
 };
 
 export default ScreenFrame;

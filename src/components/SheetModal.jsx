@@ -1,9 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, Modal, Pressable, ScrollView, View} from 'react-native';
+import {Modal, Pressable, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {makeStyles} from '../context/ThemeContext.jsx';
 import {layoutStyles} from '../css/layoutStyles.js';
 import {RADIUS, SPACE} from '../css/theme.js';
+import {useClearance} from '../hooks/useClearance.js';
 import IconButton from './IconButton.jsx';
 import Row from './Row.jsx';
 import Text from './Text.jsx';
@@ -15,7 +16,8 @@ import Text from './Text.jsx';
 const SheetModal = ({title, onClose, tall, flush, footer, children}) => {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {top, bottom} = useSafeAreaInsets();
+  const {top} = useSafeAreaInsets();
+  const {paddingBottom, ...sides} = useClearance();
   return (
     <Modal
       transparent
@@ -23,7 +25,7 @@ const SheetModal = ({title, onClose, tall, flush, footer, children}) => {
       navigationBarTranslucent
       aria-label={title}
       onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <View style={[styles.scrim, sides]}>
         <Pressable
           aria-hidden
           tabIndex={-1}
@@ -31,12 +33,7 @@ const SheetModal = ({title, onClose, tall, flush, footer, children}) => {
           style={[!tall && layoutStyles.fill, {minHeight: top + SPACE.xxl}]}
         />
         <View
-          style={[
-            layoutStyles.column,
-            styles.sheet,
-            tall && layoutStyles.fill,
-            {paddingBottom: bottom},
-          ]}>
+          style={[layoutStyles.column, styles.sheet, tall && layoutStyles.fill, {paddingBottom}]}>
           <Row style={styles.head}>
             <Text role="heading" variant="heading" style={layoutStyles.grow}>
               {title}
@@ -55,7 +52,7 @@ const SheetModal = ({title, onClose, tall, flush, footer, children}) => {
           )}
           {footer ? <View style={styles.body}>{footer}</View> : null}
         </View>
-      </KeyboardAvoidingView>
+      </View>
     </Modal>
   );
 };

@@ -33,7 +33,7 @@ const SIGNED_IN_ROUTES = {
   ...reportRoutes,
 };
 
-// A covered screen is frozen, so that it does not follow the live position.
+// Screens two or more below the top are frozen, so that they do not follow the live position.
 const SCREEN_OPTIONS = {headerShown: false, freezeOnBlur: true};
 const NO_DOCUMENT_TITLE = {enabled: false};
 

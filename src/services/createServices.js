@@ -22,7 +22,7 @@ const assemble = async (base, factories) => {
     services[name] = await create(services);
     built.unshift(services[name]);
   }
-  services.dispose = () => built.forEach((service) => service.dispose?.());
+  services.dispose = () => Promise.all(built.map((service) => service.dispose?.()));
   return services;
 };
 

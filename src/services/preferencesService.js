@@ -4,12 +4,16 @@ import {createStore} from 'zustand/vanilla';
 export const loadPreferences = async (storage, row = 'preferences') => {
   const saved = JSON.parse((await storage.getItem(row)) ?? '{}');
   const state = createStore(() => saved);
+  const save = () => storage.setItem(row, JSON.stringify(state.getState()));
+  // Android runs writes on several threads, so an older one could land last.
+  let saving = Promise.resolve();
   return {
     state,
     get: (key) => state.getState()[key],
     set: (values) => {
       state.setState(values);
-      return storage.setItem(row, JSON.stringify(state.getState()));
+      saving = saving.then(save, save);
+      return saving;
     },
   };
 };

@@ -1,4 +1,4 @@
-const untilStopped = () => new Promise(() => {});
+const START_TIMEOUT_MS = 10_000;
 
 /**
  * `actions` is react-native-background-actions. Its headless task does nothing, but while one runs
@@ -17,11 +17,24 @@ export const createForegroundService = ({actions, permissions, appState}) => {
       check();
     });
 
+  /** Resolves once the service runs. Android kills an app that stops it any sooner. */
+  const launch = (options) =>
+    new Promise((resolve, reject) => {
+      const timer = setTimeout(reject, START_TIMEOUT_MS, new Error('The service did not start'));
+      const untilStopped = () => {
+        clearTimeout(timer);
+        resolve();
+        return new Promise(() => {});
+      };
+      actions.start(untilStopped, options).catch(reject);
+    });
+
   const start = async ({title, text}) => {
     await whenOnScreen();
     // If this is refused the service still runs, with its notification hidden.
     await permissions.requestNotifications();
-    await actions.start(untilStopped, {
+    await whenOnScreen();
+    await launch({
       taskName: 'InstrumentLink',
       taskTitle: title,
       taskDesc: text,

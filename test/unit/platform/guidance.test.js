@@ -14,6 +14,12 @@ test('a new sentence replaces the one that is still queued', async () => {
   expect(queue).toEqual([['북쪽으로 2미터', 'ko']]);
 });
 
+test('speech is at Android’s normal rate', async () => {
+  const Speech = {speak: jest.fn(), stop: jest.fn()};
+  await createSpeech(Speech).say('North 5 metres', 'en');
+  expect(Speech.speak.mock.lastCall[1].rate).toBe(1);
+});
+
 test('a vibration starts at once', () => {
   const Vibration = {vibrate: jest.fn()};
   createVibrate(Vibration)([100, 50, 100]);

@@ -75,24 +75,46 @@ test('secrets are kept by name, with no prompt', async () => {
   expect(entries.get('two').storage).toBe('KeystoreAESGCM_NoAuth');
 });
 
-test('the foreground service waits until the app is on screen', async () => {
-  const actions = {start: jest.fn()};
-  const permissions = {requestNotifications: jest.fn()};
-  const appState = {
-    currentState: 'background',
-    addEventListener: jest.fn(() => ({remove: jest.fn()})),
-  };
-  const starting = createForegroundService({actions, permissions, appState}).start({
-    title: 'Linked',
-  });
-  await new Promise(setImmediate);
-  expect(actions.start).not.toHaveBeenCalled();
+describe('the foreground service', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
 
-  appState.currentState = 'active';
-  appState.addEventListener.mock.lastCall[1]('active');
-  await starting;
-  expect(actions.start.mock.lastCall[1]).toMatchObject({
-    taskTitle: 'Linked',
-    foregroundServiceType: ['connectedDevice'],
+  const startService = async (currentState) => {
+    const actions = {start: jest.fn(async () => {})};
+    const permissions = {requestNotifications: jest.fn()};
+    const appState = {currentState, addEventListener: jest.fn(() => ({remove: jest.fn()}))};
+    const [onStarted, onRefused] = [jest.fn(), jest.fn()];
+    const service = createForegroundService({actions, permissions, appState});
+    service.start({title: 'Linked'}).then(onStarted, onRefused);
+    await jest.advanceTimersByTimeAsync(0);
+    return {actions, appState, onStarted, onRefused};
+  };
+
+  test('waits until the app is on screen', async () => {
+    const {actions, appState} = await startService('background');
+    expect(actions.start).not.toHaveBeenCalled();
+
+    appState.currentState = 'active';
+    appState.addEventListener.mock.lastCall[1]('active');
+    await jest.advanceTimersByTimeAsync(0);
+    expect(actions.start.mock.lastCall[1]).toMatchObject({
+      taskTitle: 'Linked',
+      foregroundServiceType: ['connectedDevice'],
+    });
+  });
+
+  test('has started only when its task runs', async () => {
+    const {actions, onStarted} = await startService('active');
+    expect(onStarted).not.toHaveBeenCalled();
+
+    actions.start.mock.lastCall[0]();
+    await jest.advanceTimersByTimeAsync(0);
+    expect(onStarted).toHaveBeenCalled();
+  });
+
+  test('counts as refused if its task never runs', async () => {
+    const {onRefused} = await startService('active');
+    await jest.runAllTimersAsync();
+    expect(onRefused).toHaveBeenCalled();
   });
 });

@@ -2,7 +2,7 @@
     <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
         <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
         <item name="android:windowBackground">@color/page</item>
-        <item name="colorAccent">@color/brand</item>
+        <item name="colorAccent">@color/accent</item>
     </style>
 
     <style name="SplashTheme" parent="Theme.SplashScreen">

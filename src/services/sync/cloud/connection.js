@@ -45,11 +45,18 @@ export const createConnection = (services, state) => {
 
   const push = createPushWorker(services, {isConnected, onFailure: reportFailure('push')});
 
+  const retryNow = () => {
+    followed.forEach((listeners) => listeners.forEach((listener) => listener.revive()));
+    push.forgetFailures();
+    push.wake();
+  };
+
   const roster = keepAlive(({onHealthy, onError}) => {
     state.setState({reached: null});
     clock.serverTime();
     const onAnswer = (reached) => {
       if (reached) onHealthy();
+      if (reached && !state.getState().reached) retryNow();
       state.setState({reached});
       markLoaded();
     };
@@ -96,15 +103,12 @@ export const createConnection = (services, state) => {
   /** Asks for the projects afresh, and retries now whatever is waiting to. */
   const renew = () => {
     roster.restart();
-    followed.forEach((listeners) => listeners.forEach((listener) => listener.revive()));
-    push.forgetFailures();
-    push.wake();
+    retryNow();
   };
 
   // Left to itself, Firestore can take a minute to notice that the network is back.
   const handleNetwork = ({online}, before) => {
     if (online === before.online) return;
-    push.forgetFailures();
     switchedOff = !online;
     (online ? enableNetwork : disableNetwork)(platform.firebase.db);
     update();

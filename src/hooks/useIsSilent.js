@@ -8,7 +8,7 @@ export const useIsSilent = (run, isRunning) => {
   const [silent, setSilent] = useState(null);
   useEffect(() => {
     if (!isRunning) return undefined;
-    const timer = setTimeout(() => setSilent(run), deadlineOf(run) - clock.now());
+    const timer = setTimeout(() => setSilent(run), Math.max(0, deadlineOf(run) - clock.now()));
     return () => clearTimeout(timer);
   }, [run, isRunning, clock]);
   return isRunning && run === silent;

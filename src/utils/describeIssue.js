@@ -1,13 +1,12 @@
+import {isOfProfile} from '../survey/quality/issues.js';
 import {describeRule} from './describeRule.js';
 import {formatMetres} from './format.js';
 
-const OWN_REASONS = ['stakeout', 'duplicateName', 'outsideGeoid', 'notPlaced', 'setup', 'conflict'];
-
 const describeReason = (t, reason) => {
   const {rule, value, limit} = reason;
-  return OWN_REASONS.includes(rule)
-    ? t(`quality.reason.${rule}`, {value: formatMetres(value), limit: formatMetres(limit)})
-    : describeRule(t, reason);
+  return isOfProfile(reason)
+    ? describeRule(t, reason)
+    : t(`quality.reason.${rule}`, {value: formatMetres(value), limit: formatMetres(limit)});
 };
 
 /** All that an issue of the quality check holds against its subject, a line for each reason. */

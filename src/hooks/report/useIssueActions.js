@@ -3,22 +3,13 @@ import {useTranslation} from 'react-i18next';
 import {useDialogs} from '../../context/DialogContext.jsx';
 import {useServices} from '../../context/ServicesContext.jsx';
 import {isCheck} from '../../survey/observations.js';
-import {hasReason, isAcceptable} from '../../survey/quality/issues.js';
+import {hasReason, isAcceptable, isOfProfile} from '../../survey/quality/issues.js';
 import {MAX_ACCEPTANCE_NOTE} from '../../survey/records/report.js';
 import {useRenamePoint} from '../sync/useRenamePoint.js';
 import {useAccess} from '../useAccess.js';
 import {useAction} from '../useAction.js';
 
-const NOT_MENDED_BY_MEASURING = [
-  'stakeout',
-  'duplicateName',
-  'outsideGeoid',
-  'notPlaced',
-  'conflict',
-];
-
-const wantsMeasuring = ({point, reasons}) =>
-  !isCheck(point) && reasons.some(({rule}) => !NOT_MENDED_BY_MEASURING.includes(rule));
+const wantsMeasuring = ({point, reasons}) => !isCheck(point) && reasons.some(isOfProfile);
 
 /** Returns `actionsFor(issue)`: the menu items for all that this user can do about it. */
 export const useIssueActions = (projectId) => {

@@ -1,4 +1,5 @@
 import {dec} from '../decimal.js';
+import {needsLocalization} from '../frame/index.js';
 import {isCheck} from '../observations.js';
 import {createRuleCheck} from '../rules/pointFindings.js';
 import {mapping} from '../slices.js';
@@ -9,6 +10,19 @@ import {setupAgrees} from '../totalStation/checks.js';
 // or `setup` where there is one. A reason is a broken rule: `{rule, value, limit, article}`.
 
 const CONFLICT = {rule: 'conflict'};
+
+const OWN_RULES = [
+  'stakeout',
+  'duplicateName',
+  'outsideGeoid',
+  'notLocalized',
+  'notPlaced',
+  'setup',
+  'conflict',
+];
+
+/** Whether a reason comes from the job's rule profile, and so is about how the point was observed. */
+export const isOfProfile = ({rule}) => !OWN_RULES.includes(rule);
 
 export const hasReason = ({reasons}, rule) => reasons.some((reason) => reason.rule === rule);
 
@@ -29,7 +43,8 @@ export const acceptanceOf = ({id, jobId, reasons}, note) => ({
 });
 
 function* pointIssues(survey) {
-  const {job, points, stakes} = survey;
+  const {job, frame, points, stakes} = survey;
+  const isRough = needsLocalization(frame);
   const uses = new Map();
   yield* mapping(points, (point) => {
     if (!isCheck(point)) uses.set(point.name, (uses.get(point.name) ?? 0) + 1);
@@ -44,6 +59,7 @@ function* pointIssues(survey) {
       stake?.withinTol === false && {rule: 'stakeout', value: stake.distance, limit: job.stakeTolM},
       !isCheck(point) && uses.get(point.name) > 1 && {rule: 'duplicateName'},
       point.noElev === 'outsideGeoid' && {rule: 'outsideGeoid'},
+      isRough && point.n != null && point.observation.source === 'gnss' && {rule: 'notLocalized'},
       point.n == null && {rule: 'notPlaced'},
     ].filter(Boolean);
     const {id, name} = point;

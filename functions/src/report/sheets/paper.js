@@ -19,14 +19,14 @@ export const INKS = {
   grid: {layer: 'SHEET-GRID', colour: '#6B7280', weightMm: 0.13},
   name: {layer: 'NAMES', colour: BLACK},
   elevation: {layer: 'ELEVATIONS', colour: '#2563EB'},
-  ground: {layer: 'SECTION-GROUND', colour: '#92400E', weightMm: 0.35},
-  design: {layer: 'DESIGN', colour: '#DC2626', weightMm: 0.25},
+  ground: {layer: 'SECTION-GROUND', colour: '#15803D', weightMm: 0.35},
+  design: {layer: 'SECTION-DESIGN', colour: '#DC2626', weightMm: 0.25},
   centreline: {layer: 'DESIGN-CENTRELINE', colour: '#7C3AED'},
 };
 
 const BORDER_MM = 12;
 const PANEL_MM = 72;
-const SCALE_STEPS = [1, 2, 2.5, 3, 5, 10];
+const SCALE_STEPS = [1, 2, 2.5, 3, 5, 6, 10];
 
 /** The part of the paper that is drawn in. */
 export const fieldOf = ({width, height}) => ({

@@ -56,16 +56,18 @@ const measure = ({ground, design, bands, columns}) => ({
 
 const totalHeight = (rows) => rows.reduce((total, {height}) => total + height, 0);
 
-/** `{scale, verticalScale}` at which every plot fits a box, with heights at most `stretch` times taller. */
-export const scalesToFit = (plots, {width, height}, stretch = 1) => {
+/** The scales and common base at which every plot fits a box, with heights up to `stretch` times taller. */
+export const scalesToFit = (plots, {width, height}, stretch) => {
   const measured = plots.map(measure);
   const scale = Math.max(
     ...measured.map(({along}) => scaleToFit(along.span, width - TITLES_MM - 4 * MARGIN_MM)),
   );
-  const roomFor = (rows) =>
-    height - totalHeight(rows) - HEAD_MM - MARGIN_MM - 2 * LEADER_MM - LEVEL_MM;
-  const vertical = measured.map(({up, rows}) => scaleToFit(up.span, roomFor(rows)));
-  return {scale, verticalScale: Math.max(scale / stretch, ...vertical)};
+  const bandsMm = Math.max(...measured.map(({rows}) => totalHeight(rows)));
+  const roomMm = height - bandsMm - HEAD_MM - MARGIN_MM - LEADER_MM - LEVEL_MM;
+  const vertical = measured.map(({up}) => scaleToFit(up.span, roomMm));
+  const verticalScale = Math.max(scaleToFit(scale / stretch, 1000), ...vertical);
+  const tallestMm = Math.max(...measured.map(({up}) => (up.span * 1000) / verticalScale));
+  return {scale, verticalScale, bandsTopMm: MARGIN_MM + bandsMm + (roomMm - tallestMm) / 2};
 };
 
 /** Gives each column a `slot` near its `x` where its figures touch no others, thinning them if it must. */
@@ -111,7 +113,7 @@ const drawLevels = (pen, {left, right}, levels) => {
   }
 };
 
-export const drawPlot = (pen, plot, box, {scale, verticalScale}) => {
+export const drawPlot = (pen, plot, box, {scale, verticalScale, bandsTopMm}) => {
   const {along, up, rows} = measure(plot);
   const [left, right] = [box.x + MARGIN_MM + TITLES_MM, box.x + box.width - MARGIN_MM];
   const step = roundLength(((LEVEL_MM / 2) * verticalScale) / 1000);
@@ -119,8 +121,7 @@ export const drawPlot = (pen, plot, box, {scale, verticalScale}) => {
   const steps = Math.ceil((up.least + up.span - datum) / step);
   const rise = (metres) => (metres * 1000) / verticalScale;
 
-  const spare = box.height - totalHeight(rows) - LEADER_MM - rise(steps * step) - HEAD_MM / 2;
-  const top = box.y + spare / 2 + totalHeight(rows);
+  const top = box.y + bandsTopMm;
   const base = top + LEADER_MM;
   const toPaper = ({x, y, ...rest}) => ({
     ...rest,

@@ -7,6 +7,7 @@ import {fieldOf, PAPERS} from './paper.js';
 import {drawPlot, heightBands, heightValues, plotLegend, scalesToFit} from './plot.js';
 
 const [PAPER] = PAPERS;
+const STRETCH = 2;
 const FIELD = fieldOf(PAPER);
 const CELL = {width: FIELD.width / 2, height: FIELD.height / 2};
 const BOXES = [
@@ -55,7 +56,7 @@ export const sectionSheets = (report, {job, sections}) =>
   ).flatMap((ofRoad) =>
     [...batches(ofRoad, {count: BOXES.length})].map((some, i) => {
       const plots = some.map((section) => plotOf(report, section));
-      const scales = scalesToFit(plots, CELL);
+      const scales = scalesToFit(plots, CELL, STRETCH);
       return {
         title: report.t('sheet.sections'),
         subject: joinParts(job.name, some[0].alignment?.name),

@@ -1,7 +1,7 @@
 import {SYMBOLS} from '../../../../src/survey/plan/symbols.js';
 
 const MM_PER_SCREEN_POINT = 0.18;
-const SPOT = [0.08, 0.22];
+const SPOT = [0.12, 0.3];
 const ROUND = {dot: SPOT, circle: [0.75]};
 
 const spotsOf = (path) =>

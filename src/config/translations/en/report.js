@@ -11,6 +11,7 @@ export const quality = {
     stakeout: 'Staked {{value}} m from its target, tolerance {{limit}} m',
     duplicateName: 'Another point of this job has the same name',
     outsideGeoid: 'Outside the geoid, so it has no elevation',
+    notLocalized: 'Good to about 1 m only: a job on the old datum needs a localization',
     notPlaced: 'No coordinates: its setup or localization is missing',
     setup: 'A sight or the last backsight check of this setup is over tolerance',
     conflict: 'Two edits are in conflict',

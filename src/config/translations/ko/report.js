@@ -9,6 +9,7 @@ export const quality = {
     stakeout: '측설 오차 {{value}} m, 허용오차 {{limit}} m',
     duplicateName: '이 작업에 점명이 같은 점이 있습니다',
     outsideGeoid: '지오이드 범위 밖이어서 표고가 없습니다',
+    notLocalized: '지역측지계 작업에 현장 보정이 없어 약 1 m의 오차가 있습니다',
     notPlaced: '기계 설치나 현장 보정이 없어 좌표를 계산할 수 없습니다',
     setup: '기지점 관측 또는 마지막 후시 확인이 허용오차를 넘었습니다',
     conflict: '두 수정 내용이 충돌합니다',

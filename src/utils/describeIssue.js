@@ -11,4 +11,4 @@ const describeReason = (t, reason) => {
 
 /** All that an issue of the quality check holds against its subject, a line for each reason. */
 export const describeIssue = (t, {reasons}) =>
-  reasons.map((reason) => describeReason(t, reason)).join('\n');
+  reasons.map((reason) => (reasons.length > 1 ? '• ' : '') + describeReason(t, reason)).join('\n');

@@ -26,7 +26,7 @@ test('acceptance check 11: one float point among five is one issue, and the repo
   await runQualityCheck(phone, '1 issue');
   await phone.see('5 points checked');
   await phone.inspect('quality');
-  await phone.tapRow('P5 The solution is float, not fixed');
+  await phone.tapRow('P5 • The solution is float, not fixed');
   await phone.inspect('quality-issue');
   await phone.tapRow('Open the point');
   await phone.seeFigures({Northing: '551850.125', Easting: '198025.250'});

@@ -4,7 +4,7 @@ import {isCheck} from '../../../src/survey/observations.js';
 import {findIssues} from '../../../src/survey/quality/issues.js';
 import {jobSurvey} from '../../../src/survey/quality/jobSurvey.js';
 import {jobSections} from '../../../src/survey/roads/sections.js';
-import {DEFAULT_STATION_STYLE, formatStation} from '../../../src/survey/roads/stationText.js';
+import {pegLabel, usualStationStyle} from '../../../src/survey/roads/stationText.js';
 import {byAge} from '../../../src/survey/sync/envelope.js';
 import {DASH} from '../../../src/utils/format.js';
 import {grouped} from './grouped.js';
@@ -54,10 +54,7 @@ export function* reportContent(request) {
   }
   const names = new Map(members.map(({userId, displayName}) => [userId, displayName]));
   const nameOf = (userId) => names.get(userId) || DASH;
-  const style = request.stationStyle ?? {
-    ...DEFAULT_STATION_STYLE,
-    ...(language === 'ko' && {notation: 'chain'}),
-  };
+  const style = request.stationStyle ?? usualStationStyle(language);
   return {
     t: createI18n(language).t,
     language,
@@ -70,6 +67,6 @@ export function* reportContent(request) {
     author: nameOf(uid),
     nameOf,
     clock: createClock(utcOffsetMinutes),
-    station: ({shown, zone}) => formatStation(shown, style) + (zone ? `/${zone}` : ''),
+    station: (peg) => pegLabel(peg, style),
   };
 }

@@ -1,4 +1,3 @@
-import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {boolean, mixed, object, string} from 'yup';
 import {useDialogs} from '../../context/DialogContext.jsx';
@@ -7,12 +6,10 @@ import {hasDatumShift} from '../../survey/crs/index.js';
 import {crsLabel} from '../../utils/crsLabel.js';
 import {REQUIRED} from '../../utils/validation.js';
 import {useForm} from '../useForm.js';
+import {useIsSilent} from '../useIsSilent.js';
 import {useProject} from '../useProjects.js';
 import {useRecords} from '../useRecords.js';
 import {geoidChoice} from './geoidChoice.js';
-
-// A run reports after every few hundred points. One that has been silent this long has died.
-const SILENCE_MS = 120_000;
 
 const schema = object({
   crsId: string().required(REQUIRED),
@@ -22,15 +19,8 @@ const schema = object({
 
 /** The project's latest run, with a silent one counted as failed; null if it has had none. */
 const useLatestRun = (projectId) => {
-  const {clock} = useServices();
   const [run = null] = useRecords('recalculations', projectId).records;
-  const [silent, setSilent] = useState(null);
-  useEffect(() => {
-    if (run?.status !== 'running') return undefined;
-    const timer = setTimeout(() => setSilent(run), run.updatedAt + SILENCE_MS - clock.now());
-    return () => clearTimeout(timer);
-  }, [run, clock]);
-  return run && run === silent ? {...run, status: 'failed'} : run;
+  return useIsSilent(run, run?.status === 'running') ? {...run, status: 'failed'} : run;
 };
 
 export const useRecalculation = (projectId) => {

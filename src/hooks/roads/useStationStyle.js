@@ -1,14 +1,11 @@
 import {useMemo} from 'react';
 import {useLanguage} from '../../context/LanguageContext.jsx';
-import {DEFAULT_STATION_STYLE} from '../../survey/roads/stationText.js';
+import {usualStationStyle} from '../../survey/roads/stationText.js';
 import {usePreference} from '../usePreference.js';
 
-/** Like `useState` for how stations are written. Korean drawings count chains. */
+/** Like `useState` for how stations are written. */
 export const useStationStyle = () => {
-  const korean = useLanguage() === 'ko';
-  const usual = useMemo(
-    () => ({...DEFAULT_STATION_STYLE, ...(korean && {notation: 'chain'})}),
-    [korean],
-  );
+  const language = useLanguage();
+  const usual = useMemo(() => usualStationStyle(language), [language]);
   return usePreference('stationStyle', usual);
 };

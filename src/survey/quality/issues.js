@@ -1,7 +1,7 @@
 import {dec} from '../decimal.js';
 import {needsLocalization} from '../frame/index.js';
 import {isCheck} from '../observations.js';
-import {createRuleCheck} from '../rules/pointFindings.js';
+import {reviewPoints} from '../rules/pointFindings.js';
 import {mapping} from '../slices.js';
 import {byAge} from '../sync/envelope.js';
 import {setupAgrees} from '../totalStation/checks.js';
@@ -50,7 +50,7 @@ function* pointIssues(survey) {
     if (!isCheck(point)) uses.set(point.name, (uses.get(point.name) ?? 0) + 1);
   });
   const stakeOf = new Map(stakes.map((stake) => [stake.point.id, stake]));
-  const findingsOf = createRuleCheck(survey);
+  const {findingsOf} = yield* reviewPoints(survey);
 
   const issues = yield* mapping(points, (point) => {
     const stake = stakeOf.get(point.id);

@@ -5,6 +5,12 @@ import {parseTypedNumber} from '../typed.js';
 /** `notation` is `km` for 0+245.000, or `chain` for No.12+5.000 with pegs every `chainM`. */
 export const DEFAULT_STATION_STYLE = {notation: 'km', chainM: '20'};
 
+/** Korean drawings count chains. */
+export const usualStationStyle = (language) => ({
+  ...DEFAULT_STATION_STYLE,
+  ...(language === 'ko' && {notation: 'chain'}),
+});
+
 export const formatStation = (station, {notation, chainM} = DEFAULT_STATION_STYLE) => {
   const rounded = dec(station).toDecimalPlaces(3);
   const sign = rounded.lt(0) ? '-' : '';
@@ -40,11 +46,13 @@ export const parseStation = (typed, {notation, chainM} = DEFAULT_STATION_STYLE) 
   return notation === 'chain' ? compose(sign, whole, chainM, rest) : null;
 };
 
-/** What the peg at a road's unbroken `station` reads, with its zone where two read the same. */
-export const stationLabel = (road, station, style) => {
-  const {shown, zone} = road.stationing.show(station);
-  return zone ? `${formatStation(shown, style)}/${zone}` : formatStation(shown, style);
-};
+/** What a peg reads, with its zone where two read the same. */
+export const pegLabel = ({shown, zone}, style) =>
+  zone ? `${formatStation(shown, style)}/${zone}` : formatStation(shown, style);
+
+/** The label of the peg at a road's unbroken `station`. */
+export const stationLabel = (road, station, style) =>
+  pegLabel(road.stationing.show(station), style);
 
 /** The reverse of `stationLabel`. Throws a Problem that says what to type instead. */
 export const readStation = (road, typed, style, {pastEnds} = {}) => {

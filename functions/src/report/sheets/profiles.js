@@ -69,7 +69,7 @@ const plotsOf = (report, alignment, sections) => {
   const intervalM = Math.max(PEG_M, roundLength((road.end - road.start) / MOST_PEGS));
   return stretchesOf(columnsOf(report, road, sections, intervalM), intervalM * PEGS_PER_SHEET)
     .map((columns) => ({
-      title: `${columns[0].label} – ${columns.at(-1).label}`,
+      title: `${columns[0].label} ~ ${columns.at(-1).label}`,
       ground: columns.filter(({isLevelled}) => isLevelled),
       design: evenly(columns[0].x, columns.at(-1).x, DESIGN_STEPS)
         .map((x) => ({x, y: road.elevationAt(x)?.toNumber()}))

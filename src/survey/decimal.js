@@ -8,10 +8,13 @@ export const Decimal = BaseDecimal.clone({
   toExpPos: 30,
 });
 
-export const dec = (value) => new Decimal(value);
+export const dec = (value) => (value instanceof Decimal ? value : new Decimal(value));
 
-const storedTo = (places) => (value) =>
-  value == null ? null : dec(value).toDecimalPlaces(places).toString();
+const storedTo = (places) => (value) => {
+  if (value == null) return null;
+  const exact = dec(value);
+  return (exact.decimalPlaces() > places ? exact.toDecimalPlaces(places) : exact).toString();
+};
 
 /** The stored form of a length: a decimal string to the micrometre. Null stays null. */
 export const storedMetres = storedTo(6);

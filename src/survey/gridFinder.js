@@ -37,7 +37,7 @@ export const applyReading = (point, {swapped, metresPerUnit = 1}) => {
   const turned = swapped ? {...point, n: point.e, e: point.n} : point;
   if (Number(metresPerUnit) === 1) return turned;
   const scaled = {...turned};
-  for (const key of ['n', 'e', 'elev', 'h']) {
+  for (const key of point.heightInMetres ? ['n', 'e'] : ['n', 'e', 'elev', 'h']) {
     if (scaled[key] != null) scaled[key] = dec(scaled[key]).times(metresPerUnit).toString();
   }
   return scaled;

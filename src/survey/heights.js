@@ -7,6 +7,12 @@ export const HEIGHTS = {
   ts: {key: 'targetHeightM', min: -10, max: 10},
 };
 
+/** Where a job remembers the height in use, and what it starts as. A laser spot is on no pole. */
+export const heightMemory = (job, source, reflectorless) =>
+  source === 'ts' && reflectorless
+    ? {key: 'spotHeightM', initialM: '0'}
+    : {key: HEIGHTS[source].key, initialM: job.antennaHeightM};
+
 /** The height in metres, or null where what was typed is not a plausible one. */
 export const parseHeight = (typed, source) => {
   const {min, max} = HEIGHTS[source];

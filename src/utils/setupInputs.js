@@ -3,6 +3,7 @@ import {dec, storedMetres} from '../survey/decimal.js';
 import {keyedCrsId} from '../survey/frame/index.js';
 import {HEIGHTS} from '../survey/heights.js';
 import {MAX_NAME} from '../survey/records/points.js';
+import {constantFromMillimetres} from '../survey/totalStation/reduction.js';
 import {formatDms} from './format.js';
 import {REQUIRED, requiredText, typedAngle, typedNumber} from './validation.js';
 
@@ -36,17 +37,31 @@ export const stationFields = (values) => ({
   name: (values.station?.name ?? values.name).slice(0, MAX_NAME),
 });
 
-export const SIGHT_SCHEMA = object({
-  target: onlyFor('point', PLACE),
-  azimuthDeg: onlyFor('azimuth', CIRCLE),
-  targetHeightM: TARGET_HEIGHT,
+export const PRISM_INPUTS = {
   prismMm: PRISM_MM,
   appliedMm: PRISM_MM.when('prismMm', ([prism], schema) =>
     prism == null ? schema : schema.required(REQUIRED),
   ),
-});
+};
 
 const inMillimetres = (metres) => (metres == null ? '' : dec(metres).times(1000).toString());
+
+export const prismValues = (reading) => ({
+  prismMm: inMillimetres(reading.prismConstantM),
+  appliedMm: inMillimetres(reading.appliedConstantM),
+});
+
+export const prismFields = ({prismMm, appliedMm}) => ({
+  prismConstantM: constantFromMillimetres(prismMm),
+  appliedConstantM: constantFromMillimetres(appliedMm),
+});
+
+export const SIGHT_SCHEMA = object({
+  target: onlyFor('point', PLACE),
+  azimuthDeg: onlyFor('azimuth', CIRCLE),
+  targetHeightM: TARGET_HEIGHT,
+  ...PRISM_INPUTS,
+});
 
 const typedAzimuth = (azimuth) => (azimuth ? formatDms(azimuth.deg, 3) : '');
 
@@ -55,8 +70,7 @@ export const sightValues = ({azimuth}, sight) => ({
   target: sight.target ?? null,
   azimuthDeg: typedAzimuth(azimuth),
   targetHeightM: sight.targetHeightM ?? '',
-  prismMm: inMillimetres(sight.prismConstantM),
-  appliedMm: inMillimetres(sight.appliedConstantM),
+  ...prismValues(sight),
   use: sight.use ?? 'all',
 });
 

@@ -274,3 +274,24 @@ test('a table with its easting first is recognised, and a bad file says why', as
   await phone.seeFigures({'Starts at': 'N 551900.000, E 198000.000', Length: '207.080 m'});
   await expect(phone.control('radio', 'Easting')).toBeChecked();
 });
+
+test('of a file’s several alignments, the chosen ones are imported and staked', async ({phone}) => {
+  await phone.startSurvey();
+  await phone.standAt({n: N + 5, e: E});
+  const lanes = ['Main', 'Old', 'Ramp'].map(
+    (name, i) => `<Alignment name="${name}" staStart="${i * 100}"><CoordGeom><Line>
+      <Start>${N} ${E + i * 10}</Start><End>${N + 50} ${E + i * 10}</End>
+    </Line></CoordGeom></Alignment>`,
+  );
+  const content = ROAD.replace(/<Alignment .*<\/Alignment>/s, lanes.join(''));
+  await pickAlignmentFile(phone, {name: 'junction.xml', content});
+  await phone.choose('Alignment 1 of 3', 'Old');
+  await phone.tap('Import this alignment', 'switch');
+  await phone.inspect('alignment-several');
+  await phone.tap('Import 2 alignments');
+  await phone.see('0+200.000 – 0+250.000');
+  await expect(phone.text('Old')).toHaveCount(0);
+  await phone.backTo();
+  await phone.tap('Road stakeout');
+  await phone.seeFigures({'You are at': /^0\+005.000/});
+});

@@ -183,3 +183,41 @@ test('a drawing gives a vertex to stake, a line to follow and a centreline', asy
   await phone.tap('Save');
   await phone.see('0+000.000 – 0+035.708');
 });
+
+test('a reference point in another system is staked, until its file is removed', async ({
+  phone,
+}) => {
+  await phone.createProject();
+  await phone.tap(/Reference data/, 'tab');
+  const content = 'Name,N,E\nHall,551885.031,198056.367\nGate,551890,198060';
+  await phone.pickFile('Upload DXF or CSV', {name: 'piles.csv', content});
+  await phone.tap('Share 2 points');
+  await phone.tap(/Jobs/, 'tab');
+  await phone.createJob({crsId: 'UTM-52N'});
+  await phone.connectReceiver();
+
+  // By PROJ, Hall is at N 4159640.6418, E 321424.286.
+  await phone.standAt({n: 4159637.6418, e: 321428.286}, 'UTM-52N');
+  await phone.tap('Point stakeout');
+  await phone.tap('Stake list');
+  await phone.tap('Add targets');
+  await phone.tap(/^Hall/, 'checkbox');
+  await phone.tap('Add 1 target');
+  await phone.see('To do (1)');
+  await phone.tapRow('Hall');
+  await phone.seeFigures({ΔN: '3.000', ΔE: '-4.000'});
+
+  await phone.backTo();
+  await phone.back();
+  await phone.tap(/Reference data/, 'tab');
+  await phone.tap('Options for piles.csv');
+  await phone.tap('Remove');
+  await phone.see('Remove piles.csv?');
+  await phone.tap('Remove');
+  await phone.tap(/Jobs/, 'tab');
+  await phone.tapRow('Day 1');
+  await phone.tap('Point stakeout');
+  await expect(phone.control('button', 'Choose a target')).toBeVisible();
+  await phone.tap('Stake list');
+  await phone.see('To do (0)');
+});

@@ -203,6 +203,16 @@ test.describe('on keyed control', () => {
     await phone.tap('Stake');
     await phone.see('Staked as C-S1');
     await phone.see('Within tolerance');
+
+    await phone.back();
+    await phone.tapRow('Correct afterwards');
+    await phone.tapRow('Target 2.000 m');
+    await phone.fill({'Constant of the prism in use': '0'});
+    await phone.inspect('ts-correct-prism');
+    await phone.tap('Show what moves');
+    await phone.seeFigures({'Most in plan': '0.030 m'});
+    await phone.tap('Apply');
+    await phone.see(/Prism constant 0 mm/);
   });
 
   test('a line, a road and a cross-section are worked from one setup', async ({phone, sim}) => {

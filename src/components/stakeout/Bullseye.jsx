@@ -6,6 +6,7 @@ import {useStore} from 'zustand';
 import {useTheme} from '../../context/ThemeContext.jsx';
 import {SPACE} from '../../css/theme.js';
 import {useJob} from '../../hooks/useJob.js';
+import {useActiveInstrument} from '../../hooks/useLivePosition.js';
 import {CLOSE_M, LEAVE_M, moveOf} from '../../survey/stakeout/guide.js';
 import {Icon, Pill, Row, Text} from '../index.js';
 
@@ -89,6 +90,7 @@ const Bullseye = ({guide}) => {
   const {colors, tones} = useTheme();
   const {stakeTolM} = useJob().job;
   const reading = useStore(guide, (state) => (state.close ? state.reading : null));
+  const isLive = useActiveInstrument() === 'gnss';
   if (!reading) return null;
   const verdict = reading.withinTol && (reading.arrived ? ARRIVED : DOUBTFUL);
   const backgroundColor = verdict ? tones[verdict.tone].tint : colors.page;
@@ -103,6 +105,7 @@ const Bullseye = ({guide}) => {
       <Row spread style={[styles.edge, styles.top]}>
         <Text variant="caption" maxFontSizeMultiplier={1.3}>
           {t(reading.facingRad == null ? 'stake.northUp' : 'stake.forwardUp')}
+          {isLive ? null : `\n${t('stake.lastReading')}`}
         </Text>
         {verdict ? <Pill {...verdict} label={t(verdict.label)} /> : null}
       </Row>

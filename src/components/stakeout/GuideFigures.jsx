@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {useStore} from 'zustand';
 import {useActiveInstrument} from '../../hooks/useLivePosition.js';
 import {moveOf} from '../../survey/stakeout/guide.js';
@@ -8,7 +7,7 @@ import {formatMetres} from '../../utils/format.js';
 import {Row, Stack} from '../index.js';
 import TotalStationGuidance from '../totalStation/TotalStationGuidance.jsx';
 import GuideDial from './GuideDial.jsx';
-import LiveFigure from './LiveFigure.jsx';
+import LiveFigures from './LiveFigures.jsx';
 
 const BY_NORTH = {ahead: 'dN', right: 'dE'};
 
@@ -51,14 +50,6 @@ const lineFigures = (t, reading) => {
   ];
 };
 
-const renderRow = (...figures) => (
-  <Row style={styles.line}>
-    {figures.map((figure, i) => (
-      <LiveFigure key={i} {...figure} />
-    ))}
-  </Row>
-);
-
 /** The live figures. `target` is what a total station aims at before its first reading. */
 const GuideFigures = ({kind, guide, target}) => {
   const {t} = useTranslation();
@@ -69,24 +60,22 @@ const GuideFigures = ({kind, guide, target}) => {
 
   if (usesTotalStation) {
     return (
-      <Stack gap="none">
-        <TotalStationGuidance target={reading?.target ?? target} />
-        {renderRow(first, second, height)}
-      </Stack>
+      <TotalStationGuidance
+        target={reading?.target ?? target}
+        details={[first, second]}
+        height={height}
+      />
     );
   }
   return (
     <Row gap="md">
       <GuideDial reading={reading} />
       <Stack grow gap="none">
-        {renderRow(first, second)}
-        {renderRow(third, height)}
+        <LiveFigures figures={[first, second]} />
+        <LiveFigures figures={[third, height]} />
       </Stack>
     </Row>
   );
 };
-
-// The sheet keeps its height when a figure changes size.
-const styles = StyleSheet.create({line: {minHeight: 46, alignItems: 'flex-start'}});
 
 export default GuideFigures;

@@ -1,9 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import {useForm} from '../../hooks/useForm.js';
 import {useJob} from '../../hooks/useJob.js';
-import {constantFromMillimetres} from '../../survey/totalStation/reduction.js';
 import {ChipGroup, Field, FormModal, NumberField} from '../index.js';
-import {orientationFields, SIGHT_SCHEMA, sightValues} from '../../utils/setupInputs.js';
+import {
+  orientationFields,
+  prismFields,
+  SIGHT_SCHEMA,
+  sightValues,
+} from '../../utils/setupInputs.js';
+import PrismFields from './PrismFields.jsx';
 import TargetFields from './TargetFields.jsx';
 
 const USES = ['all', 'plan', 'none'];
@@ -22,8 +27,7 @@ const SightModal = ({setup, sight, onChange, onClose}) => {
         target,
         use: values.use,
         targetHeightM: values.targetHeightM,
-        prismConstantM: constantFromMillimetres(values.prismMm),
-        appliedConstantM: constantFromMillimetres(values.appliedMm),
+        ...prismFields(values),
       };
       onChange({azimuth, sights: setup.sights.map((each) => (each === sight ? corrected : each))});
       onClose();
@@ -45,12 +49,7 @@ const SightModal = ({setup, sight, onChange, onClose}) => {
         />
       ) : null}
       <NumberField name="targetHeightM" label={t('setup.targetHeight')} unit="m" />
-      {sight.slopeM == null ? null : (
-        <>
-          <NumberField name="prismMm" label={t('ts.prismInUse')} unit="mm" />
-          <NumberField name="appliedMm" label={t('ts.prismApplied')} unit="mm" />
-        </>
-      )}
+      {sight.slopeM == null ? null : <PrismFields />}
     </FormModal>
   );
 };

@@ -2,12 +2,13 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useStakeGuidance} from '../../hooks/totalStation/useStakeGuidance.js';
 import {formatDms, formatMetres} from '../../utils/format.js';
-import {Figure, IconButton, Row} from '../index.js';
+import {Figure, IconButton, Row, Stack} from '../index.js';
+import LiveFigures from '../stakeout/LiveFigures.jsx';
 
 const sizeOf = (value) => (value == null ? null : Math.abs(value));
 
-/** The angle to turn to `target`, and after a reading how far the pole must go in and across. */
-const TotalStationGuidance = ({target}) => {
+/** The angle to turn to `target`, and large, for calling out, how far the pole must go. */
+const TotalStationGuidance = ({target, details, height}) => {
   const {t} = useTranslation();
   const {pointing, turnDeg, outM, rightM, ready, busy, read, turn, cancel} =
     useStakeGuidance(target);
@@ -22,34 +23,37 @@ const TotalStationGuidance = ({target}) => {
     outM == null
       ? {label: t('coordinate.distance'), value: formatMetres(pointing?.levelM)}
       : {label: outM < 0 ? t('ts.goIn') : t('ts.goOut'), value: formatMetres(sizeOf(outM))};
+  const across = {
+    label: rightM < 0 ? t('ts.goLeft') : t('ts.goRight'),
+    value: formatMetres(sizeOf(rightM)),
+  };
   return (
-    <Row gap="xs">
-      <Figure variant="strong" style={styles.angle} {...angle} />
-      <Figure variant="strong" style={styles.length} {...along} />
-      <Figure
-        variant="strong"
-        style={styles.length}
-        label={rightM < 0 ? t('ts.goLeft') : t('ts.goRight')}
-        value={formatMetres(sizeOf(rightM))}
-      />
-      {turn ? (
+    <Stack gap="none">
+      <Row gap="xs">
+        <Figure variant="strong" style={styles.angle} {...angle} />
+        {details.map((figure, i) => (
+          <Figure key={i} variant="strong" style={styles.length} {...figure} />
+        ))}
+        {turn ? (
+          <IconButton
+            variant="filled"
+            icon="refresh"
+            label={t('ts.turnToTarget')}
+            disabled={!ready || busy}
+            onPress={turn}
+          />
+        ) : null}
         <IconButton
           variant="filled"
-          icon="refresh"
-          label={t('ts.turnToTarget')}
-          disabled={!ready || busy}
-          onPress={turn}
+          tone="brand"
+          icon={busy ? 'stop' : 'eye'}
+          label={busy ? t('ts.stop') : t('ts.read')}
+          disabled={!ready}
+          onPress={busy ? cancel : read}
         />
-      ) : null}
-      <IconButton
-        variant="filled"
-        tone="brand"
-        icon={busy ? 'stop' : 'eye'}
-        label={busy ? t('ts.stop') : t('ts.read')}
-        disabled={!ready}
-        onPress={busy ? cancel : read}
-      />
-    </Row>
+      </Row>
+      <LiveFigures figures={[along, across, height]} />
+    </Stack>
   );
 };
 

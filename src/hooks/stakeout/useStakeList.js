@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 import {stakedIds} from '../../survey/stakeout/stakeList.js';
-import {currentTarget, designTargets} from '../../survey/stakeout/targets.js';
+import {designTargets, isWithdrawn} from '../../survey/stakeout/targets.js';
 import {useReferencePoints} from '../exchange/useReferencePoints.js';
 import {useJob, useJobPoints} from '../useJob.js';
 import {useRecords} from '../useRecords.js';
@@ -20,36 +20,40 @@ export const useStakeRecords = () => {
   );
 };
 
-/** Placing a long list in the frame is slow, so it is not done again for every new point. */
-const useListedTargets = (entries) => {
-  const {frame, getPoint} = useStakeContext();
-  const placed = useMemo(() => {
-    const once = new Map(entries.map((entry) => [entry.targetId, entry]));
-    return Array.from(once.values(), (entry) =>
-      currentTarget(entry, {frame, getPoint: () => null}),
-    );
-  }, [entries, frame]);
-  return useMemo(
-    () => placed.map((target) => getPoint(target.id) ?? target).filter(({n}) => n != null),
-    [placed, getPoint],
+/** The list's entries, less those of a superseded design. */
+const useEntries = () => {
+  const {job} = useJob();
+  const {getPoint} = useStakeContext();
+  const {loaded: pointsLoaded} = useJobPoints();
+  const {records, loaded} = useRecords('stakeTargets', job.id);
+  const {records: referenceSets, loaded: setsLoaded} = useRecords('referenceSets', job.projectId);
+  const entries = useMemo(
+    () => records.filter(({targetId}) => !isWithdrawn(targetId, {getPoint, referenceSets})),
+    [records, getPoint, referenceSets],
   );
+  return {entries, loaded: loaded && setsLoaded && pointsLoaded};
 };
 
 /** The targets that are still `open`. Until someone makes a list, every design point is one. */
 export const useStakeList = () => {
-  const {job, frame} = useJob();
-  const {points, loaded: pointsLoaded} = useJobPoints();
+  const {frame, getPoint} = useStakeContext();
+  const {points} = useJobPoints();
   const references = useReferencePoints();
-  const {records: entries, loaded: listLoaded} = useRecords('stakeTargets', job.id);
+  const {entries, loaded: listLoaded} = useEntries();
   const {records, staked, loaded} = useStakeRecords();
   const automatic = listLoaded && entries.length === 0;
-
-  const listed = useListedTargets(entries);
+  const referencesById = useMemo(
+    () => new Map(references.map((one) => [one.id, one])),
+    [references],
+  );
 
   const open = useMemo(() => {
-    const targets = automatic ? designTargets(frame, points, references) : listed;
-    return targets.filter(({id}) => !staked.has(id));
-  }, [automatic, frame, points, references, listed, staked]);
+    const listed = new Set(entries.map(({targetId}) => targetId));
+    const targets = automatic
+      ? designTargets(frame, points, references)
+      : Array.from(listed, (id) => getPoint(id) ?? referencesById.get(id));
+    return targets.filter((target) => target?.n != null && !staked.has(target.id));
+  }, [automatic, frame, points, references, entries, getPoint, referencesById, staked]);
 
-  return {open, entries, records, automatic, loaded: loaded && listLoaded && pointsLoaded};
+  return {open, entries, records, automatic, loaded: loaded && listLoaded};
 };

@@ -27,7 +27,7 @@ export const useSightForm = (setup, onChange) => {
     if (circle !== 'leave') {
       await totalStation.setCircle(circle === 'zero' ? 0 : azimuthDeg, options);
     }
-    const reading = await totalStation.read({targetHeightM, anglesOnly, ...options});
+    const reading = await totalStation.readSight({targetHeightM, anglesOnly, ...options});
     const sight = {...reading, target, use: 'all'};
     onChange({azimuth, sights: isKnown ? [sight] : [...setup.sights, sight]});
   });

@@ -129,6 +129,8 @@ export const createGeoComDriver = ({ask}) => {
       await call(RPC.setOrientation, [toRadians(hzDeg).toFixed(10)]);
     },
 
+    isReflectorless: async () => (await call(RPC.getTargetType)).values[0] === '1',
+
     setReflectorless: (on) => call(RPC.setTargetType, [Number(on)]),
 
     turnTo: ({hzDeg, zenithDeg}) => {

@@ -9,8 +9,9 @@ import {createTopconDriver} from './topcon.js';
 // reply can be read, as `{hzDeg, zenithDeg, slopeM, units}`. Where `unconfirmed` names the reply's
 // form, the user must pick the one that the instrument's display shows.
 //
-// What else it can do is in `can`, or is found by its `discover()`: `targetType` (setReflectorless),
-// `turn` (turnTo), `search` (search, aim), `lock` (setLock), and `follow` where angles can be polled quietly.
+// What else it can do is in `can`, or is found by its `discover()`: `targetType` (setReflectorless,
+// and isReflectorless where it can tell), `turn` (turnTo), `search` (search, aim), `lock` (setLock),
+// and `follow` where angles can be polled quietly.
 
 export const KEYED = 'keyed';
 

@@ -20,11 +20,13 @@ import {useAction} from '../../hooks/useAction.js';
 import {useJob} from '../../hooks/useJob.js';
 import {useMemberName} from '../../hooks/useMembers.js';
 import {formatMetres, joinParts} from '../../utils/format.js';
+import {prismValues} from '../../utils/setupInputs.js';
 
 const RunRow = ({run: {source, heightM, points, createdBy, editable}, nameOf, onPress}) => {
   const {t} = useTranslation();
   const names = new Set([points[0].name, points[points.length - 1].name]);
   const height = formatMetres(heightM);
+  const {prismMm} = prismValues(points[0].observation);
   return (
     <ListRow
       icon={editable ? 'swap-vertical' : 'lock-closed'}
@@ -33,6 +35,7 @@ const RunRow = ({run: {source, heightM, points, createdBy, editable}, nameOf, on
       subtitle={joinParts(
         [...names].join(' – '),
         t('correct.pointCount', {count: points.length}),
+        prismMm && `${t('ts.prism')} ${prismMm} mm`,
         createdBy &&
           (editable ? nameOf(createdBy) : t('correct.whoCan', {name: nameOf(createdBy)})),
       )}

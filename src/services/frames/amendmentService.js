@@ -146,7 +146,7 @@ export const createAmendmentService = ({store, frames, geoids, projects}) => {
     return planObservations(survey, changes, task);
   };
 
-  /** `correction` is `{heightM, antennaOffsetM}`. Null leaves either as it was. */
+  /** `correction` is `{heightM, antennaOffsetM, prism}`. Null leaves each as it was. */
   const planHeights = async (jobId, pointIds, correction, task) => {
     const survey = await load(jobId);
     const chosen = new Set(pointIds);

@@ -3,7 +3,7 @@ import {MAX_NAME} from '../../survey/records/points.js';
 import {skippedSections} from '../../survey/roads/sections.js';
 import {stakedIds} from '../../survey/stakeout/stakeList.js';
 import {newStakeRecord} from '../../survey/stakeout/stakes.js';
-import {storedTarget} from '../../survey/stakeout/targets.js';
+import {isWithdrawn, storedTarget} from '../../survey/stakeout/targets.js';
 
 export const MAX_TARGETS = 5000;
 
@@ -15,9 +15,21 @@ export const createStakeoutService = ({store, session, points}) => {
   const current = () => session.state.getState();
   const listed = (collection) => store.list(collection, current().job.id);
 
+  const getPoint = (id) => session.points.get(id);
+
+  const listedIds = async () => {
+    const [entries, referenceSets] = await Promise.all([
+      listed('stakeTargets'),
+      store.list('referenceSets', current().job.projectId),
+      session.whenLoaded(),
+    ]);
+    const ids = entries.map(({targetId}) => targetId);
+    return new Set(ids.filter((id) => !isWithdrawn(id, {getPoint, referenceSets})));
+  };
+
   const addTargets = async (targets, task) => {
     const {job, frame} = current();
-    const present = new Set((await listed('stakeTargets')).map(({targetId}) => targetId));
+    const present = await listedIds();
     const fresh = targets.filter(({id}) => !present.has(id));
     if (present.size + fresh.length > MAX_TARGETS) {
       throw new Problem('stakeList.tooLong', {max: MAX_TARGETS});
@@ -51,14 +63,15 @@ export const createStakeoutService = ({store, session, points}) => {
 
   /** How many listed targets are not staked, and how many cross-sections were passed over. */
   const openWork = async () => {
-    const [entries, records, alignments] = await Promise.all(
-      ['stakeTargets', 'stakeRecords', 'alignments'].map(listed),
-    );
-    await session.whenLoaded();
-    const staked = stakedIds(records, (id) => session.points.get(id));
-    const open = entries.map(({targetId}) => targetId).filter((id) => !staked.has(id));
+    const [targetIds, records, alignments] = await Promise.all([
+      listedIds(),
+      listed('stakeRecords'),
+      listed('alignments'),
+    ]);
+    const staked = stakedIds(records, getPoint);
+    const open = Array.from(targetIds).filter((id) => !staked.has(id));
     return {
-      openTargets: new Set(open).size,
+      openTargets: open.length,
       missingSections: alignments.flatMap((road) => skippedSections(road, session.list())).length,
     };
   };

@@ -11,7 +11,8 @@ const NOTE_USE_EVERY_MS = 60_000;
 export const createActiveSetup = ({session, link, prefs, state}) => {
   const chosen = () => prefs.get('tsSetup');
   const deviceId = () => link.state.getState().device?.id ?? null;
-  const isUnusedFor = (ms) => Date.now() - chosen().usedAt > ms || chosen().deviceId !== deviceId();
+  const isUnusedFor = (ms) =>
+    chosen().doubted || Date.now() - chosen().usedAt > ms || chosen().deviceId !== deviceId();
   let solver = null;
 
   const refresh = () => {
@@ -61,7 +62,10 @@ export const createActiveSetup = ({session, link, prefs, state}) => {
       return setup;
     },
 
-    /** When it was last used, if that was hours ago or with another instrument. */
+    /** Another setup was begun, so the instrument may have been moved. */
+    doubt: () => prefs.set({tsSetup: chosen() ? {...chosen(), doubted: true} : null}),
+
+    /** When it was last used, if that was hours ago, with another instrument, or it is in doubt. */
     idleSince: () => (isUnusedFor(LONG_BREAK_MS) ? chosen().usedAt : null),
 
     noteUse: async (setup) => {

@@ -47,6 +47,15 @@ export const createReadings = ({link, prefs, state, prompts}) => {
     else if (driver) await prompts.ask('turnOver');
   };
 
+  /** A change on the instrument's own keys would leave the wrong height and constant in use. */
+  const verifyTarget = async (driver) => {
+    const {can, reflectorless: expected} = state.getState();
+    const reflectorless = can.targetType ? await driver.isReflectorless?.() : null;
+    if (reflectorless == null || reflectorless === expected) return;
+    state.setState({reflectorless});
+    throw new Problem('tsFault.targetChanged');
+  };
+
   /** The prism in use and what the instrument has already added. They cancel unless they differ. */
   const constantsOf = (reportedM) => {
     const appliedConstantM = reportedM ?? constantFromMillimetres(prefs.get('tsAppliedMm'));
@@ -60,6 +69,7 @@ export const createReadings = ({link, prefs, state, prompts}) => {
   return {
     /** `{reading, raw, angles}`, where `angles` is where the telescope was left. */
     take: async (driver, {targetHeightM, anglesOnly = false}) => {
+      if (!anglesOnly) await verifyTarget(driver);
       const first = await point(driver, {anglesOnly});
       const reading = {
         ...first.face,

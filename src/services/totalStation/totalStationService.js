@@ -6,6 +6,7 @@ import {createActiveSetup} from './activeSetup.js';
 import {watchAngles} from './angleWatch.js';
 import {createConnection} from './connection.js';
 import {createPrompts} from './prompts.js';
+import {expireReadings} from './readingLife.js';
 import {createReadings} from './readings.js';
 
 const AT_START = {
@@ -31,6 +32,7 @@ export const createTotalStationService = ({instruments, prefs, session, store, p
   const active = createActiveSetup({session, link, prefs, state});
   const connection = createConnection({link, prefs, state, prompts});
   const readings = createReadings({link, prefs, state, prompts});
+  const stopExpiring = expireReadings(state);
   const {withDriver} = connection;
 
   const take = async (driver, request) => {
@@ -131,6 +133,7 @@ export const createTotalStationService = ({instruments, prefs, session, store, p
   return {
     state,
     read,
+    readSight: (request) => active.doubt().then(() => read(request)),
     observe,
     startSetup,
     correctSetup,
@@ -145,6 +148,7 @@ export const createTotalStationService = ({instruments, prefs, session, store, p
     dispose: () => {
       connection.dispose();
       active.dispose();
+      stopExpiring();
     },
   };
 };

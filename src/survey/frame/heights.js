@@ -6,9 +6,15 @@ export const rodHeightOf = (observation) => {
   return heightM == null ? null : String(Number(heightM));
 };
 
-const corrected = (observation, {heightM, antennaOffsetM}) =>
+/** Observations that agree in this were made with one pole, and on it one prism. */
+const poleOf = (observation) => {
+  const {source, prismConstantM, appliedConstantM} = observation;
+  return [source, rodHeightOf(observation), prismConstantM, appliedConstantM].join();
+};
+
+const corrected = (observation, {heightM, antennaOffsetM, prism}) =>
   observation.source === 'ts'
-    ? {...observation, targetHeightM: heightM ?? rodHeightOf(observation)}
+    ? {...observation, ...prism, targetHeightM: heightM ?? rodHeightOf(observation)}
     : {
         ...observation,
         poleHeightM: heightM ?? rodHeightOf(observation),
@@ -16,14 +22,14 @@ const corrected = (observation, {heightM, antennaOffsetM}) =>
       };
 
 /**
- * A point's observations with another pole or target height, antenna offset, or both. A repeat
- * that was observed with a different height was set up afresh, and keeps that height.
+ * A point's observations with another pole or target height, antenna offset or prism. A repeat
+ * that was observed with a different pole was set up afresh, and keeps its height and prism.
  */
 export const withCorrectedHeight = ({observation, repeats}, correction) => {
   const correctRepeat = (repeat) => {
     if (rodHeightOf(repeat) == null) return repeat;
-    const alike = rodHeightOf(repeat) === rodHeightOf(observation);
-    return corrected(repeat, alike ? correction : {...correction, heightM: null});
+    const alike = poleOf(repeat) === poleOf(observation);
+    return corrected(repeat, alike ? correction : {antennaOffsetM: correction.antennaOffsetM});
   };
   return {
     observation: corrected(observation, correction),
@@ -32,8 +38,8 @@ export const withCorrectedHeight = ({observation, repeats}, correction) => {
 };
 
 /**
- * Points, oldest first, as runs that one person shot with one height: where a forgotten change of
- * pole shows. Each is `{source, heightM, createdBy, points}`.
+ * Points, oldest first, as runs that one person shot with one height and prism: where a forgotten
+ * change shows. Each is `{source, heightM, createdBy, points}`.
  */
 export const heightRuns = (points) => {
   const runs = [];
@@ -46,7 +52,8 @@ export const heightRuns = (points) => {
       observation: {source},
     } = point;
     const key = `${source} ${createdBy}`;
-    if (open.get(key)?.heightM !== heightM) {
+    const run = open.get(key);
+    if (!run || poleOf(run.points[0].observation) !== poleOf(point.observation)) {
       open.set(key, {source, heightM, createdBy, points: []});
       runs.push(open.get(key));
     }

@@ -4,13 +4,21 @@ import {elevationOf, fromJobPosition, toJobPosition} from './positions.js';
 
 // A position is `{n, e, h, elev, lat, lon, noElev}`, in decimal strings, with null for unknown.
 
+// A job's shots come in long runs of one pole, and parsing its length is a sixth of deriving one.
+let lastPole = {};
+
+const poleLength = (heightM, offsetM) => {
+  if (lastPole.heightM !== heightM || lastPole.offsetM !== offsetM) {
+    lastPole = {heightM, offsetM, length: dec(heightM).plus(offsetM)};
+  }
+  return lastPole.length;
+};
+
 /** The ellipsoidal height of the pole's tip. */
 export const tipHeight = ({antennaH, poleHeightM, antennaOffsetM, atTip}) => {
   if (antennaH == null) return null;
   if (atTip) return dec(antennaH);
-  return dec(antennaH)
-    .minus(poleHeightM ?? 0)
-    .minus(antennaOffsetM ?? 0);
+  return dec(antennaH).minus(poleLength(poleHeightM ?? 0, antennaOffsetM ?? 0));
 };
 
 const asObserved = (degrees) => (typeof degrees === 'string' ? degrees : storedDegrees(degrees));

@@ -8,6 +8,15 @@ import {stationKey} from '../roads/sections.js';
 
 const placeId = ({n, e}) => `at:${Number(n).toFixed(3)}:${Number(e).toFixed(3)}`;
 
+/** True for a vertex, a computed place or a road's peg, which is no stored point. */
+export const isPlace = (targetId) => targetId.includes(':');
+
+/** True once a target's point, or its reference data, has been deleted: a superseded design. */
+export const isWithdrawn = (targetId, {getPoint, referenceSets}) =>
+  !isPlace(targetId) &&
+  !getPoint(targetId) &&
+  !referenceSets.some(({id}) => targetId.startsWith(id));
+
 /** The fields that a stake list entry and a stake record keep of their target. */
 export const storedTarget = (frame, target) => {
   const {crsId, n, e} = target.design ?? {...target, crsId: keyedCrsId(frame)};

@@ -6,7 +6,7 @@ import {createTestDevice} from '../support/device.js';
 import {alignmentOf, line, spiral} from '../support/roads.js';
 
 const TARGETS = ['A', 'B', 'C'].map((name, i) => ({
-  id: name,
+  id: `at:${name}`,
   name,
   n: String(i),
   e: '0',
@@ -43,6 +43,14 @@ test('a target is open until it is staked, and again once that point is deleted'
 
   await points.remove(point);
   expect(await stakeout.openWork()).toMatchObject({openTargets: 3});
+});
+
+test('a listed point that is deleted is no longer there to be staked', async () => {
+  const point = await store(TARGETS[0]);
+  await device.stakeout.addTargets([point]);
+  expect(await device.stakeout.openWork()).toMatchObject({openTargets: 1});
+  await device.points.remove(point);
+  expect(await device.stakeout.openWork()).toMatchObject({openTargets: 0});
 });
 
 test('a list that is too long is refused whole', async () => {

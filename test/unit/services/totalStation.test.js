@@ -179,6 +179,15 @@ test('so does a setup that was made with another instrument', async () => {
   expect(prompts.map(({kind}) => kind)).toEqual(['stillThere']);
 });
 
+test('and one that is still active after a new setup was begun and given up', async () => {
+  const {totalStation, prompts, answers, shoot} = await start();
+  await totalStation.readSight({targetHeightM: '2'});
+  answers.stillThere = () => {};
+  await shoot();
+  await shoot();
+  expect(prompts.map(({kind}) => kind)).toEqual(['stillThere']);
+});
+
 test('a setup outlives a restart, and holds only in its own job', async () => {
   const {job, restart} = await start();
   device = await restart();
@@ -198,7 +207,18 @@ test('a correction moves stored shots and can be undone, and a deleted station s
   await undo();
   expectNear(session.points.get(id), THERE);
 
-  await points.remove(session.points.get(a.pointId));
+  await points.edit(session.points.get(a.pointId), {deleted: true});
   expect(session.points.get(id).n).toBeNull();
   await expect(shoot()).rejects.toThrow('setupProblem.missingPoint');
+});
+
+test('a wrong prism constant is corrected on stored shots, once however often it is done', async () => {
+  const {instrument, measure, amendments, session, job, shoot} = await start();
+  instrument.settings.prismMm = -30;
+  const {id} = await measure.storeNew((await shoot()).reading, {name: 'C'});
+  expectNear(session.points.get(id), {n: 969.982, e: 2040.024});
+  const prism = {prismConstantM: '-0.03', appliedConstantM: '0'};
+  await amendments.apply(await amendments.planHeights(job.id, [id], {prism}));
+  await amendments.apply(await amendments.planHeights(job.id, [id], {prism}));
+  expectNear(session.points.get(id), THERE);
 });

@@ -21,6 +21,7 @@ export const stake = {
   noDesignElev: 'No design elev.',
   arrow: 'Direction to the target',
   bullseye: 'Bullseye',
+  lastReading: 'Last reading',
   northUp: 'North up',
   forwardUp: 'Forward up',
   northMark: 'N',

@@ -36,6 +36,8 @@ export const tsFault = {
   refused: 'The instrument refused the command. Return to its measurement screen and try again.',
   sameFace: 'Both readings were in the same face. Turn the telescope over for the second.',
   severalTargets: 'More than one prism is in view. Cover the others and try again.',
+  targetChanged:
+    'The instrument was switched between prism and reflectorless. Check the target height and measure again.',
   timeout:
     'The instrument did not answer. Check that it is on, on its measurement screen, and set to this protocol.',
   unsteady: 'The instrument could not assure this reading. Steady the prism and measure again.',

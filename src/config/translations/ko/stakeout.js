@@ -21,6 +21,7 @@ export const stake = {
   noDesignElev: '계획고 없음',
   arrow: '목표점 방향',
   bullseye: '과녁',
+  lastReading: '마지막 관측',
   northUp: '북쪽이 위',
   forwardUp: '앞쪽이 위',
   northMark: '북',

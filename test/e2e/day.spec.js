@@ -1,10 +1,13 @@
 // One working day, from a new account to the report, on the phones of a lead and a crew.
 import {randomUUID} from 'node:crypto';
 import {unproject} from '../../src/survey/crs/index.js';
+import {readWithGdal} from '../unit/support/cadTools.js';
+import {pdfPages} from '../unit/support/readBack.js';
 import {checkOn} from './support/checks.js';
 import {createAccount, expect, test} from './support/fixtures.js';
 import {flatGeoid, installGeoid, measureAt, measurePairs, seePoint} from './support/frames.js';
 import {startCorrections} from './support/instruments.js';
+import {generateReport, runQualityCheck, takeReport} from './support/report.js';
 import {importAlignment, stake} from './support/stakeout.js';
 import {certify, invite, signUp, verifyEmail} from './support/team.js';
 import {connectTotalStation, pickPoint, standOn} from './support/totalStation.js';
@@ -176,7 +179,8 @@ const STEPS = {
   },
 
   'the project is recalculated to UTM': async ({lead, crew}) => {
-    await lead.backTo('Project menu');
+    await lead.backTo('Settings');
+    await lead.tapRow('Riverside');
     await lead.tap('Project menu');
     await lead.tapRow('Recalculate');
     await lead.chooseCrs('UTM-52N');
@@ -189,6 +193,22 @@ const STEPS = {
     for (const name of ['P1', 'P4']) {
       await seePoint(crew, name, {...MANHOLE_IN_UTM, Elevation: '37.000'});
     }
+  },
+
+  'one press gives everyone the report and the drawing': async ({lead, crew}) => {
+    await lead.tapRow('Day 1');
+    await runQualityCheck(lead, 'No open issues');
+    await generateReport(lead);
+
+    await crew.backTo('Project menu');
+    await crew.tap('Project menu');
+    await crew.tapRow('Reports');
+    const {pdf, dxf} = await takeReport(crew);
+    expect(pdfPages(pdf).join('\n')).toMatch(/^P1 .* 4159640\.64[123] 321424\.28[567] 37\.000/m);
+    const fence = readWithGdal(dxf).find(
+      ({properties, geometry}) => properties.Layer === 'FENCE' && geometry.type === 'LineString',
+    );
+    expect(fence.geometry.coordinates).toHaveLength(2);
   },
 };
 

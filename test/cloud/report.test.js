@@ -4,7 +4,7 @@ import {buildDemoProject} from '../../dev/demo/seed.js';
 import {startRun} from '../../functions/src/report/run.js';
 import {faultyField} from '../../src/survey/sync/shape.js';
 import {dxfContents, pdfPages} from '../unit/support/readBack.js';
-import {editJob, editPoint, newPoint} from '../unit/support/records.js';
+import {editJob, editPoint, newPoint, newPoints} from '../unit/support/records.js';
 import {createAccount} from './support/accounts.js';
 import {createCloudDevice, stopDevices} from './support/device.js';
 import {isAllowed} from './support/rules.js';
@@ -72,6 +72,16 @@ test('every member gets the files and keeps them offline, but only a lead makes 
 
   const ref = doc(lead.platform.firebase.db, 'projects', projectId, 'reports', reportId);
   expect(await isAllowed(updateDoc(ref, {issueCount: 9}))).toBe(false);
+});
+
+test('a job of more than one page of records is read whole', async () => {
+  const site = await createSite();
+  const {lead, crew, job, server} = site;
+  await crew.kill();
+  const office = await lead.restart();
+  await server.seed(newPoints(job.id, 1001), lead.uid, 0);
+  const {reportId} = await office.cloud.call('generateReport', requestFor(site));
+  expect(await server.get('reports', reportId)).toMatchObject({status: 'done', pointCount: 1001});
 });
 
 test('a failed report gives its reason, and a retry takes its place', async () => {

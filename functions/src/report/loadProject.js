@@ -5,7 +5,7 @@ import {reportSizeProblem} from '../../../src/survey/quality/reportSize.js';
 import {projectRef} from '../admin.js';
 import {createFrameLoader, loadDeriver} from '../recalculation/jobFrames.js';
 
-const PAGE = 2000;
+const PAGE = 1000;
 const JOB_RECORDS = ['stakeRecords', 'setups', 'alignments', 'acceptedFindings'];
 
 /** The records that are not deleted, each passed through `take` as its page arrives. */

@@ -128,6 +128,7 @@ test('a long table repeats its header on numbered pages, and a crowded plan hide
   expect(pages.at(-1)).toContain('1 distant point lies outside');
   expect(misplacedWords(pdf)).toEqual([]);
 
+  expect(auditDxf(dxf)).toContain('No errors found.');
   const labels = dxfContents(dxf).texts.filter(({layer}) => layer.startsWith('NAMES'));
   expect(labels).toHaveLength(121);
   expect(new Set(labels.map(({layer}) => layer))).toEqual(new Set(['NAMES', 'NAMES-CROWDED']));

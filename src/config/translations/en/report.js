@@ -32,6 +32,7 @@ export const quality = {
 export const reports = {
   title: 'Reports',
   all: 'All reports',
+  older: 'Show older reports',
   generate: 'Generate report',
   jobs: 'Jobs',
   language: 'Language',

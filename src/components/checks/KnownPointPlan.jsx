@@ -2,7 +2,7 @@ import {useMemo} from 'react';
 import JobPlan from '../plan/JobPlan.jsx';
 
 /** The plan, leading from the pole to `known` once there is one. */
-const KnownPointPlan = ({known}) => {
+const KnownPointPlan = ({known, onPick}) => {
   const overlays = useMemo(
     () =>
       known
@@ -13,7 +13,7 @@ const KnownPointPlan = ({known}) => {
         : [],
     [known],
   );
-  return <JobPlan follow overlays={overlays} />;
+  return <JobPlan follow overlays={overlays} onPick={onPick} />;
 };
 
 export default KnownPointPlan;

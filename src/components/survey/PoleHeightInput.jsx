@@ -1,9 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {useReceiver} from '../../hooks/instruments/useInstruments.js';
+import {useTotalStation} from '../../hooks/totalStation/useTotalStation.js';
 import {useJob} from '../../hooks/useJob.js';
 import {useActiveInstrument} from '../../hooks/useLivePosition.js';
 import {useJobMemory} from '../../hooks/usePreference.js';
-import {HEIGHTS, parseHeight} from '../../survey/heights.js';
+import {heightMemory, HEIGHTS, parseHeight} from '../../survey/heights.js';
 import {formatMetres} from '../../utils/format.js';
 import {Input} from '../index.js';
 
@@ -11,8 +12,9 @@ import {Input} from '../index.js';
 const PoleHeightInput = ({compact = true}) => {
   const {t} = useTranslation();
   const active = useActiveInstrument();
-  const {key, ...range} = HEIGHTS[active];
-  const [text, setText] = useJobMemory(key, formatMetres(useJob().job.antennaHeightM));
+  const {reflectorless} = useTotalStation('reflectorless');
+  const {key, initialM} = heightMemory(useJob().job, active, reflectorless);
+  const [text, setText] = useJobMemory(key, formatMetres(initialM));
   const {profile} = useReceiver();
   const label = t(`survey.${compact ? 'shortHeight' : 'height'}.${active}`);
 
@@ -29,7 +31,7 @@ const PoleHeightInput = ({compact = true}) => {
       maxLength={8}
       value={text}
       onChangeText={setText}
-      error={parseHeight(text, active) == null && t('survey.heightRange', range)}
+      error={parseHeight(text, active) == null && t('survey.heightRange', HEIGHTS[active])}
     />
   );
 };

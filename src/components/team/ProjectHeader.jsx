@@ -33,6 +33,12 @@ const ProjectHeader = ({project}) => {
     link('CodeList', 'codeList', 'pricetags'),
     link('Geoids', 'geoids', 'earth'),
     isLead && link('Recalculate', 'recalculate', 'calculator'),
+    {
+      icon: 'trash',
+      tone: 'muted',
+      label: t('job.deletedJobs'),
+      onPress: () => navigation.navigate('DeletedJobs', {projectId: project.id}),
+    },
     canAdd &&
       project.ownerId === uid && {
         icon: 'create',

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 import {useDialogs} from '../../context/DialogContext.jsx';
 import {useServices} from '../../context/ServicesContext.jsx';
+import {isCheck} from '../../survey/observations.js';
 import {useAccess} from '../useAccess.js';
 import {useAction} from '../useAction.js';
 import {useJob, useJobPoint} from '../useJob.js';
@@ -22,7 +23,8 @@ export const usePointDetail = (pointId) => {
   const findingsOf = usePointFindings();
 
   const [remove] = useAction(async () => {
-    const {name} = point;
+    // A check bears the name of its known point, which is not what is being deleted.
+    const name = isCheck(point) ? t('checks.named', {name: point.name}) : point.name;
     const sure = await confirm({
       icon: 'trash',
       tone: 'danger',

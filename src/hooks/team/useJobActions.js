@@ -7,13 +7,11 @@ import {useAction} from '../useAction.js';
 
 export const useJobActions = (projectId) => {
   const {t} = useTranslation();
-  const {store, sync} = useServices();
+  const {store, sync, jobs} = useServices();
   const {confirm, toast, withProgress} = useDialogs();
   const {isLead, canEdit} = useAccess(projectId);
 
-  const setDeleted = ({id}, deleted) => store.commit([{collection: 'jobs', id, patch: {deleted}}]);
-
-  const [restore] = useAction((job) => setDeleted(job, false));
+  const [restore] = useAction(jobs.restore);
 
   const [remove] = useAction(async (job) => {
     if (!isLead && !(await store.list('points', job.id)).every(canEdit)) {
@@ -28,7 +26,7 @@ export const useJobActions = (projectId) => {
       confirmLabel: t('common.delete'),
     });
     if (!agreed) return;
-    await setDeleted(job, true);
+    await jobs.remove(job);
     toast(t('jobList.deleted', {name}), {label: t('common.undo'), onPress: () => restore(job)});
   });
 

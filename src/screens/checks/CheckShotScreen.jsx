@@ -16,11 +16,12 @@ const CheckShotScreen = () => {
   const {shot, checks, known, setKnown, measure} = useCheckShot();
   const [listing, setListing] = useState(false);
   const closeList = () => setListing(false);
+  const handlePick = ({point}) => point && !shot.measuring && setKnown(point);
 
   return (
     <SurveyLayout
       title={t('checks.title')}
-      plan={<KnownPointPlan known={known} />}
+      plan={<KnownPointPlan known={known} onPick={handlePick} />}
       actions={[
         checks.length > 0 && {
           icon: 'list',

@@ -2,11 +2,20 @@ import {useTranslation} from 'react-i18next';
 import {EmptyState, Header, ScreenFrame} from '../../components/index.js';
 import JobList from '../../components/team/JobList.jsx';
 
-const LocalJobsScreen = () => {
+const LocalJobsScreen = ({navigation}) => {
   const {t} = useTranslation();
+  const deletedJobs = {
+    icon: 'trash-outline',
+    label: t('job.deletedJobs'),
+    onPress: () => navigation.navigate('DeletedJobs', {projectId: null}),
+  };
   return (
     <ScreenFrame>
-      <Header title={t('jobList.local')} subtitle={t('jobList.localDetail')} />
+      <Header
+        title={t('jobList.local')}
+        subtitle={t('jobList.localDetail')}
+        actions={[deletedJobs]}
+      />
       <JobList
         projectId={null}
         empty={

@@ -27,5 +27,13 @@ export const createJobService = ({store, geoids, projects}) => {
     return lists.flat().filter((job) => job.localization);
   };
 
-  return {create, listLocalized};
+  const setDeleted = async ({id}, deleted) =>
+    (await store.commit([{collection: 'jobs', id, patch: {deleted}}]))[0];
+
+  return {
+    create,
+    listLocalized,
+    remove: (job) => setDeleted(job, true),
+    restore: (job) => setDeleted(job, false),
+  };
 };

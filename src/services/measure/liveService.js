@@ -1,6 +1,6 @@
 import {createStore} from 'zustand/vanilla';
 import {needsLocalization} from '../../survey/frame/index.js';
-import {HEIGHTS, parseHeight} from '../../survey/heights.js';
+import {heightMemory, parseHeight} from '../../survey/heights.js';
 import {rulesOf} from '../../survey/rules/profiles.js';
 import {unmetRules} from '../../survey/rules/unmetRules.js';
 
@@ -19,7 +19,8 @@ export const createLiveService = ({session, instruments, receiver, gnss, totalSt
       if (!confirmed) return null;
       if (profile.atTip) return '0';
     }
-    return parseHeight(memory.get(HEIGHTS[active].key) ?? job.antennaHeightM, active);
+    const {key, initialM} = heightMemory(job, active, totalStation.state.getState().reflectorless);
+    return parseHeight(memory.get(key) ?? initialM, active);
   };
 
   const SOURCES = {
@@ -29,9 +30,9 @@ export const createLiveService = ({session, instruments, receiver, gnss, totalSt
       const {solution, hPrecM, vPrecM} = gnss.state.getState().epoch;
       return {observation, solution, hPrecM, vPrecM};
     },
-    ts: (targetHeightM) => {
+    ts: () => {
       const last = totalStation.state.getState().lastObservation;
-      return last && {observation: {...last, targetHeightM}, solution: 'ts'};
+      return last && {observation: last, solution: 'ts'};
     },
   };
 
@@ -43,7 +44,9 @@ export const createLiveService = ({session, instruments, receiver, gnss, totalSt
     const place = shot && deriver.position(shot.observation);
     if (place?.n == null) return NOWHERE;
     const {observation, ...quality} = shot;
-    const heights = heightM == null && {h: null, elev: null};
+    // A height that is typed after a reading may be of a pole that has been raised since.
+    const wasRaised = observation.source === 'ts' && observation.targetHeightM - heightM !== 0;
+    const heights = (heightM == null || wasRaised) && {h: null, elev: null};
     return {
       position: {...place, ...heights, ...quality, source: observation.source},
       unmet: unmetRules(shot, rulesOf(job)),

@@ -2,7 +2,6 @@ import {bracketShots, checkFindings} from '../checks/brackets.js';
 import {controlFindings} from '../checks/control.js';
 import {evaluateCheck} from '../checks/evaluateCheck.js';
 import {isCheck} from '../observations.js';
-import {runToEnd} from '../slices.js';
 import {breach, rulesOf} from './profiles.js';
 import {unmetRules} from './unmetRules.js';
 
@@ -23,5 +22,3 @@ export function* reviewPoints({job, frame, deriver, points, getPoint}) {
   ];
   return {brackets, findingsOf};
 }
-
-export const createRuleCheck = (survey) => runToEnd(reviewPoints(survey)).findingsOf;

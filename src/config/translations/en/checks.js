@@ -55,6 +55,7 @@ export const checks = {
   list: 'Checks',
   known: 'Known point',
   measure: 'Check',
+  named: 'the check on {{name}}',
   result: 'Check result',
   before: 'Before',
   after: 'After',

@@ -3,6 +3,7 @@ export const job = {
   readOnly: 'You are no longer in this project. You can still view and export its points.',
   deleted:
     'This job was deleted. Its points are kept, and a lead can restore it from Deleted jobs.',
+  deletedJobs: 'Deleted jobs',
   settings: 'Job settings',
   topo: 'Topo survey',
   stakeout: 'Point stakeout',
@@ -140,7 +141,7 @@ export const point = {
     'The station setup {{setup}} rests on {{name}}, and its shots would lose their coordinates. Change or delete that setup first.',
   deleted: 'Deleted {{name}}',
   deletedPoints: 'Deleted points',
-  noneDeleted: 'No point has been deleted',
+  noneDeleted: 'Nothing has been deleted',
   restore: 'Restore',
   restored: 'Restored {{name}}',
   notYours: 'Only {{author}} or a lead can edit or delete this point.',

@@ -138,9 +138,9 @@ export const projects = {
 
 export const jobList = {
   delete: 'Delete job',
-  deleteLocalMessage:
-    'The job and its points will be gone from this device. Export it first if you need it.',
-  deleteMessage: 'The job and its points will be gone for everyone in the project.',
+  deleteLocalMessage: 'You can restore the job and its points from Deleted jobs.',
+  deleteMessage:
+    'The job and its points leave the project for everyone. You can restore them from Deleted jobs.',
   deleteTitle: 'Delete {{name}}?',
   deleted: '{{name}} deleted',
   edit: 'Job settings',

@@ -51,6 +51,7 @@ export const checks = {
   list: '점검 기록',
   known: '기지점',
   measure: '점검',
+  named: '{{name}} 점검 기록',
   result: '점검 결과',
   before: '관측 전',
   after: '관측 후',

@@ -134,8 +134,9 @@ export const projects = {
 
 export const jobList = {
   delete: '작업 삭제',
-  deleteLocalMessage: '작업과 점이 이 기기에서 사라집니다. 필요하면 먼저 내보내세요.',
-  deleteMessage: '작업과 점이 프로젝트의 모든 구성원에게서 사라집니다.',
+  deleteLocalMessage: '작업과 점은 삭제한 작업 목록에서 복원할 수 있습니다.',
+  deleteMessage:
+    '작업과 점이 프로젝트의 모든 구성원에게서 사라집니다. 삭제한 작업 목록에서 복원할 수 있습니다.',
   deleteTitle: '{{name}} 작업을 삭제할까요?',
   deleted: '{{name}} 작업을 삭제했습니다',
   edit: '작업 설정',

@@ -4,7 +4,8 @@ import {Pressable, StyleSheet} from 'react-native';
 const Touchable = ({style, disabled, onPress, role = 'button', ...props}) => (
   <Pressable
     role={role}
-    disabled={disabled}
+    // Android enables a view again only for `false`. After `undefined`, just its label takes a tap.
+    disabled={Boolean(disabled)}
     onPress={() => onPress()}
     style={({pressed}) => [style, pressed && styles.pressed, disabled && styles.disabled]}
     {...props}

@@ -33,8 +33,8 @@ const SIGNED_IN_ROUTES = {
   ...reportRoutes,
 };
 
-// Screens two or more below the top are frozen, so that they do not follow the live position.
-const SCREEN_OPTIONS = {headerShown: false, freezeOnBlur: true};
+// Not freezeOnBlur: with three screens frozen, React retries them without end.
+const SCREEN_OPTIONS = {headerShown: false};
 const NO_DOCUMENT_TITLE = {enabled: false};
 
 const navigationTheme = ({dark, colors}) => {

@@ -4,9 +4,14 @@ import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {checkOnHermes} from './hermesRun.js';
 import {checkNativeProject} from './nativeProject.js';
-import {checkReleaseBundle} from './releaseBundle.js';
+import {checkOnStandIns, checkReleaseBundle} from './releaseBundle.js';
 
-const CHECKS = {linking: checkNativeProject, bundle: checkReleaseBundle, hermes: checkOnHermes};
+const CHECKS = {
+  linking: checkNativeProject,
+  bundle: checkReleaseBundle,
+  screens: checkOnStandIns,
+  hermes: checkOnHermes,
+};
 
 const names = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(CHECKS);
 if (!names.every((name) => Object.hasOwn(CHECKS, name))) {

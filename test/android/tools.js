@@ -15,10 +15,18 @@ export const HERMESC = inPackage('hermes-compiler', 'hermesc', BINARIES, 'hermes
 /** The newest Hermes that npm has as a program. It is older than the phone's. */
 export const HERMES = inPackage('hermes-engine-cli', BINARIES, 'hermes');
 
+const HANG_MS = 20 * 60_000;
+
 /** Gives what the program printed, or throws it. */
 export const run = (program, args, env = {}) => {
   try {
-    const options = {cwd: ROOT, encoding: 'utf8', stdio: 'pipe', maxBuffer: 2 ** 26};
+    const options = {
+      cwd: ROOT,
+      encoding: 'utf8',
+      stdio: 'pipe',
+      maxBuffer: 2 ** 26,
+      timeout: HANG_MS,
+    };
     return execFileSync(program, args, {...options, env: {...process.env, ...env}});
   } catch (error) {
     throw new Error(error.stderr || error.message);
@@ -28,8 +36,14 @@ export const run = (program, args, env = {}) => {
 export const reactNative = (args, env) =>
   run(process.execPath, [inPackage('react-native', 'cli.js'), ...args], env);
 
+const SETTINGS = {
+  FIREBASE_API_KEY: 'none',
+  FIREBASE_PROJECT_ID: 'demo-hermes',
+  FIREBASE_APP_ID: 'none',
+};
+
 /** A release bundle for Android. `options` are further arguments to `react-native bundle`. */
-export const bundle = (entry, output, options, env) => {
+export const bundle = (entry, output, options) => {
   const files = ['--entry-file', entry, '--bundle-output', output];
   reactNative(
     [
@@ -40,9 +54,11 @@ export const bundle = (entry, output, options, env) => {
       'false',
       '--minify',
       'false',
+      '--config',
+      'test/android/metro.config.cjs',
       ...files,
       ...options,
     ],
-    env,
+    SETTINGS,
   );
 };

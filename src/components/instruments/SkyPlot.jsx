@@ -99,12 +99,14 @@ const SkyPlot = () => {
   return (
     <Card>
       <View accessible role="img" aria-label={t('sky.title')} style={styles.dome}>
-        <Svg width="100%" height="100%" viewBox={`${-EDGE} ${-EDGE} ${2 * EDGE} ${2 * EDGE}`}>
-          <Dome />
-          {sky.map((satellite) => (
-            <Satellite key={satellite.name} {...satellite} />
-          ))}
-        </Svg>
+        <View style={styles.square}>
+          <Svg width="100%" height="100%" viewBox={`${-EDGE} ${-EDGE} ${2 * EDGE} ${2 * EDGE}`}>
+            <Dome />
+            {sky.map((satellite) => (
+              <Satellite key={satellite.name} {...satellite} />
+            ))}
+          </Svg>
+        </View>
       </View>
       <Legend sky={sky} />
       <Text variant="small" tone="muted" align="center">
@@ -115,7 +117,9 @@ const SkyPlot = () => {
 };
 
 const styles = StyleSheet.create({
-  dome: {width: '100%', maxWidth: 380, aspectRatio: 1, alignSelf: 'center'},
+  dome: {width: '100%', maxWidth: 380, alignSelf: 'center'},
+  // Apart from maxWidth, or Yoga would leave room for a square of the full width.
+  square: {aspectRatio: 1},
   legend: {justifyContent: 'center'},
 });
 

@@ -5,6 +5,9 @@ import {errandsOf} from './errands.js';
 import {gesturesOn} from './gestures.js';
 import {inspectScreen} from './inspectScreen.js';
 
+// A browser only logs a NaN in an SVG path. On Android it stops the app.
+const BROKEN_SVG = /^Error: <\w+> attribute /;
+
 /** The app in a browser context of its own, with the gestures and errands that drive it. */
 export const openPhone = async (browser, {origin, sim, ...contextOptions}) => {
   const emulators = emulatorAddress();
@@ -18,6 +21,7 @@ export const openPhone = async (browser, {origin, sim, ...contextOptions}) => {
   const page = await context.newPage();
   const errors = [];
   page.on('pageerror', (error) => errors.push(error.stack));
+  page.on('console', (line) => BROKEN_SVG.test(line.text()) && errors.push(line.text()));
   const receiver = new EventEmitter();
   page.on('websocket', (socket) =>
     socket.on('framereceived', ({payload}) => payload.includes('GGA,') && receiver.emit('epoch')),

@@ -14,7 +14,16 @@ export const readers = {
     const {kind, points, setups, problems, notices} = runToEnd(readRaw(decodeText(bytes)));
     return {
       kind,
-      points: points.map(({name, code, n, e, elev}) => ({name, code, n, e, elev})),
+      points: points.map(({name, code, n, e, elev, lat, lon, h}) => ({
+        name,
+        code,
+        n,
+        e,
+        elev,
+        lat,
+        lon,
+        h,
+      })),
       setups: setups.length,
       problems,
       notices,

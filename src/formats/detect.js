@@ -1,4 +1,6 @@
+import {createFramer} from '../instruments/rtcm/frames.js';
 import {Problem} from '../survey/problem.js';
+import {isGtx} from './geoid/gtx.js';
 import {sniffRaw} from './raw/index.js';
 import {decodeText} from './text.js';
 
@@ -19,7 +21,8 @@ const SIGNS = [
   ['geoid', /^(?:ncols[ \t]+\d|begin_of_head)/im],
 ];
 
-const NMEA = /\$[A-Z]{2}(?:GGA|GNS|RMC|GSA|GSV|GST|GLL|VTG),/;
+const GGA = /\$[A-Z]{2}GGA,/;
+const OTHER_NMEA = /\$[A-Z]{2}(?:ZDA|GNS|RMC|GSA|GSV|GST|GLL|VTG),/;
 const MARKUP = /^\s*(?:<[?!a-z]|\{\s*"|\[\s*[{[])/i;
 
 const isLatitude = (value) => Math.abs(value) <= 90;
@@ -46,20 +49,10 @@ const isBareGrid = (head) => {
   return isGriHeader(rows[0]) || isNodeList(rows);
 };
 
-const isGtx = (bytes) => {
-  if (bytes.length <= 40) return false;
-  const header = new DataView(bytes.buffer, bytes.byteOffset, 40);
-  return bytes.length === 40 + 4 * header.getInt32(32) * header.getInt32(36);
-};
-
-/** A frame that ends just where the next one starts, or where the file does. */
-const isRtcm = (bytes) => {
-  const startsFrame = (at) => bytes[at] === 0xd3 && bytes[at + 1] < 4;
-  return bytes.subarray(0, 4096).some((_byte, at) => {
-    if (!startsFrame(at)) return false;
-    const end = at + 6 + ((bytes[at + 1] << 8) | bytes[at + 2]);
-    return end === bytes.length || startsFrame(end);
-  });
+const holdsRtcm = (bytes) => {
+  let frames = 0;
+  createFramer({onFrame: () => (frames += 1)}).push(bytes.subarray(0, HEAD_BYTES));
+  return frames > 0;
 };
 
 const isBinary = (head) =>
@@ -81,8 +74,11 @@ export const detectFormat = (bytes) => {
   const signed = SIGNS.find(([, pattern]) => pattern.test(head));
   if (signed) return signed[0];
   if (sniffRaw(head)) return 'raw';
-  if (NMEA.test(head)) return 'nmea';
-  if (isRtcm(bytes)) return 'rtcm';
+  // A log that opens with a receiver's binary messages can pass for UTF-16.
+  const logged = head + decodeText(bytes.subarray(0, HEAD_BYTES), 'latin1');
+  if (GGA.test(logged)) return 'nmea';
+  if (holdsRtcm(bytes)) return 'rtcm';
+  if (OTHER_NMEA.test(logged)) return 'nmea';
   if (isBinary(head) || MARKUP.test(head)) throw new Problem('fileKind.unknown');
   return isBareGrid(head) ? 'geoid' : 'csv';
 };

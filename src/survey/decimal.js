@@ -16,8 +16,14 @@ const storedTo = (places) => (value) => {
   return (exact.decimalPlaces() > places ? exact.toDecimalPlaces(places) : exact).toString();
 };
 
+const toMicrometres = storedTo(6);
+
+/** Up to 15 digits come back from a double as they went in, and files hold little else. */
+const FITS_A_DOUBLE = /^-?\d{1,9}(?:\.\d{0,6})?$/;
+
 /** The stored form of a length: a decimal string to the micrometre. Null stays null. */
-export const storedMetres = storedTo(6);
+export const storedMetres = (value) =>
+  typeof value === 'string' && FITS_A_DOUBLE.test(value) ? String(+value) : toMicrometres(value);
 
 /** The stored form of an angle in degrees; 1e-12° is 0.1 µm on the ground. Null stays null. */
 export const storedDegrees = storedTo(12);

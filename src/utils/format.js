@@ -3,8 +3,20 @@ import {dec} from '../survey/decimal.js';
 /** What an unknown value looks like: never 0, and never its last reading. */
 export const DASH = '—';
 
-export const formatFixed = (value, places) =>
-  value == null ? DASH : dec(value).toDecimalPlaces(places).toFixed(places);
+const DECIMAL_TEXT = /^(-?)(\d+)\.?(\d*)$/;
+const EXACT_DIGITS = 15;
+
+/** Rounds half away from zero. Stored text is rounded by its digits, which spares exports decimal.js. */
+export const formatFixed = (value, places) => {
+  if (value == null) return DASH;
+  const parts = typeof value === 'string' && DECIMAL_TEXT.exec(value);
+  if (!parts || parts[2].length + places > EXACT_DIGITS) {
+    return dec(value).toDecimalPlaces(places).toFixed(places);
+  }
+  const fraction = parts[3].padEnd(places + 1, '0');
+  const steps = Number(parts[2] + fraction.slice(0, places)) + (fraction[places] >= '5' ? 1 : 0);
+  return (steps > 0 ? parts[1] : '') + (steps / 10 ** places).toFixed(places);
+};
 
 export const formatMetres = (value) => formatFixed(value, 3);
 

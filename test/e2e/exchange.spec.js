@@ -1,6 +1,8 @@
 import iconv from 'iconv-lite';
+import {dxfText, line} from '../unit/support/dxfText.js';
 import {exportJob, importPoints} from './support/exchange.js';
 import {expect, test} from './support/fixtures.js';
+import {flatGeoid} from './support/frames.js';
 
 const SITE = ['P1,551800.123,198050.456,31.5,CP', 'P2,551840,198090,32.25,EP'];
 
@@ -142,6 +144,47 @@ test('a log becomes a point, and its raw export a job of its own', async ({phone
   await phone.inspect('import-raw');
   await phone.tap('Import 1 point');
   await phone.see('Job restored');
+});
+
+test('a drawing, a road and a geoid each go on to their own screen', async ({phone}) => {
+  await phone.createJob();
+  await open(phone, 'road.csv', 'IP,N,E,R\nBP,551800,198000,\nEP,551900,198000,');
+  await phone.seeFigures({Length: '100.000 m'});
+  await phone.tap('Import 1 alignment');
+  await phone.see('1 alignment imported');
+  await phone.backTo('Export');
+
+  await open(phone, 'site.dxf', dxfText(line([198000, 551800], [198030, 551820])));
+  await phone.tap('Import (Metres)');
+  await phone.see('1 entity imported');
+  await phone.backTo('Export');
+
+  await open(phone, 'seoul.gri', flatGeoid('seoul.gri', 23.25).content);
+  await phone.seeFigures({Spacing: '0.1°'});
+  await phone.tap('Save');
+  await phone.see('seoul');
+});
+
+test('a cancelled import stores nothing, and leaves its preview open', async ({phone}) => {
+  await phone.createJob();
+  const rows = Array.from({length: 100_000}, (_, i) => `P${i},${551000 + i / 100},198000.5`);
+  await open(phone, 'many.csv', ['Name,Northing,Easting', ...rows].join('\n'));
+  await phone.tap('Import 100,000 points');
+  await phone.tap('Cancel');
+  await expect(phone.control('button', 'Import 100,000 points')).toBeEnabled();
+  await phone.backTo('Export');
+  await phone.tap('Export');
+  await phone.see('Nothing to export yet');
+});
+
+test('a table of angles gives points only from columns that the user chose', async ({phone}) => {
+  await phone.createJob();
+  await open(phone, 'shots.csv', 'Point,Hz,SD,First,Second\nA,12.3456,23.456,1000.5,2000.5');
+  await phone.see(/^This file seems to hold angles/);
+  await phone.inspect('import-readings');
+  await phone.choose('Northing', /1000\.5/);
+  await phone.choose('Easting', /2000\.5/);
+  await expect(phone.control('button', 'Import 1 point')).toBeEnabled();
 });
 
 test('files that cannot be imported say what to do', async ({phone}) => {

@@ -73,22 +73,32 @@ const azimuthOf = (row) =>
 const pointOf = (row, n, e) =>
   row.text(n) || row.text(e) ? {n: row.required(n), e: row.required(e)} : null;
 
+/** A table with no column for the type shows it by the radii. */
+const typeFromRadii = ({radius, startRadius, endRadius}, row) => {
+  if (Number(row.number('a')) || Number(startRadius) !== Number(endRadius)) return 'spiral';
+  if (radius || startRadius) return 'arc';
+  return row.text('length') ? 'line' : 'end';
+};
+
 const readRow = (row) => {
-  if (!row.text('type')) throw row.unreadable('type');
+  if (row.title('type') && !row.text('type')) throw row.unreadable('type');
   const turn = row.read('turn', among(TURNS));
   const radiusOf = (role) => {
     const radius = dec(row.number(role) ?? 0);
     if (radius.isZero()) return null;
     return turn ? radius.abs().times(turn) : radius;
   };
-  return {
-    row,
-    type: row.read('type', among(TYPES)),
-    start: pointOf(row, 'n', 'e'),
-    end: pointOf(row, 'endN', 'endE'),
+  const radii = {
     radius: radiusOf('radius'),
     startRadius: radiusOf('startRadius'),
     endRadius: radiusOf('endRadius'),
+  };
+  return {
+    row,
+    type: row.read('type', among(TYPES)) ?? typeFromRadii(radii, row),
+    start: pointOf(row, 'n', 'e'),
+    end: pointOf(row, 'endN', 'endE'),
+    ...radii,
   };
 };
 
@@ -137,6 +147,12 @@ export const findElementRows = (table, style) => {
   const rows = rowsUnderHeader(table, NAMES, ['type', 'n', 'e', 'length'], style);
   const known = rows?.filter((row) => among(TYPES)(row.text('type'))).length;
   return known > 0 && known >= rows.length / 2 ? rows : null;
+};
+
+export const findUntypedElementRows = (table, style) => {
+  const rows = rowsUnderHeader(table, NAMES, ['n', 'e', 'azimuth', 'length'], style);
+  const has = (role) => Boolean(rows?.[0]?.title(role));
+  return !has('type') && (has('radius') || has('startRadius')) ? rows : null;
 };
 
 export const designFromElementRows = (rows) => {

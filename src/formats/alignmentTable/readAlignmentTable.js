@@ -6,29 +6,37 @@ import {byStation} from '../../survey/roads/search.js';
 import {readStation} from '../../survey/roads/stationText.js';
 import {runToEnd} from '../../survey/slices.js';
 import {readTable} from '../csv/table.js';
-import {designFromElementRows, findElementRows} from './elementRows.js';
+import {designFromElementRows, findElementRows, findUntypedElementRows} from './elementRows.js';
 import {designFromIpRows, findIpRows} from './ipRows.js';
 import {COLUMNS, rowsUnderHeader} from './rows.js';
 
 const HEAD_CHARACTERS = 8192;
 const IP_NAME = /^(b\.?p|i\.?p|p\.?i|교점)(?![a-z])/i;
 
+const isIp = (row) =>
+  IP_NAME.test(row.text('name')) || IP_NAME.test(row.title('name') ?? '') || row.title('aIn');
+
+/** An IP table may list azimuths and curve lengths too, so its names are heard first. */
+const findRows = (table, style) => {
+  const ipRows = findIpRows(table, style);
+  const namesIps = ipRows?.some(isIp);
+  const elementRows =
+    findElementRows(table, style) ?? (namesIps ? null : findUntypedElementRows(table, style));
+  return {elementRows, ipRows, namesIps};
+};
+
 /** Sliceable work that reads an IP table or an element table as `{alignment, findings}`. */
 export function* readAlignmentTable(text, stationStyle) {
-  const table = yield* readTable(text);
-  const elementRows = findElementRows(table, stationStyle);
+  const {elementRows, ipRows} = findRows(yield* readTable(text), stationStyle);
   if (elementRows) return designFromElementRows(elementRows);
-  const ipRows = findIpRows(table, stationStyle);
   if (!ipRows) throw new Problem('roadFile.noHeader');
   return designFromIpRows(ipRows);
 }
 
 /** Tells an alignment from a list of points, which may have a radius too: trees do. */
 export const isAlignmentTable = (text) => {
-  const table = runToEnd(readTable(text.slice(0, HEAD_CHARACTERS)));
-  const isIp = (row) =>
-    IP_NAME.test(row.text('name')) || IP_NAME.test(row.title('name') ?? '') || row.title('aIn');
-  return Boolean(findElementRows(table) || findIpRows(table)?.some(isIp));
+  const {elementRows, namesIps} = findRows(runToEnd(readTable(text.slice(0, HEAD_CHARACTERS))));
+  return Boolean(elementRows || namesIps);
 };
 
 const BY_STATION = {

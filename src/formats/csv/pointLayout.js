@@ -1,7 +1,8 @@
 import {Problem} from '../../survey/problem.js';
 import {readDegrees} from './angles.js';
-import {describeColumn, guessColumns, middleOf} from './guessColumns.js';
-import {findPointHeader, unitIn} from './pointHeaders.js';
+import {describeColumn, guessColumns, middleOf, startsSplitAngle} from './guessColumns.js';
+import {otherContent} from './otherTables.js';
+import {findPointHeader, hasPair, unitIn} from './pointHeaders.js';
 
 const SAMPLE_ROWS = 100;
 const MAX_COLUMNS = 256;
@@ -16,40 +17,55 @@ export const columnsFromLetters = (letters) =>
     ),
   );
 
-const hasPair = ({n, e, lat, lon}) => (n >= 0 && e >= 0) || (lat >= 0 && lon >= 0);
-
 /** Columns called X and Y, or nothing at all, may hold degrees. */
 const withDegreesFound = (columns, profile, hasHeader) => {
   const {n, e, ...others} = columns;
-  if (columns.lat >= 0 || !profile[n]?.angular || !profile[e]?.angular) return columns;
+  if (!profile[n]?.angular || !profile[e]?.angular) return columns;
   // Near 0, 0 lies open sea, and the origin of every site grid.
   if (Math.max(profile[n].size, profile[e].size) < 10) return columns;
-  const lonFirst = profile[n].size > 90 || (hasHeader && profile[e].size <= 90);
-  return {...others, lat: lonFirst ? e : n, lon: lonFirst ? n : e};
+  return {lat: hasHeader ? e : n, lon: hasHeader ? n : e, ...others};
 };
 
-/** Beside latitude and longitude or a second height, a small h is the ellipsoidal height. */
-const withEllipsoidalHeight = (columns, titles) => {
-  const {elev, ...others} = columns;
-  return /^h\b/.test(titles?.[elev] ?? '') ? {...others, h: elev, elev: columns.h} : columns;
+/** No latitude passes 90°, whatever its column is called. */
+const withLatitudeFirst = (columns, profile) => {
+  const [lat, lon] = [profile[columns.lat], profile[columns.lon]];
+  const crossed = lat?.size > 90 && lat.size <= 180 && lon?.size <= 90;
+  return crossed ? {...columns, lat: columns.lon, lon: columns.lat} : columns;
 };
+
+/** A small h, the H of B, L, H, and the height of RTKLIB's files are above the ellipsoid. */
+const ELLIPSOIDAL_TITLES = /^(?:.*\t.*\th\b|B\tL\tH$|latitude\(deg\)\t.*\theight\(m\))/;
+
+const withEllipsoidalHeight = (columns, {lat, lon, n, e, elev: height}, titles) => {
+  const {elev, ...others} = columns;
+  const spelled = [lat ?? n, lon ?? e, height].map((column) => titles?.[column]).join('\t');
+  return ELLIPSOIDAL_TITLES.test(spelled) ? {...others, h: elev, elev: columns.h} : columns;
+};
+
+/** Beside latitude and longitude, small figures called X and Y are degrees, tilts or speeds. */
+const holdsGrid = ({n, e}, profile) => Math.max(profile[n]?.size, profile[e]?.size) > 180;
 
 /** Between spaces, "Point name" is two titles over one column, and shifts every title after it. */
-const fitsData = ({n, e, lat, lon}, profile) =>
-  Math.min(...[n, e, lat, lon].filter((column) => column >= 0)) === guessColumns(profile).n;
+const fitsData = ({n, e, lat, lon}, guessed) =>
+  Math.min(...[n, e, lat, lon].filter((column) => column >= 0)) === guessed.n;
 
 const settleColumns = (header, titles, profile, separator) => {
-  const named =
-    hasPair(header?.columns ?? {}) && (separator !== ' ' || fitsData(header.columns, profile));
+  const titled = header?.columns ?? {};
+  const guessed = guessColumns(profile);
+  const named = hasPair(titled) && (separator !== ' ' || fitsData(titled, guessed));
   const axesNamed = named && header.axesNamed;
-  const given = named ? header.columns : guessColumns(profile);
-  const columns = axesNamed ? given : withDegreesFound(given, profile, named);
+  const inOrder = titled.e < titled.n ? {...guessed, n: guessed.e, e: guessed.n} : guessed;
+  const given = named ? titled : inOrder;
+  const found = axesNamed ? given : withDegreesFound(given, profile, named);
+  const columns = withLatitudeFirst(found, profile);
   if (!Object.values(columns).includes(0) && profile[0]?.filled) columns.name ??= 0;
-  const geographic = columns.lat >= 0 && columns.lon >= 0 && !profile[columns.n]?.filled;
+  const geographic = columns.lat >= 0 && columns.lon >= 0 && !holdsGrid(columns, profile);
   const twoHeights = geographic || columns.h >= 0;
+  const inTitles = hasPair(titled) ? titled : columns;
   return {
-    columns: twoHeights ? withEllipsoidalHeight(columns, titles) : columns,
+    columns: twoHeights ? withEllipsoidalHeight(columns, inTitles, titles) : columns,
     geographic,
+    named,
     axesNamed,
   };
 };
@@ -66,7 +82,8 @@ const isLike = (row, model, number) =>
 /**
  * A first reading of a table of points, for the user to confirm or change: `firstRow` of the data,
  * the header's `titles` or null, the `width`, `columns` by role, whether they are `geographic`,
- * whether the header settles the axes (`axesNamed`), and the `unit` that it names.
+ * whether the header settles the axes (`axesNamed`), and the `unit` that it names. A table that
+ * seems to hold something `other` than coordinates gets no columns until the user chooses them.
  */
 export const guessLayout = (table) => {
   const {rows, number, separator} = table;
@@ -91,8 +108,13 @@ export const guessLayout = (table) => {
   const units = below && !/\d/.test(below.join()) ? below : null;
   // Two lists pasted together may have their only header in the middle.
   const pointsAbove = header?.index > firstGood && isLike(rows[firstGood], sample[0], number);
+  const other = otherContent(settled, profile, rows.slice(Math.max(0, start - 2), start));
+  // Emlid Flow names its unit only in the name of the coordinate system.
+  const system = sample[0]?.cells[titles?.indexOf('CS name')]?.split(' + ')[0];
   return {
     ...settled,
+    ...(other && {other, columns: {}}),
+    splitAngles: profile.map((_, column) => startsSplitAngle(profile, column)),
     firstRow:
       header && !pointsAbove
         ? header.index + (units ? 2 : 1)
@@ -100,7 +122,7 @@ export const guessLayout = (table) => {
     titles,
     width,
     usualWidth: titles && separator !== ' ' ? titles.length : middleOf(widths),
-    unit: unitIn(titles?.[n]) ?? unitIn(units?.[n]) ?? 'm',
+    unit: unitIn(titles?.[n]) ?? unitIn(units?.[n]) ?? unitIn(system) ?? 'm',
   };
 };
 

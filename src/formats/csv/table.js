@@ -38,12 +38,16 @@ const rowAt = (lines, index, separator) => {
   return {span: 1, cells: splitLine(lines[index], separator).map(bare)};
 };
 
-const isFigure = (cell) => looksLikeNumber(cell) || SEXAGESIMAL.test(cell);
+/** What the wrong separator leaves: `197 118` of `119,197 118,827`, or a remark's date and time. */
+const SCRAPS = {',': /^\d+ \d+$/, ' ': /^\d+[-:]\d+[-:]\d+$/};
+
+const isFigure = (cell, separator) =>
+  (looksLikeNumber(cell) || SEXAGESIMAL.test(cell)) && !SCRAPS[separator]?.test(cell);
 
 const scoreOf = (lines, separator) =>
   lines.reduce((score, _line, index) => {
     const {cells} = rowAt(lines, index, separator);
-    if (cells.filter(isFigure).length >= 2) return score + 1;
+    if (cells.filter((cell) => isFigure(cell, separator)).length >= 2) return score + 1;
     return cells.length > 1 && separator !== ' ' ? score + 0.25 : score;
   }, 0);
 

@@ -70,15 +70,15 @@ const cellTransforms = (insert, row, column) => {
   };
 };
 
-/** Inside a block, layer 0 and "by block" mean the insert's. A frozen insert hides all it holds. */
+/** Inside a block, layer 0 and "by block" mean the insert's. A frozen or invisible one hides all. */
 function* placeInside(placement, transform, items, parent) {
   const inner = {...placement, transform: compose(placement.transform, transform), flags: PART};
-  const {frozen, colour: layerColour} = placement.layers[parent.layer];
+  const {frozen, concealed, colour: layerColour} = placement.layers[parent.layer];
   const blockColour = parent.colour === BY_LAYER ? layerColour : parent.colour;
   for (const {entity, layer, colour} of items) {
     yield* placeItem(inner, {
       entity,
-      layer: layer === LAYER_ZERO || frozen ? parent.layer : layer,
+      layer: layer === LAYER_ZERO || frozen || concealed ? parent.layer : layer,
       colour: colour === BY_BLOCK ? blockColour : colour,
     });
   }

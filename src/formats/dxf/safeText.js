@@ -28,6 +28,11 @@ const escapedIfForeign = (character) =>
     ? character
     : `\\U+${character.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0')}`;
 
-/** Bytes in the code page, with DXF's own escape for each character that it lacks. */
-export const encodeDxfText = (text) =>
-  encodeText(text.replace(/[^\n -~가-힣]/g, escapedIfForeign), ENCODING);
+const inCodePage = (run) =>
+  encodeText(run.replace(/[^가-힣]/g, escapedIfForeign), ENCODING).toString('latin1');
+
+/**
+ * Bytes in the code page, with DXF's own escape for each character that it lacks. The encoder is
+ * slow and a DXF is nearly all ASCII, so it sees only the rest.
+ */
+export const encodeDxfText = (text) => encodeText(text.replace(/[^\n -~]+/g, inCodePage), 'binary');

@@ -13,7 +13,7 @@ export const holdsPoints = (kind) => kind in SOURCES;
 
 /** True for a file of northings and eastings, whose coordinate system only the user can name. */
 export const isOnGrid = ({kind, settings}) =>
-  kind === 'raw' || (kind === 'csv' && !settings.layout.geographic);
+  kind === 'raw' ? !settings.inDegrees : kind === 'csv' && !settings.layout.geographic;
 
 /** An instrument's angles and distances no longer fit coordinates that were swapped or scaled. */
 export const dropsReadings = ({kind, settings}) =>
@@ -33,7 +33,7 @@ export function* listPoints({kind, content}, settings) {
 
 /** Gives `{points, setups, rawObservations}`, linked by ids from `context.newId()`. */
 export function* draftRecords(kind, listing, settings, context) {
-  const source = dropsReadings({kind, settings}) ? csvSource : SOURCES[kind];
+  const source = settings.inDegrees || dropsReadings({kind, settings}) ? csvSource : SOURCES[kind];
   const records = yield* source.records(listing, settings, context);
   return {setups: [], rawObservations: [], ...records};
 }

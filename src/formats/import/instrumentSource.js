@@ -8,7 +8,8 @@ export const instrumentSource = {
     const text = decodeText(bytes, encoding);
     const kind = sniffRaw(text);
     if (!kind) throw new Problem('fileKind.unknown');
-    return {content: yield* readRaw(text, kind)};
+    const content = yield* readRaw(text, kind);
+    return {content, settings: {inDegrees: content.inDegrees}};
   },
 
   *records(raw, {crsId}, {newId, frame}) {

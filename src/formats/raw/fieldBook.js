@@ -50,8 +50,9 @@ export const createFieldBook = () => {
     book.scale = Number(text);
   };
 
-  /** A point that is reported as left out unless its reader marks it `isPlaced`. */
-  book.unplaced = (name) => add({type: 'unplaced', name: checkedName(name)});
+  /** A GNSS point in degrees. Its reader marks it `isPlaced` when its grid values follow. */
+  book.unplaced = ({name, code, ...degrees}) =>
+    add({type: 'unplaced', name: checkedName(name), code: code.slice(0, MAX_CODE), ...degrees});
 
   book.point = ({name, code = '', ...values}) => {
     const place = checkedPlace(values);

@@ -57,7 +57,8 @@ function* fillBook(text, format, skip) {
 /**
  * Sliceable work that gives `{kind, points, setups, problems, notices}`. `points` are
  * `{name, code, n, e, elev, line}` in metres, with shots reduced. `problems` are the records that
- * were left out, as `{line, key, params}`, and `notices` are what had to be assumed.
+ * were left out, as `{line, key, params}`, and `notices` are what had to be assumed. A file of
+ * GNSS points with no grid values at all is `inDegrees`, and its points have `lat`, `lon` and `h`.
  */
 export function* readRaw(text, kind = sniffRaw(text)) {
   if (!kind) throw new Problem('fileKind.unknown');
@@ -66,7 +67,10 @@ export function* readRaw(text, kind = sniffRaw(text)) {
     problems.push({line, key, params});
   };
   const book = yield* fillBook(text, FORMATS[kind], skip);
-  const {points, statesResults} = yield* reduceBook(book, skip);
+  const inDegrees = book.entries.every(({type}) => type === 'unplaced');
+  const {points, statesResults} = inDegrees
+    ? {points: book.entries}
+    : yield* reduceBook(book, skip);
   problems.sort((a, b) => a.line - b.line);
   if (points.length === 0) {
     throw problems.length > 0
@@ -75,5 +79,5 @@ export function* readRaw(text, kind = sniffRaw(text)) {
   }
   const setups = new Set(points.flatMap(({sightings}) => sightings?.map(({setup}) => setup) ?? []));
   const notices = [...book.notices.values()];
-  return {kind, points, setups: [...setups], problems, notices, statesResults};
+  return {kind, points, setups: [...setups], problems, notices, statesResults, inDegrees};
 }

@@ -26,7 +26,12 @@ export const rawRecords = (raw, {crsId, onJobGrid, newId}) => {
   const observationOf = ({setup, reading}) => ({source: 'ts', setupId: ids.get(setup), ...reading});
 
   const pointOf = (point) => {
-    const named = {id: ids.get(point), name: point.name, code: point.code};
+    const named = {
+      id: ids.get(point),
+      name: point.name,
+      code: point.code,
+      note: point.note ?? null,
+    };
     if (!point.sightings) {
       return {...named, solution: 'keyed', observation: {source: 'keyed', ...valuesOf(point)}};
     }

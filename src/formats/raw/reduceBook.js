@@ -77,8 +77,8 @@ export function* reduceBook(book, skip) {
   let mayAssumeOrigin = !book.entries.some(({place}) => place);
   let statesResults = false;
 
-  const add = ({name, code, line}, {n, e, elev}, more) => {
-    const point = {name, code, line, n, e, elev, ...more};
+  const add = ({name, code, note, line}, {n, e, elev}, more) => {
+    const point = {name, code, note, line, n, e, elev, ...more};
     points.push(point);
     latest.set(name, point);
     return point;

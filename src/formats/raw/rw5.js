@@ -1,4 +1,6 @@
+import {difference, storedMetres} from '../../survey/decimal.js';
 import {Problem} from '../../survey/problem.js';
+import {MAX_NOTE} from '../../survey/records/points.js';
 import {asSlope} from './polar.js';
 import {ANGLE_UNITS, declared, LENGTH_UNITS} from './units.js';
 
@@ -7,6 +9,7 @@ const LENGTHS = {0: LENGTH_UNITS.feet, 1: LENGTH_UNITS.metres, 2: LENGTH_UNITS.u
 
 // Grid coordinates of a GNSS point are always written as a note, and the mode sometimes is.
 const NOTE_WITH_DATA = /^--(?=(?:GS|MO),)/i;
+const NOT_FIXED = /^--.*STATUS: ?(?:FLOAT|DGPS|DGNSS|AUTO|SINGLE|WAAS|SBAS)/i;
 const BEARING = /^([NS])(.+)([EW])$/i;
 
 const parseRecord = (line) => {
@@ -24,6 +27,7 @@ const parseRecord = (line) => {
 const createReader = (book) => {
   let mode = null;
   let gnssLine = null;
+  let hasPoleHeight = false;
 
   const modeNow = () => {
     if (!mode) book.notice('rawFile.noUnits');
@@ -70,9 +74,29 @@ const createReader = (book) => {
     if (gnssLine && gnssLine.name === tags.PN) gnssLine.isPlaced = true;
   };
 
+  // Whatever the job's units, these are DD.MMSS and the antenna's ellipsoidal height in metres.
+  const readGnss = ({PN, LA, LN, EL, note}) => {
+    const [lat, lon] = [LA, LN].map(ANGLE_UNITS.dms);
+    const antennaM = LENGTH_UNITS.metres(EL);
+    if (!(Math.abs(lat ?? NaN) <= 90 && Math.abs(lon ?? NaN) <= 180)) {
+      throw new Problem('rawFile.damagedLine');
+    }
+    const h = hasPoleHeight ? storedMetres(difference(antennaM, book.targetHeightM)) : null;
+    gnssLine = book.unplaced({name: PN, code: note, lat, lon, h});
+  };
+
+  // Only its coordinates are imported, so a poor shot would look as good as the rest.
+  const readPoorQuality = (line) => {
+    const point = book.entries[book.entries.length - 1];
+    if (!gnssLine || point.name !== gnssLine.name) return;
+    point.note = line.slice(2, MAX_NOTE);
+    book.notice('importing.notFixed', {name: point.name});
+  };
+
   const readHeights = ({HI, HR}) => {
     book.instrumentHeight(length(HI));
     book.targetHeightM = length(HR) ?? book.targetHeightM;
+    hasPoleHeight ||= Boolean(HR);
   };
 
   const readShot = (tags, isSetupSight = false) => {
@@ -106,9 +130,7 @@ const createReader = (book) => {
       book.standAt(OP);
       book.backsight({name: BP, azimuthDeg: azimuth(BS), hzDeg: angle(BC) ?? 0});
     },
-    GPS: ({PN}) => {
-      gnssLine = book.unplaced(PN);
-    },
+    GPS: readGnss,
     LS: readHeights,
     ...Object.fromEntries([
       ...['SP', 'AP', 'GS'].map((type) => [type, readPoint]),
@@ -119,6 +141,7 @@ const createReader = (book) => {
 
   return (line) => {
     const text = line.replace(NOTE_WITH_DATA, '');
+    if (NOT_FIXED.test(text)) readPoorQuality(text);
     if (text[0] === '-') return;
     const [type, tags] = parseRecord(text);
     if (Object.hasOwn(records, type)) records[type](tags);

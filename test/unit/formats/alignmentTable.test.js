@@ -103,3 +103,9 @@ test('profile and cross-fall tables are read by the stations on the pegs', () =>
     {station: '40', left: '-2', right: '1.5'},
   ]);
 });
+
+test('an element table with no column for the type is told by its radii', () => {
+  const untyped = ELEMENTS.replace(/^\w+,/gm, '').replace(/,,$/, ',INF,INF');
+  expect(isAlignmentTable(untyped)).toBe(true);
+  expect(read(untyped).alignment.elements).toEqual(read(ELEMENTS).alignment.elements);
+});

@@ -1,6 +1,8 @@
 import {detectFormat} from '../../../src/formats/detect.js';
 import {safeFileName} from '../../../src/formats/fileName.js';
 
+const EMPTY_FRAME = '\xd3\0\0\x47\xea\x4b';
+
 const detect = (text) => detectFormat(Buffer.from(text, 'latin1'));
 
 test.each([
@@ -8,7 +10,8 @@ test.each([
   ['dxf', 'AutoCAD Binary DXF\r\n\x1a\0\0SECTION\0'],
   ['landxml', '<?xml version="1.0"?>\n<LandXML version="1.2">'],
   ['nmea', '\xb5b\x01\x07\0\0\0\0,1.0*30\r\n$GNGGA,010203.00,,,,,0,,,,M,,M,,*56\r\n'],
-  ['rtcm', '\xd3\0\x02\x3e\xd0abc\xd3\0\x02\x3e\xd0abc'],
+  ['rtcm', `$GNGLL,,,,,010203.00,V,N*54\r\n${EMPTY_FRAME}\xb5b\x01\x07\0\0`],
+  ['nmea', `${EMPTY_FRAME}$GNGGA,010203.00,,,,,0,,,,M,,M,,*56\r\n`],
   ['sourceTable', 'STR;VRS;VRS;RTCM 3.1;;2;GPS;NET;KOR;0;0;1;1;;none;B;N;0;\r\n'],
   ['geoid', 'ncols 2\nnrows 2\n'],
   ['geoid', '36.0 37.0 127.0 128.0 0.5 0.5\n1 2 3\n'],

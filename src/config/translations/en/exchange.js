@@ -49,6 +49,10 @@ export const column = {
 
 export const pointFile = {
   chooseColumn: 'Choose the column that holds the $t(column.{{role}}).',
+  earthCentred:
+    'This file seems to hold Earth-centred X, Y and Z. Export it on a grid, or as latitude and longitude.',
+  readings:
+    'This file seems to hold angles, distances or offsets. Export its coordinates or, if it has them, choose their columns.',
   noCoordinates: 'No row of this file holds a pair of coordinates.',
   noPoints: 'This file holds no point that can be imported.',
   tooMany: 'This file has more than {{limit, number}} rows. Split it into smaller files.',
@@ -59,6 +63,7 @@ export const pointFile = {
 export const badRow = {
   missing: '$t(column.{{role}}) is empty',
   notANumber: '$t(column.{{role}}) is not a clear number: “{{value}}”',
+  otherTable: 'It belongs to a table with other columns',
   outOfRange: '$t(column.{{role}}) is out of range: {{value}}',
   shifted: 'It has too many cells. A comma or space inside a number or name may have split it',
   summary: '“{{value}}” is a summary row, not a point',
@@ -72,6 +77,7 @@ export const badRow = {
 export const importing = {
   offGrid:
     '{{name}} falls outside the coordinate system. Check the columns, the system and the unit.',
+  notFixed: 'Some points, such as {{name}}, were measured without a fix. Their notes say so.',
   title: 'Import',
   points: 'Import points',
   chooseFile: 'Choose a file',

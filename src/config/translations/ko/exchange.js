@@ -49,6 +49,9 @@ export const column = {
 
 export const pointFile = {
   chooseColumn: '$t(column.{{role}}) 값이 든 열을 고르세요.',
+  earthCentred: '지구중심 X, Y, Z 좌표로 보입니다. 평면좌표나 경위도로 다시 내보내세요.',
+  readings:
+    '각도, 거리 또는 이격거리가 담긴 파일로 보입니다. 좌표로 내보내거나, 좌표 열이 있다면 직접 선택하세요.',
   noCoordinates: '좌표 한 쌍이 들어 있는 행이 없습니다.',
   noPoints: '이 파일에는 가져올 수 있는 점이 없습니다.',
   tooMany: '파일이 {{limit, number}}행을 넘습니다. 여러 파일로 나누세요.',
@@ -58,6 +61,7 @@ export const pointFile = {
 export const badRow = {
   missing: '$t(column.{{role}}) 값이 비어 있습니다',
   notANumber: '$t(column.{{role}}) 값이 분명한 숫자가 아닙니다: “{{value}}”',
+  otherTable: '열 구성이 다른 표에 속한 행입니다',
   outOfRange: '$t(column.{{role}}) 값이 범위를 벗어납니다: {{value}}',
   shifted: '칸이 너무 많습니다. 숫자나 점명 안의 쉼표나 공백 때문에 나뉘었을 수 있습니다',
   summary: '“{{value}}” 행은 점이 아니라 집계 행입니다',
@@ -68,6 +72,7 @@ export const badRow = {
 };
 
 export const importing = {
+  notFixed: '{{name}} 등 일부 점은 고정해 없이 측정되었습니다. 각 점의 비고에 적어 두었습니다.',
   offGrid: '{{name}} 점이 좌표계 범위를 벗어납니다. 열, 좌표계, 단위를 확인하세요.',
   title: '가져오기',
   points: '점 가져오기',

@@ -4,6 +4,8 @@ import {arcBetween, pointOnArc} from '../../../../src/survey/drawing/arcs.js';
 import {
   entityCount,
   FOREGROUND,
+  SHAPE,
+  SHAPE_SIZE,
   shapeAt,
   shapeCount,
 } from '../../../../src/survey/drawing/model.js';
@@ -191,6 +193,12 @@ describe('layers', () => {
       {name: '__proto__', colour: 0xadadad, visible: true, concealed: false},
       {name: '__proto__', colour: 0xadadad, visible: false, concealed: true},
     ]);
+  });
+
+  test('an invisible insert hides what its block has on other layers', () => {
+    const blocks = block('A', line([0, 0], [1, 1], 8, 'KERB'));
+    const {drawing} = read(dxfText(insert('A', [5, 5], 60, 1), {blocks}));
+    expect(drawing.layers[drawing.shapes[SHAPE_SIZE + SHAPE.layer]].visible).toBe(false);
   });
 });
 

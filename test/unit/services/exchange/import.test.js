@@ -168,3 +168,24 @@ test('a damaged file is imported or refused with a reason, and never crashes', a
     numRuns: 200,
   });
 });
+
+test('an RW5 of GNSS points with no grid values is placed by its degrees, at the pole tip', async () => {
+  const {device, job, pointsOf} = await startJob();
+  const gnss = (name) => `GPS,PN${name},LA38.000000,LN127.000000,EL60.000,--EP`;
+  await importInto(device, job, ['MO,AD0,UN0,AU1', gnss(1), 'LS,HR10.0', gnss(2)].join('\n'));
+  const origin = {n: '600000', e: '200000', code: 'EP'};
+  expect(await pointsOf()).toMatchObject([
+    {...origin, h: null},
+    {...origin, h: '56.952'},
+  ]);
+});
+
+test('an RW5 point that was not fixed says so, in the preview and in the job', async () => {
+  const {device, job, pointsOf} = await startJob();
+  const shot = (name, status) => `GPS,PN${name},LA38.0000,LN127.0000,EL60.0,--
+--GS,PN${name},N 600000.0,E 200000.0,EL35.0,--\n--HRMS:0.4, STATUS:${status}\n`;
+  const content = `MO,AD0,UN1\n${shot('A', 'FIXED')}${shot('B', 'FLOAT')}`;
+  expect(preview(content).listing.notices).toMatchObject([{params: {name: 'B'}}]);
+  await importInto(device, job, content);
+  expect((await pointsOf()).map(({note}) => note ?? '')).toEqual(['', 'HRMS:0.4, STATUS:FLOAT']);
+});

@@ -97,6 +97,28 @@ test('a job localized to site control keeps its coordinates, and a site job is l
   expect(await stored('jobs', local.id)).toMatchObject({crsId: 'SITE', rev: 1});
 });
 
+test('a total-station shot turns and stretches with the grid that its setup was given in', async () => {
+  const {office, job, stored, recalculate} = await startSite();
+  const mark = {crsId: CENTRAL, n: '551585.031', e: HALL.central.e};
+  const station = await storePoint(office, 'S1', {source: 'keyed', ...mark});
+  const create = {
+    jobId: job.id,
+    name: 'S1',
+    method: 'known',
+    instrumentHeightM: '1.5',
+    station: {name: 'S1', pointId: station.id},
+    azimuth: {...mark, deg: '0'},
+    sights: [{hzDeg: '0', use: 'all'}],
+    fixedScale: '1',
+    scaleCrsId: CENTRAL,
+  };
+  const [{id: setupId}] = await office.store.commit([{collection: 'setups', create}]);
+  const reading = {source: 'ts', setupId, hzDeg: '0', zenithDeg: '90', slopeM: '300'};
+  const shot = await storePoint(office, 'T1', reading);
+  await recalculate();
+  expect(misses(await stored('points', shot.id), HALL.utm)).toEqual([]);
+});
+
 test('what an offline crew measured, edited and renamed meanwhile lands in the new frame', async () => {
   const {projectId, office, member, stored, recalculate} = await startSite();
   const crew = await deviceIn(projectId, member);

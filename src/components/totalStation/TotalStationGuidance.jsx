@@ -32,7 +32,7 @@ const TotalStationGuidance = ({target, details, height}) => {
       <Row gap="xs">
         <Figure variant="strong" style={styles.angle} {...angle} />
         {details.map((figure, i) => (
-          <Figure key={i} variant="strong" style={styles.length} {...figure} />
+          <Figure key={i} variant="label" style={styles.length} {...figure} />
         ))}
         {turn ? (
           <IconButton

@@ -59,7 +59,7 @@ export const createDeriver = ({frame, getPoint = nothing, getSetup = nothing}) =
     const {angleDeg, distanceM, dH} = point.shift;
     const azimuth = referenceAzimuth(point.observation) + toRadians(angleDeg ?? 0);
     return fromPlane(frame, {
-      ...pointAlong(observed, azimuth, distanceM ?? 0),
+      ...pointAlong(observed, azimuth, dec(distanceM ?? 0).times(scaleAt(observed))),
       h: raised(observed.h, dH),
       elev: raised(observed.elev, dH),
       noElev: observed.noElev,

@@ -33,7 +33,7 @@ const settle = (page) =>
     for (let frame = 0; frame < 12; frame += 1) await new Promise(requestAnimationFrame);
   });
 
-const wear = async (page, {colorScheme = 'light', language = 'en', viewport = PHONE}) => {
+export const wear = async (page, {colorScheme = 'light', language = 'en', viewport = PHONE}) => {
   await page.emulateMedia({colorScheme});
   await page.setViewportSize(viewport);
   await page.evaluate((chosen) => window.setLanguage(chosen).then(() => {}), language);

@@ -22,6 +22,8 @@ export const openPhone = async (browser, {origin, sim, ...contextOptions}) => {
   const errors = [];
   page.on('pageerror', (error) => errors.push(error.stack));
   page.on('console', (line) => BROKEN_SVG.test(line.text()) && errors.push(line.text()));
+  // Playwright starts to intercept the picker with the first listener, which a quick tap can outrun.
+  page.on('filechooser', () => {});
   const receiver = new EventEmitter();
   page.on('websocket', (socket) =>
     socket.on('framereceived', ({payload}) => payload.includes('GGA,') && receiver.emit('epoch')),

@@ -1,4 +1,6 @@
+import {useNavigation} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
+import {useMemo, useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {makeStyles} from '../context/ThemeContext.jsx';
 import {layoutStyles} from '../css/layoutStyles.js';
@@ -9,12 +11,28 @@ const byId = (item) => item.id;
 // New rows arrive at the top, where the user should see them.
 const STAY_AT_TOP = {disabled: true};
 
+const PAGE_ROWS = 200;
+
+// FlashList lays out every row that it is given. On a covered screen, where rows have no height,
+// it also draws them all and takes the end as reached.
+const usePages = (items) => {
+  const navigation = useNavigation();
+  const [count, setCount] = useState(PAGE_ROWS);
+  return {
+    data: useMemo(() => items.slice(0, count), [items, count]),
+    onEndReachedThreshold: 3,
+    onEndReached: () =>
+      count < items.length && navigation.isFocused() && setCount(count + PAGE_ROWS),
+  };
+};
+
 /**
  * Rows of any number, of which only the visible ones are drawn. It fills its parent, so use it in
  * a `<Screen scroll={false}>` or a `<SheetModal tall>`.
  */
 const List = ({items, renderRow, keyOf = byId, loading, empty, header, footer, ...props}) => {
   const styles = useStyles();
+  const pages = usePages(items);
 
   if (items.length === 0) {
     return (
@@ -27,7 +45,7 @@ const List = ({items, renderRow, keyOf = byId, loading, empty, header, footer, .
 
   return (
     <FlashList
-      data={items}
+      {...pages}
       keyExtractor={keyOf}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={STAY_AT_TOP}

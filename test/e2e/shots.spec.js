@@ -1,4 +1,5 @@
 import {shootAt} from './support/checks.js';
+import {importPoints} from './support/exchange.js';
 import {expect, test} from './support/fixtures.js';
 import {tapPlanCentre} from './support/stakeout.js';
 import {shareJob} from './support/sync.js';
@@ -82,6 +83,39 @@ test('a check on the wrong mark marks the shots until it is deleted', async ({ph
   await phone.tap('Points');
   await phone.see('1 point');
   await phone.control('button', /^P1 fixed/).waitFor();
+});
+
+test('a long list scrolls on and on, and stays small under the point that it opens', async ({
+  phone,
+}) => {
+  await phone.tapRow('Local jobs');
+  await phone.createJob({crsId: 'KR-TM-CENTRAL'});
+  const row = (_, i) => `Q${i},${MARK.n + i},${MARK.e},35,GL`;
+  await importPoints(phone, Array.from({length: 2000}, row));
+  await phone.tap('Points');
+  const rows = phone.page.getByText(/^Q\d+ · GL$/);
+  const inTheMiddle = phone.control('button', /^Q(9|10)\d\d /);
+  await rows.first().hover();
+  await expect(async () => {
+    await phone.page.mouse.wheel(0, 4000);
+    await expect(inTheMiddle).toBeVisible({timeout: 200});
+  }).toPass({intervals: [0]});
+
+  await inTheMiddle.click();
+  await phone.seeFigures({Elevation: '35.000'});
+  expect(await rows.count()).toBeLessThan(2000);
+});
+
+test('a keyed point’s elevation can be given later', async ({phone}) => {
+  await phone.createProject();
+  await phone.createJob();
+  await phone.keyIn({name: 'BM1', ...MARK});
+  await phone.tap('Points');
+  await phone.tapRow('BM1');
+  await phone.tap('Edit');
+  await phone.fill({Elevation: '36,5'});
+  await phone.tap('Save');
+  await phone.seeFigures({Northing: '551800.000', Elevation: '36.500'});
 });
 
 test('a job that the lead deletes under a crew comes back with their shots', async ({

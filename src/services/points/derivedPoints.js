@@ -2,7 +2,8 @@ import {runInSlices} from '../../survey/slices.js';
 
 const BATCH = 200;
 
-const newestFirst = (a, b) => b.createdAt - a.createdAt;
+// The points of one import share a time, and keep the order of their file.
+const newestFirst = (a, b) => b.createdAt - a.createdAt || (a.id < b.id ? -1 : 1);
 
 const merge = (fresh, kept) => {
   const merged = [];

@@ -109,6 +109,13 @@ test('an offset shot stays on its spot when the grid turns under it', async () =
   expect(Math.hypot(n - 4159640.4286, e - 321434.2838)).toBeLessThan(0.001);
 });
 
+test('an offset is taped on the ground, and so scaled to the grid', async () => {
+  await changeCrs('UTM-52N');
+  const onMeridian = {lon: '129', antennaH: '2'};
+  const {e} = await shoot('P1', onMeridian, {shift: {angleDeg: '90', distanceM: '50', dH: '0'}});
+  expect(Number(e)).toBeCloseTo(500_000 + 50 * 0.9996, 4);
+});
+
 test('a side needs a direction of travel', () =>
   expect(() => shiftFor({side: 'left', distanceM: '1'}, {position: MARK, previous: MARK})).toThrow(
     'offsetShot.noDirection',

@@ -1,9 +1,11 @@
 import {packDrawing, unpackDrawing} from '../../formats/drawingFile.js';
 import {parseDxf} from '../../formats/dxf/parse.js';
 import {completeDxf, stage} from '../../formats/dxf/reader.js';
+import {SITE_CRS_ID} from '../../survey/crs/index.js';
 import {samplePositions} from '../../survey/drawing/extent.js';
 import {entityCount} from '../../survey/drawing/model.js';
 import {DRAWING_UNITS, inMetres} from '../../survey/drawing/units.js';
+import {resolveFrame} from '../../survey/frame/index.js';
 import {buildDrawingSource} from '../../survey/plan/drawingSource.js';
 import {cancellation, Problem} from '../../survey/problem.js';
 import {MAX_SET_NAME} from '../../survey/records/exchange.js';
@@ -27,7 +29,8 @@ function* open(bytes) {
 
 function* preview(parsed, reading) {
   const {drawing, ...summary} = yield* prepare(parsed, {...reading, rough: true});
-  return {...summary, source: yield* buildDrawingSource({key: 'preview', drawing, crsId: null})};
+  const asDrawn = {crsId: null, frame: resolveFrame({crsId: SITE_CRS_ID})};
+  return {...summary, source: yield* buildDrawingSource({key: 'preview', drawing, ...asDrawn})};
 }
 
 /** DXF drawings, kept for one job or as reference data of a whole project. */

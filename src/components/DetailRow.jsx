@@ -1,14 +1,13 @@
 import {StyleSheet} from 'react-native';
 import {DASH} from '../utils/format.js';
+import Hint from './Hint.jsx';
 import Row from './Row.jsx';
 import Text from './Text.jsx';
 
 /** A label and its value on one line, or on two where they do not fit. */
 const DetailRow = ({label, value, tone}) => (
   <Row wrap role="group" aria-label={label} style={styles.row}>
-    <Text variant="small" tone="muted">
-      {label}
-    </Text>
+    <Hint>{label}</Hint>
     <Text variant="strong" tone={tone} align="right" style={styles.value}>
       {value ?? DASH}
     </Text>

@@ -3,15 +3,16 @@ import {SPACE} from '../css/theme.js';
 import Button from './Button.jsx';
 import IconDisc from './IconDisc.jsx';
 import Stack from './Stack.jsx';
+import Subheading from './Subheading.jsx';
 import Text from './Text.jsx';
 
 /** Nothing to show yet, and the one `action: {label, icon, onPress}` that changes that. */
 const EmptyState = ({icon, tone, title, message, action}) => (
   <Stack centred style={styles.empty}>
     <IconDisc name={icon} tone={tone} size={80} />
-    <Text role="heading" aria-level={2} variant="heading" align="center">
+    <Subheading variant="heading" align="center">
       {title}
-    </Text>
+    </Subheading>
     {message ? (
       <Text tone="muted" align="center">
         {message}

@@ -19,17 +19,11 @@ const Input = ({
   hint,
   error,
   selectTextOnFocus,
-  onBlur,
   ...props
 }) => {
   const styles = useStyles();
   const {tones} = useTheme();
   const [focused, setFocused] = useState(false);
-
-  const handleBlur = () => {
-    setFocused(false);
-    onBlur?.();
-  };
 
   return (
     <FieldFrame label={compact || hideLabel ? null : label} hint={hint} error={error}>
@@ -56,7 +50,7 @@ const Input = ({
             // Left on, it has Android select all again at the next layout, in the middle of typing.
             selectTextOnFocus={selectTextOnFocus && !focused}
             onFocus={() => setFocused(true)}
-            onBlur={handleBlur}
+            onBlur={() => setFocused(false)}
             style={[styles.input, compact && styles.compact, props.multiline && styles.multiline]}
             {...props}
           />

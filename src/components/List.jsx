@@ -30,7 +30,7 @@ const usePages = (items) => {
  * Rows of any number, of which only the visible ones are drawn. It fills its parent, so use it in
  * a `<Screen scroll={false}>` or a `<SheetModal tall>`.
  */
-const List = ({items, renderRow, keyOf = byId, loading, empty, header, footer, ...props}) => {
+const List = ({items, renderRow, keyOf = byId, loading, empty, header, ...props}) => {
   const styles = useStyles();
   const pages = usePages(items);
 
@@ -50,7 +50,7 @@ const List = ({items, renderRow, keyOf = byId, loading, empty, header, footer, .
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={STAY_AT_TOP}
       ListHeaderComponent={header}
-      ListFooterComponent={footer}
+
       renderItem={({item, index}) => <View style={styles.row}>{renderRow(item, index)}</View>}
       {...props}
     />

@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {layoutStyles} from '../css/layoutStyles.js';
 import {SPACE} from '../css/theme.js';
+import Hint from './Hint.jsx';
 import Icon from './Icon.jsx';
 import IconDisc from './IconDisc.jsx';
 import Text from './Text.jsx';
@@ -30,11 +31,7 @@ const ListRow = ({
           <Text variant="strong" numberOfLines={3}>
             {title}
           </Text>
-          {subtitle ? (
-            <Text variant="small" tone="muted">
-              {subtitle}
-            </Text>
-          ) : null}
+          {subtitle ? <Hint>{subtitle}</Hint> : null}
         </View>
         {trailing}
         {props.onPress && chevron && !accessory ? (

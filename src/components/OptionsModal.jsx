@@ -1,11 +1,10 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import EmptyState from './EmptyState.jsx';
-import Icon from './Icon.jsx';
 import List from './List.jsx';
-import ListRow from './ListRow.jsx';
 import SearchBar from './SearchBar.jsx';
 import SheetModal from './SheetModal.jsx';
+import ChoiceRow from './team/ChoiceRow.jsx';
 import Toolbar from './Toolbar.jsx';
 
 const MOST_WITHOUT_SEARCH = 10;
@@ -28,15 +27,13 @@ const OptionsModal = ({title, options, value, onChange, onClose, footer}) => {
   const searchable = options.length > MOST_WITHOUT_SEARCH;
 
   const renderOption = (option) => (
-    <ListRow
+    <ChoiceRow
       key={searchable ? undefined : keyOf(option)}
-      role="radio"
-      aria-checked={option.value === value}
+      selected={option.value === value}
       icon={option.icon}
       title={option.label}
       subtitle={option.detail}
-      chevron={false}
-      trailing={option.value === value ? <Icon name="checkmark-circle" tone="brand" /> : null}
+
       onPress={() => {
         onClose();
         onChange(option.value);

@@ -9,10 +9,10 @@ import Text from './Text.jsx';
 import Touchable from './Touchable.jsx';
 
 /** Looks like an input, shows the chosen `text`, and opens a chooser when pressed. */
-const PickerButton = ({label, text, placeholder, icon, compact, hint, error, ...props}) => {
+const PickerButton = ({label, text, icon, compact, hint, error, ...props}) => {
   const {t} = useTranslation();
   const styles = useStyles();
-  const shown = text || (placeholder ?? t('common.choose'));
+  const shown = text || t('common.choose');
   return (
     <FieldFrame label={compact ? null : label} hint={hint} error={error}>
       <Touchable

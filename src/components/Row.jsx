@@ -5,13 +5,16 @@ import {SPACE} from '../css/theme.js';
 
 const asColumn = (child) => (child ? <View style={layoutStyles.grow}>{child}</View> : null);
 
-/** Children side by side. `equal` gives each the same width, and `wrap` lets them flow on. */
-const Row = ({gap = 'sm', equal, wrap, spread, style, children, ...props}) => (
+/**
+ * Children side by side. `equal` gives each the same width, `wrap` lets them flow on, and `top`
+ * aligns their upper edges.
+ */
+const Row = ({gap = 'sm', equal, wrap, spread, top, style, children, ...props}) => (
   <View
     style={[
       styles.row,
       {gap: SPACE[gap]},
-      equal && styles.equal,
+      (top || equal) && styles.top,
       wrap && styles.wrap,
       spread && styles.spread,
       style,
@@ -23,7 +26,7 @@ const Row = ({gap = 'sm', equal, wrap, spread, style, children, ...props}) => (
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center'},
-  equal: {alignItems: 'flex-start'},
+  top: {alignItems: 'flex-start'},
   wrap: {flexWrap: 'wrap'},
   spread: {justifyContent: 'space-between'},
 });

@@ -35,6 +35,15 @@ const createDialogs = (state, t) => {
     return (await choose({...question, choices})) === true;
   };
 
+  const confirmDelete = (question) =>
+    confirm({tone: 'danger', icon: 'trash', confirmLabel: t('common.delete'), ...question});
+
+  /** `choose`, with Cancel as a last choice that resolves to null. */
+  const chooseOrCancel = ({choices, ...question}) => {
+    const cancel = {value: null, label: t('common.cancel'), variant: 'secondary'};
+    return choose({...question, choices: [...choices, cancel]});
+  };
+
   /** Asks for one line of text. Resolves to it, trimmed and not empty, or to null. */
   const prompt = ({confirmLabel, label, initialText = '', maxLength, ...question}) =>
     choose({
@@ -54,6 +63,14 @@ const createDialogs = (state, t) => {
     await inform({title, message: describeError(t, error), tone: 'danger', icon: 'alert-circle'});
   };
 
+  const attempt = async (work) => {
+    try {
+      await work();
+    } catch (error) {
+      showError(error);
+    }
+  };
+
   /** Runs `work({signal, onProgress})` behind a progress dialog and passes on its outcome. */
   const withProgress = async (title, work, {cancellable = true} = {}) => {
     const controller = new AbortController();
@@ -69,10 +86,25 @@ const createDialogs = (state, t) => {
     }
   };
 
-  /** A success that fades by itself. `action` is an optional `{label, onPress}`, such as Undo. */
+  /** A success that fades by itself. */
   const toast = (message, action) => state.setState({toast: {message, action}});
 
-  return {state, choose, confirm, prompt, inform, showError, withProgress, toast};
+  const toastWithUndo = (message, undo, label = t('common.undo')) =>
+    toast(message, {label, onPress: () => attempt(undo)});
+
+  return {
+    state,
+    choose,
+    chooseOrCancel,
+    confirm,
+    confirmDelete,
+    prompt,
+    inform,
+    showError,
+    withProgress,
+    toast,
+    toastWithUndo,
+  };
 };
 
 export const DialogProvider = ({children}) => {

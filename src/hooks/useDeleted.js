@@ -1,9 +1,9 @@
-import {useQuery} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {useDialogs} from '../context/DialogContext.jsx';
 import {useServices} from '../context/ServicesContext.jsx';
 import {useAccess} from './useAccess.js';
 import {useAction} from './useAction.js';
+import {useDeviceQuery} from './useDeviceQuery.js';
 
 const lastDeletedFirst = (a, b) => b.updatedAt - a.updatedAt;
 
@@ -14,12 +14,9 @@ export const useDeleted = (collection, {projectId, jobId}, bringBack) => {
   const {toast} = useDialogs();
   const {canEdit} = useAccess(projectId);
   const scopeId = jobId ?? projectId;
-  const {data, isPending, refetch} = useQuery({
-    queryKey: ['deleted', collection, scopeId],
-    queryFn: async () => (await store.listDeleted(collection, scopeId)).sort(lastDeletedFirst),
-    gcTime: 0,
-    throwOnError: true,
-  });
+  const {data, isPending, refetch} = useDeviceQuery(['deleted', collection, scopeId], async () =>
+    (await store.listDeleted(collection, scopeId)).sort(lastDeletedFirst),
+  );
 
   const [restore] = useAction(async (record) => {
     const {name} = await bringBack(record);

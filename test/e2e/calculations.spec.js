@@ -1,6 +1,6 @@
 import {test} from './support/fixtures.js';
-import {seePoint} from './support/frames.js';
 import {importDrawing, planOf, SITE, streetCorner} from './support/plan.js';
+import {pickPoint, seePoint} from './support/points.js';
 
 // A 30 × 40 m rectangle, whose diagonal is 50 m at atan(4/3) = 53°07′48″.
 const CORNERS = [
@@ -11,7 +11,7 @@ const CORNERS = [
 ];
 
 test('inverse, area and intersection; a result is stored and staked', async ({phone}) => {
-  const pick = (slot, name) => phone.choose(`Point ${slot}`, name, {role: 'button'});
+  const pick = (slot, name) => pickPoint(phone, `Point ${slot}`, name);
   const addCorner = async (name) => {
     await phone.tap('Add a corner from the list');
     await phone.tapRow(name);

@@ -3,6 +3,7 @@ import {dxfText, line} from '../unit/support/dxfText.js';
 import {exportJob, importPoints} from './support/exchange.js';
 import {expect, test} from './support/fixtures.js';
 import {flatGeoid} from './support/frames.js';
+import {pickPoint} from './support/points.js';
 
 const SITE = ['P1,551800.123,198050.456,31.5,CP', 'P2,551840,198090,32.25,EP'];
 
@@ -231,7 +232,7 @@ test('reference points reach another device, and stay there offline', async ({ph
   await other.tap(/Jobs/, 'tab');
   await other.createJob();
   await other.tap('Check shot');
-  await other.choose('Known point', 'P2', {role: 'button'});
+  await pickPoint(other, 'Known point', 'P2');
   await expect(other.control('button', /^Known point: P2/)).toBeVisible();
 
   await phone.tap('Options for Site control');

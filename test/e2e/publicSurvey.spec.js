@@ -1,7 +1,8 @@
 import {misplacedWords, pdfPages, sheetRows} from '../unit/support/readBack.js';
-import {checkOn, chooseProfile, shootAt} from './support/checks.js';
+import {checkOn, chooseProfile} from './support/checks.js';
 import {expect, test} from './support/fixtures.js';
 import {startCorrections} from './support/instruments.js';
+import {measureAt} from './support/points.js';
 import {generateReport, runQualityCheck, takeReport} from './support/report.js';
 
 const MARK = {n: 551800, e: 198000};
@@ -51,14 +52,14 @@ test('a public survey day: a failed closing check marks the points since the rec
   await observeControl(phone);
   await phone.backTo();
   await phone.tap('Topo survey');
-  await shootAt(phone, 'P1', east(10));
-  await shootAt(phone, 'P2', east(20));
+  await measureAt(phone, 'P1', east(10));
+  await measureAt(phone, 'P2', east(20));
 
   sim.caster.dropLink();
   await phone.see(/^The caster reconnected/);
   await checkWhenAsked(phone, 'Measure', /^The caster reconnected/);
-  await shootAt(phone, 'P3', east(30));
-  await shootAt(phone, 'P4', east(40));
+  await measureAt(phone, 'P3', east(30));
+  await measureAt(phone, 'P4', east(40));
   await phone.backTo();
 
   await phone.tap('Check shot');

@@ -3,8 +3,8 @@ import {newRecord} from '../../functions/src/sync/envelope.js';
 import {projectsOf} from '../../functions/src/team/roster.js';
 import {auditDxf} from '../unit/support/cadTools.js';
 import {dxfContents, pdfPages, sheetRows} from '../unit/support/readBack.js';
-import {shootAt} from './support/checks.js';
 import {expect, test} from './support/fixtures.js';
+import {measureAt} from './support/points.js';
 import {acceptIssue, generateReport, runQualityCheck, takeReport} from './support/report.js';
 
 const placeOf = (number) => ({n: 551800.125 + 10 * number, e: 198000.25 + number ** 2});
@@ -15,7 +15,7 @@ test('acceptance check 11: one float point among five is one issue, and the repo
 }) => {
   await phone.startSurvey();
   await phone.tap('Topo survey');
-  for (const number of [1, 2, 3, 4]) await shootAt(phone, `P${number}`, placeOf(number));
+  for (const number of [1, 2, 3, 4]) await measureAt(phone, `P${number}`, placeOf(number));
   sim.receiver.set({fix: 'float'});
   await phone.standAt(placeOf(5));
   await phone.tap('Measure');

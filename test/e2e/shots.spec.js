@@ -1,6 +1,6 @@
-import {shootAt} from './support/checks.js';
 import {importPoints} from './support/exchange.js';
 import {expect, test} from './support/fixtures.js';
+import {measureAt} from './support/points.js';
 import {tapPlanCentre} from './support/stakeout.js';
 import {shareJob} from './support/sync.js';
 
@@ -11,7 +11,7 @@ test('Back on a question does not throw a measured shot away', async ({phone, si
   const pressBack = () => phone.page.keyboard.press('Escape');
   await phone.startSurvey();
   await phone.tap('Topo survey');
-  await shootAt(phone, 'P1', MARK);
+  await measureAt(phone, 'P1', MARK);
   await expect(phone.input('Point name')).toHaveValue('P2');
   sim.receiver.set({fix: 'float'});
   await phone.see('float');
@@ -62,7 +62,7 @@ test('a control point’s sessions are corrected together, and not dropped unask
 test('a check on the wrong mark marks the shots until it is deleted', async ({phone}) => {
   await phone.startSurvey();
   await phone.tap('Topo survey');
-  await shootAt(phone, 'P1', MARK);
+  await measureAt(phone, 'P1', MARK);
   await phone.back();
   await phone.tap('Check shot');
   await tapPlanCentre(phone);
@@ -127,7 +127,7 @@ test('a job that the lead deletes under a crew comes back with their shots', asy
   await crew.tap('Topo survey');
   await crew.setAirplaneMode(true);
   await crew.fill({'Point name': 'A1'});
-  await shootAt(crew, 'A1', MARK);
+  await measureAt(crew, 'A1', MARK);
 
   await lead.back();
   await lead.tap('Options for Day 1');

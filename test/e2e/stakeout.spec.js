@@ -1,4 +1,5 @@
 import {expect, test} from './support/fixtures.js';
+import {pickPoint} from './support/points.js';
 import {watchRenders} from './support/renders.js';
 import {
   chooseTwoPoints,
@@ -13,7 +14,7 @@ const N = 551900;
 const E = 198000;
 const at = (north, east, rest) => ({n: N + north, e: E + east, ...rest});
 
-const chooseTarget = (phone, name) => phone.choose('Target', name, {role: 'button'});
+const chooseTarget = (phone, name) => pickPoint(phone, 'Target', name);
 
 test('acceptance 3: stakeout shows the deltas to the target', async ({phone}) => {
   await phone.startSurvey();

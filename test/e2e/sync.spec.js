@@ -14,7 +14,7 @@ const edit = async (phone, values) => {
   await phone.tap('Edit');
   await phone.fill(values);
   await phone.tap('Save');
-  await expect(phone.page.getByRole('dialog')).toHaveCount(0);
+  await phone.seeNoDialog();
 };
 
 test('acceptance 2: an offline job is pending, then synced; the next account sees none of it', async ({

@@ -6,9 +6,8 @@ import {SPACE} from '../../css/theme.js';
 import {useAccess} from '../../hooks/useAccess.js';
 import {useJob} from '../../hooks/useJob.js';
 import {storedMetres} from '../../survey/decimal.js';
-import {describeError} from '../../utils/describeError.js';
 import {formatDms, formatFixed, formatMetres} from '../../utils/format.js';
-import {Banner, Button, Figure, IconButton, Row, Text} from '../index.js';
+import {Button, ErrorBanner, Figure, Hint, IconButton, Row} from '../index.js';
 import KeyedPointModal from '../points/KeyedPointModal.jsx';
 
 const squareMetres = (value) => `${formatFixed(value, 2)} m²`;
@@ -89,14 +88,10 @@ const Place = ({place, places, solution, setSolution}) => {
 const CalculationResult = ({calculation}) => {
   const {t} = useTranslation();
   const {kind, problem, figures, place} = calculation;
-  if (problem) return <Banner tone="warning" message={describeError(t, problem)} />;
+  if (problem) return <ErrorBanner tone="warning" error={problem} />;
   if (figures) return <Figures figures={figures} />;
   if (place) return <Place {...calculation} />;
-  return (
-    <Text variant="small" tone="muted">
-      {t(`calculations.hint.${kind}`)}
-    </Text>
-  );
+  return <Hint>{t(`calculations.hint.${kind}`)}</Hint>;
 };
 
 const styles = StyleSheet.create({

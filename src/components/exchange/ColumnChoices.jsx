@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {withColumn} from '../../formats/csv/pointLayout.js';
+import {joinParts} from '../../utils/format.js';
 import {ChipGroup, Row, Section, Select} from '../index.js';
 import AxisOrder from './AxisOrder.jsx';
 
@@ -23,10 +24,7 @@ const ColumnChoices = ({table, settings, onChange}) => {
   const options = Array.from({length: width}, (_, column) => ({
     value: column,
     label: titles?.[column] || t('importing.column', {number: column + 1}),
-    detail: examples
-      .map(({cells}) => cells[column]?.slice(0, 40))
-      .filter(Boolean)
-      .join(' · '),
+    detail: joinParts(...examples.map(({cells}) => cells[column]?.slice(0, 40))),
   })).concat({value: null, label: t('importing.noColumn')});
   const eastFirst = columns.e < columns.n;
 

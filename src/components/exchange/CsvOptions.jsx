@@ -1,14 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {CSV_COLUMNS} from '../../formats/export/csv.js';
+import {toggled} from '../../utils/options.js';
 import {Card, Chip, Row, Section, SwitchRow} from '../index.js';
 import AxisOrder from './AxisOrder.jsx';
 
 const CsvOptions = ({options, onChange}) => {
   const {t} = useTranslation();
   const {columns, eastFirst, header} = options;
-  const toggled = (column) =>
-    columns.includes(column) ? columns.filter((other) => other !== column) : [...columns, column];
-
   return (
     <>
       <Section title={t('exporting.columns')}>
@@ -19,7 +17,7 @@ const CsvOptions = ({options, onChange}) => {
               label={t(`column.${column}`)}
               icon={columns.includes(column) ? 'checkmark' : undefined}
               selected={columns.includes(column)}
-              onPress={() => onChange({columns: toggled(column)})}
+              onPress={() => onChange({columns: toggled(columns, column)})}
             />
           ))}
         </Row>

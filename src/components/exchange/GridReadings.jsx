@@ -5,7 +5,7 @@ import {readingKey} from '../../survey/gridFinder.js';
 import {crsLabel} from '../../utils/crsLabel.js';
 import {formatCount, joinParts} from '../../utils/format.js';
 import {Banner, Card, Stack} from '../index.js';
-import ChoiceRow from './ChoiceRow.jsx';
+import ChoiceRow from '../team/ChoiceRow.jsx';
 
 const ADVICE = ['gridFinder.none', 'gridFinder.one', 'gridFinder.several'];
 

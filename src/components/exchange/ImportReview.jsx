@@ -1,8 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {dropsReadings, isOnGrid} from '../../formats/import/index.js';
-import {describeError} from '../../utils/describeError.js';
-import {Banner, Button, ProgressBar, Screen, Skeleton} from '../index.js';
+import {Banner, Button, ErrorBanner, ProgressBar, Screen, Skeleton} from '../index.js';
 import BadRows from './BadRows.jsx';
 import FileChoices from './FileChoices.jsx';
 import GridReadings from './GridReadings.jsx';
@@ -37,7 +36,7 @@ const ImportReview = ({title, file, projectId, action, notice, children}) => {
           <Skeleton />
         </>
       ) : null}
-      {error ? <Banner tone="danger" message={describeError(t, error)} /> : null}
+      <ErrorBanner error={error} />
       {file.listing && points.length === 0 ? (
         <Banner tone="danger" message={t('pointFile.noPoints')} />
       ) : null}

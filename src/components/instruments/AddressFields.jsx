@@ -6,7 +6,7 @@ import {NumberField, Row, TextField} from '../index.js';
 const AddressFields = () => {
   const {t} = useTranslation();
   return (
-    <Row style={styles.row}>
+    <Row top>
       <View style={layoutStyles.grow}>
         <TextField name="host" label={t('link.host')} inputMode="url" autoCapitalize="none" />
       </View>
@@ -17,9 +17,6 @@ const AddressFields = () => {
   );
 };
 
-const styles = StyleSheet.create({
-  row: {alignItems: 'flex-start'},
-  port: {width: 96},
-});
+const styles = StyleSheet.create({port: {width: 96}});
 
 export default AddressFields;

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Button, Card, IconDisc, Stack, Text} from '../index.js';
+import {Button, Card, Hint, IconDisc, Stack, Subheading} from '../index.js';
 
 const REMEDIES = {
   denied: ['requestAccess', 'openAppSettings'],
@@ -15,12 +15,10 @@ const BluetoothNotice = ({access, onRemedy}) => {
     <Card>
       <Stack centred gap="sm">
         <IconDisc name="bluetooth" tone="info" size={56} />
-        <Text role="heading" aria-level={2} variant="heading" align="center">
+        <Subheading variant="heading" align="center">
           {t(`bluetooth.${access}.title`)}
-        </Text>
-        <Text variant="small" tone="muted" align="center">
-          {t(`bluetooth.${access}.message`)}
-        </Text>
+        </Subheading>
+        <Hint align="center">{t(`bluetooth.${access}.message`)}</Hint>
       </Stack>
       {REMEDIES[access].map((remedy, index) => (
         <Button

@@ -11,18 +11,16 @@ import {IconButton, ListRow, SheetModal} from '../index.js';
 const CastersModal = ({onSaved, onPreset, onClose}) => {
   const {t} = useTranslation();
   const {casters} = useServices();
-  const {confirm} = useDialogs();
+  const {confirmDelete} = useDialogs();
   const [saved] = usePreference('casters', []);
 
   const [handleRemove] = useAction(async ({id, mountpoint}) => {
-    const sure = await confirm({
-      tone: 'danger',
-      icon: 'trash',
+    const agreed = await confirmDelete({
       title: t('corrections.removeTitle', {name: mountpoint}),
       message: t('corrections.removeMessage'),
       confirmLabel: t('common.remove'),
     });
-    if (sure) await casters.remove(id);
+    if (agreed) await casters.remove(id);
   });
 
   const choosing = (choose, caster) => () => {

@@ -1,24 +1,19 @@
-import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useCorrections, useEpoch, useLinkState} from '../../hooks/instruments/useInstruments.js';
+import {usePolled} from '../../hooks/usePolled.js';
 import {baselineM} from '../../instruments/gnss/distance.js';
 import {hasPosition} from '../../instruments/nmea/epoch.js';
-import {describeError} from '../../utils/describeError.js';
 import {formatCount} from '../../utils/format.js';
-import {Banner, Card, Figure, ListRow, Pill, Row} from '../index.js';
+import {Banner, Card, ErrorBanner, Figure, ListRow, Pill, Row} from '../index.js';
 import {formatDistance, STATUS_TONES} from './looks.js';
 import OldCorrectionsBanner from './OldCorrectionsBanner.jsx';
 
 const RetryBanner = ({problem, retryAt}) => {
   const {t} = useTranslation();
-  const [now, setNow] = useState(Date.now);
-  useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), 1000);
-    return () => clearInterval(timer);
-  }, []);
+  const now = usePolled(Date.now, 1000);
   const seconds = Math.max(1, Math.round((retryAt - now) / 1000));
   const title = t('corrections.retryIn', {seconds});
-  return <Banner flush tone="warning" title={title} message={describeError(t, problem)} />;
+  return <ErrorBanner flush tone="warning" title={title} error={problem} />;
 };
 
 const StreamFigures = ({bytesPerSecond, base}) => {

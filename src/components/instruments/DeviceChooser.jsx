@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useBluetooth, useNearbyDevices} from '../../hooks/instruments/useBluetooth.js';
-import {describeError} from '../../utils/describeError.js';
-import {Banner, Card, ListRow, Section, Skeleton} from '../index.js';
+import {useBluetooth} from '../../hooks/instruments/useBluetooth.js';
+import {useNearbyDevices} from '../../hooks/instruments/useNearbyDevices.js';
+import {Card, ErrorBanner, ListRow, Section, Skeleton} from '../index.js';
 import BluetoothNotice from './BluetoothNotice.jsx';
 import NetworkDeviceModal from './NetworkDeviceModal.jsx';
 
@@ -39,10 +39,7 @@ const NearbyDevices = (rows) => {
 const PairedDevices = ({bluetooth, ...rows}) => {
   const {t} = useTranslation();
   const {access, paired, error, perform, refetch} = bluetooth;
-  if (error) {
-    const retry = {label: t('common.retry'), onPress: () => refetch()};
-    return <Banner tone="danger" message={describeError(t, error)} action={retry} />;
-  }
+  if (error) return <ErrorBanner error={error} onRetry={refetch} />;
   if (!access) return <Skeleton rows={2} />;
   if (access !== 'ready') return <BluetoothNotice access={access} onRemedy={perform} />;
   return (

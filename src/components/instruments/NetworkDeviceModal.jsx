@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {networkDeviceSchema} from '../../hooks/instruments/schemas.js';
 import {useForm} from '../../hooks/useForm.js';
 import {usePreference} from '../../hooks/usePreference.js';
-import {FormModal, Text} from '../index.js';
+import {FormModal, Hint} from '../index.js';
 import AddressFields from './AddressFields.jsx';
 
 const NO_ADDRESS = {host: '', port: ''};
@@ -28,9 +28,7 @@ const NetworkDeviceModal = ({kind, onChoose, onClose}) => {
       title={t('link.transport.tcp')}
       submitLabel={t('link.connect')}
       onClose={onClose}>
-      <Text variant="small" tone="muted">
-        {t('link.tcpHelp')}
-      </Text>
+      <Hint>{t('link.tcpHelp')}</Hint>
       <AddressFields />
     </FormModal>
   );

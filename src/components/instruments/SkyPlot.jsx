@@ -4,7 +4,7 @@ import Svg, {Circle, G, Path, Text as SvgText} from 'react-native-svg';
 import {useTheme} from '../../context/ThemeContext.jsx';
 import {useSky} from '../../hooks/instruments/useInstruments.js';
 import {toRadians} from '../../survey/plane.js';
-import {Card, Pill, Row, Text} from '../index.js';
+import {Card, Hint, Pill, Row} from '../index.js';
 
 const HORIZON = 126;
 const EDGE = 150;
@@ -109,9 +109,7 @@ const SkyPlot = () => {
         </View>
       </View>
       <Legend sky={sky} />
-      <Text variant="small" tone="muted" align="center">
-        {summary}
-      </Text>
+      <Hint align="center">{summary}</Hint>
     </Card>
   );
 };

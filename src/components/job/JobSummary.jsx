@@ -3,7 +3,7 @@ import {useStore} from 'zustand';
 import {useServices} from '../../context/ServicesContext.jsx';
 import {crsLabel} from '../../utils/crsLabel.js';
 import {formatCount} from '../../utils/format.js';
-import {Card, Row, Stack, Text} from '../index.js';
+import {Card, Hint, Row, Stack, Text} from '../index.js';
 import JobSyncPill from '../sync/JobSyncPill.jsx';
 
 const JobSummary = ({job}) => {
@@ -15,9 +15,7 @@ const JobSummary = ({job}) => {
       <Row>
         <Stack grow gap="none">
           <Text variant="strong">{t('point.count', {count, shown: formatCount(count)})}</Text>
-          <Text variant="small" tone="muted">
-            {crsLabel(t, job.crsId)}
-          </Text>
+          <Hint>{crsLabel(t, job.crsId)}</Hint>
         </Stack>
         <JobSyncPill job={job} />
       </Row>

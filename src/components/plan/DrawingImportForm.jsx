@@ -4,10 +4,9 @@ import {CODE_PAGES} from '../../formats/dxf/header.js';
 import {useDrawingImport} from '../../hooks/plan/useDrawingImport.js';
 import {SITE_CRS_ID} from '../../survey/crs/index.js';
 import {DRAWING_UNITS} from '../../survey/drawing/units.js';
-import {describeError} from '../../utils/describeError.js';
 import GridReadings from '../exchange/GridReadings.jsx';
 import CrsPicker from '../frames/CrsPicker.jsx';
-import {Banner, Button, ChipGroup, Page, Select, Skeleton} from '../index.js';
+import {Button, ChipGroup, ErrorBanner, Page, Select, Skeleton} from '../index.js';
 import DrawingSummary from './DrawingSummary.jsx';
 
 const DrawingImportForm = ({name, opened, projectId}) => {
@@ -37,7 +36,7 @@ const DrawingImportForm = ({name, opened, projectId}) => {
         onChange={form.chooseReading}
         onSettled={setSettled}
       />
-      {preview.error ? <Banner tone="danger" message={describeError(t, preview.error)} /> : null}
+      <ErrorBanner error={preview.error} />
       {preview.result ? <DrawingSummary {...preview.result} /> : null}
       {preview.busy && !preview.result ? <Skeleton /> : null}
       <Select

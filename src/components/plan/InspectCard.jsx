@@ -6,7 +6,7 @@ import {SPACE} from '../../css/theme.js';
 import {useJob} from '../../hooks/useJob.js';
 import {useMemberName} from '../../hooks/useMembers.js';
 import {formatMetres, joinParts} from '../../utils/format.js';
-import {Card, IconButton, Row, Stack, Text} from '../index.js';
+import {Card, Figure, IconButton, Row, Stack, Text} from '../index.js';
 
 const InspectCard = ({hit, onClose}) => {
   const {t} = useTranslation();
@@ -57,12 +57,12 @@ const InspectCard = ({hit, onClose}) => {
       </Row>
       <Row wrap spread style={styles.figures}>
         {['n', 'e', 'elev'].map((axis) => (
-          <Stack key={axis} gap="none" role="group" aria-label={t(`coordinate.${axis}`)}>
-            <Text variant="caption" tone="muted">
-              {t(`coordinate.${axis}`)}
-            </Text>
-            <Text variant="strong">{formatMetres(hit[axis])}</Text>
-          </Stack>
+          <Figure
+            key={axis}
+            variant="strong"
+            label={t(`coordinate.${axis}`)}
+            value={formatMetres(hit[axis])}
+          />
         ))}
       </Row>
     </Card>

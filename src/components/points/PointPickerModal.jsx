@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {usePickablePoints} from '../../hooks/points/usePickablePoints.js';
+import {optionsOf} from '../../utils/options.js';
 import {ChipGroup, EmptyState, List, SearchBar, SheetModal, Toolbar} from '../index.js';
 import PointRow from './PointRow.jsx';
 
@@ -28,7 +29,7 @@ const PointPickerModal = ({title, filter, onChange, onClose, footer}) => {
         <ChipGroup
           hideLabel
           label={t('point.show')}
-          options={SOURCES.map((value) => ({value, label: t(`point.sources.${value}`)}))}
+          options={optionsOf(t, 'point.sources', SOURCES)}
           value={source}
           onChange={setSource}
         />

@@ -4,7 +4,7 @@ import {layoutStyles} from '../../css/layoutStyles.js';
 import {SPACE} from '../../css/theme.js';
 import {describePlace} from '../../utils/describePoint.js';
 import {joinParts} from '../../utils/format.js';
-import {Pill, Row, Text, Touchable} from '../index.js';
+import {Hint, Pill, Row, Text, Touchable} from '../index.js';
 import SolutionPill from './SolutionPill.jsx';
 
 const PointRow = ({point, marked, onPress}) => {
@@ -20,9 +20,7 @@ const PointRow = ({point, marked, onPress}) => {
         {kind === 'topo' ? null : <Pill label={t(`point.kinds.${kind}`)} />}
         {point.solution ? <SolutionPill solution={point.solution} /> : null}
       </Row>
-      <Text variant="small" tone="muted">
-        {describePlace(t, point)}
-      </Text>
+      <Hint>{describePlace(t, point)}</Hint>
     </Touchable>
   );
 };

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {LANGUAGES} from '../../config/i18n.js';
 import {REPORT_LANGUAGES} from '../../survey/records/report.js';
 import {describeJobs} from '../../utils/describeReport.js';
+import {toggled} from '../../utils/options.js';
 import {Button, PickerButton, Row, Select, SheetModal, SwitchRow} from '../index.js';
 
 const LANGUAGE_OPTIONS = REPORT_LANGUAGES.map((value) => ({value, label: LANGUAGES[value]}));
@@ -41,9 +42,7 @@ const ReportChoices = ({jobs, jobIds, pick, language, setLanguage}) => {
               title={job.name}
               subtitle={t('reports.pointCount', {count: job.pointCount})}
               value={jobIds.includes(job.id)}
-              onChange={(on) =>
-                pick(on ? [...jobIds, job.id] : jobIds.filter((id) => id !== job.id))
-              }
+              onChange={() => pick(toggled(jobIds, job.id))}
             />
           ))}
         </SheetModal>

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {object, string} from 'yup';
 import {useForm} from '../../hooks/useForm.js';
 import {SIDES} from '../../survey/offsetShot.js';
+import {optionsOf} from '../../utils/options.js';
 import {typedAngle, typedNumber} from '../../utils/validation.js';
 import {ChipGroup, Field, FormModal, NumberField, Row, Text, TextField} from '../index.js';
 
@@ -40,7 +41,7 @@ const OffsetModal = ({previous, onSet, onClose}) => {
         name="side"
         label={t('offsetShot.direction')}
         hint={!byAzimuth && t('offsetShot.travel', {name: previous.name})}
-        options={sides.map((value) => ({value, label: t(`offsetShot.sides.${value}`)}))}
+        options={optionsOf(t, 'offsetShot.sides', sides)}
       />
       {byAzimuth ? (
         <TextField name="azimuthDeg" label={t('offsetShot.azimuth')} placeholder="123 45 30" />

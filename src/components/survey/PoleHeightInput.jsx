@@ -9,22 +9,22 @@ import {formatMetres} from '../../utils/format.js';
 import {Input} from '../index.js';
 
 /** The pole height, or the target height while a total station is active. The job remembers both. */
-const PoleHeightInput = ({compact = true}) => {
+const PoleHeightInput = () => {
   const {t} = useTranslation();
   const active = useActiveInstrument();
   const {reflectorless} = useTotalStation('reflectorless');
   const {key, initialM} = heightMemory(useJob().job, active, reflectorless);
   const [text, setText] = useJobMemory(key, formatMetres(initialM));
   const {profile} = useReceiver();
-  const label = t(`survey.${compact ? 'shortHeight' : 'height'}.${active}`);
+  const label = t(`survey.shortHeight.${active}`);
 
   // A height typed here would change nothing.
   if (active === 'gnss' && profile?.atTip) {
-    return <Input readOnly compact={compact} label={label} value={t('survey.heightInReceiver')} />;
+    return <Input readOnly compact label={label} value={t('survey.heightInReceiver')} />;
   }
   return (
     <Input
-      compact={compact}
+      compact
       label={label}
       keyboardType="numeric"
       selectTextOnFocus

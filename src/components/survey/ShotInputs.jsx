@@ -14,7 +14,7 @@ const Word = (props) => (
 const ShotInputs = ({name, onNameChange, code, onCodeChange}) => {
   const {t} = useTranslation();
   return (
-    <Row style={styles.row}>
+    <Row top>
       <Word
         label={t('point.name')}
         maxLength={MAX_NAME}
@@ -30,10 +30,6 @@ const ShotInputs = ({name, onNameChange, code, onCodeChange}) => {
   );
 };
 
-const styles = StyleSheet.create({
-  row: {alignItems: 'flex-start'},
-  word: {flex: 4},
-  height: {flex: 3},
-});
+const styles = StyleSheet.create({word: {flex: 4}, height: {flex: 3}});
 
 export default ShotInputs;

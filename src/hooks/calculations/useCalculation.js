@@ -59,7 +59,8 @@ export const useCalculation = () => {
     return attempt(kind, {points, values, onGround, scale: meanScale(frame, points)});
   }, [kind, count, points, values, onGround, frame]);
 
-  const setPoint = (index, point) => setPicked(Object.assign([...points], {[index]: point}));
+  const setPoint = (index, point) =>
+    setPicked(points.map((each, i) => (i === index ? point : each)));
 
   const setCorners = (corners) => {
     if (corners.length > MAX_CORNERS) throw new Problem('calculations.tooMany', {max: MAX_CORNERS});
@@ -70,11 +71,8 @@ export const useCalculation = () => {
   const [pick] = useAction(({type, entity, ...point}) => {
     const empty = points.indexOf(undefined);
     if (count) setPoint(empty < 0 ? count - 1 : empty, point);
-    else {
-      setCorners(
-        type === 'entity' && points.length === 0 ? cornersOf(frame, entity) : [...points, point],
-      );
-    }
+    else if (type === 'entity' && points.length === 0) setCorners(cornersOf(frame, entity));
+    else setCorners([...points, point]);
   });
 
   return {

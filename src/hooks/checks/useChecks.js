@@ -1,6 +1,7 @@
-import {keepPreviousData, useQuery} from '@tanstack/react-query';
+import {keepPreviousData} from '@tanstack/react-query';
 import {useStore} from 'zustand';
 import {useServices} from '../../context/ServicesContext.jsx';
+import {useDeviceQuery} from '../useDeviceQuery.js';
 import {useJob, useJobPoint} from '../useJob.js';
 
 /** The open job's check shots, newest first. */
@@ -18,15 +19,10 @@ export const useCheckResult = (point) => {
 export const useReview = () => {
   const {checks, session} = useServices();
   const version = useStore(session.state, (state) => state.loaded && state.version);
-  const {data} = useQuery({
-    queryKey: ['review', version],
-    queryFn: ({signal}) => checks.review({signal}),
+  const {data} = useDeviceQuery(['review', version], ({signal}) => checks.review({signal}), {
     enabled: Boolean(version),
     placeholderData: keepPreviousData,
-    structuralSharing: false,
     staleTime: Infinity,
-    gcTime: 0,
-    throwOnError: true,
   });
   return data ?? checks.untiedReview();
 };

@@ -10,25 +10,22 @@ import {useJob} from '../useJob.js';
 export const useSessions = (point) => {
   const {t} = useTranslation();
   const {points} = useServices();
-  const {choose} = useDialogs();
+  const {chooseOrCancel} = useDialogs();
   const {job, deriver} = useJob();
   const editable = useAccess(job.projectId).canEdit(point);
   const summary = controlSummary(point, deriver);
 
   const [removeOne] = useAction(async () => {
-    const index = await choose({
+    const index = await chooseOrCancel({
       icon: 'trash',
       tone: 'danger',
       title: t('control.remove'),
       message: t('control.removeMessage'),
-      choices: [
-        ...summary.sessions.map((_, value) => ({
-          value,
-          label: `${t('control.session')} ${value + 1}`,
-          variant: 'danger',
-        })),
-        {value: null, label: t('common.cancel'), variant: 'secondary'},
-      ],
+      choices: summary.sessions.map((_, value) => ({
+        value,
+        label: `${t('control.session')} ${value + 1}`,
+        variant: 'danger',
+      })),
     });
     if (index != null) await points.edit(point, withoutObservation(point, index));
   });

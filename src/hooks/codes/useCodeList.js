@@ -18,7 +18,7 @@ const MAX_FILE_BYTES = 2 ** 20;
 export const useCodeList = (projectId) => {
   const {t} = useTranslation();
   const {codes: service, documents} = useServices();
-  const {choose, toast} = useDialogs();
+  const {chooseOrCancel, toastWithUndo} = useDialogs();
   const {isLead, canEdit} = useAccess(projectId);
   const record = useRecord('codeLists', codeListId(projectId));
   const codes = codesOf(record);
@@ -28,11 +28,9 @@ export const useCodeList = (projectId) => {
     return service.save(projectId, next);
   };
 
-  const [undo] = useAction(save);
-
   const saveWithUndo = async (next, message) => {
     await save(next);
-    toast(message, {label: t('common.undo'), onPress: () => undo(codes)});
+    toastWithUndo(message, () => save(codes));
   };
 
   const [importFile] = useAction(async () => {
@@ -41,14 +39,13 @@ export const useCodeList = (projectId) => {
     if (detectFormat(file.bytes) !== 'csv') throw new Problem('codeFile.noCodes');
     const read = await runInSlices(readCodeTable(file.bytes));
     const count = read.length;
-    const next = await choose({
+    const next = await chooseOrCancel({
       icon: 'pricetags',
       title: t('codeFile.found', {count}),
       message: t('codeFile.question'),
       choices: [
         {value: withCodes(codes, read), label: t('codeFile.merge')},
         {value: read, label: t('codeFile.replace'), variant: 'danger'},
-        {value: null, label: t('common.cancel'), variant: 'secondary'},
       ],
     });
     if (next) await saveWithUndo(next, t('codeFile.imported', {count}));

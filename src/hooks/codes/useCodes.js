@@ -1,6 +1,7 @@
 import {useStore} from 'zustand';
 import {useServices} from '../../context/ServicesContext.jsx';
 import {STARTER_FAVOURITES} from '../../survey/codes/starterCodes.js';
+import {toggled} from '../../utils/options.js';
 import {usePreference} from '../usePreference.js';
 
 /** `{codes, featureOf}` of the open job. */
@@ -12,11 +13,6 @@ export const useOpenLines = () =>
 /** The user's own favourite codes, in the order that they were starred. */
 export const useFavourites = () => {
   const [favourites, setFavourites] = usePreference('favouriteCodes', STARTER_FAVOURITES);
-  const toggle = (code) =>
-    setFavourites(
-      favourites.includes(code)
-        ? favourites.filter((each) => each !== code)
-        : [...favourites, code],
-    );
+  const toggle = (code) => setFavourites(toggled(favourites, code));
   return {favourites, toggle};
 };

@@ -5,28 +5,14 @@ import {useServices} from '../../context/ServicesContext.jsx';
 import {describeImport} from '../../utils/describeImport.js';
 import {useAction} from '../useAction.js';
 import {useImportQuestions} from './useImportQuestions.js';
-
-/** Gives `undo(entry)` for the imports of a job. */
-export const useUndoImport = (jobId) => {
-  const {t} = useTranslation();
-  const {imports} = useServices();
-  const {inform, toast, withProgress} = useDialogs();
-  const [undo] = useAction(async (entry) => {
-    const kept = await withProgress(t('importing.undoing'), (task) =>
-      imports.undo(jobId, entry, task),
-    );
-    if (kept === 0) toast(t('importing.undone'));
-    else await inform({title: t('importing.undone'), message: t('importing.kept', {count: kept})});
-  });
-  return undo;
-};
+import {useUndoImport} from './useUndoImport.js';
 
 /** Where a previewed `file` can go. Each action asks what it must, and leaves the preview when done. */
 export const useImportActions = (file, {job, projectId}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {imports, references} = useServices();
-  const {inform, toast, withProgress} = useDialogs();
+  const {inform, toast, toastWithUndo, withProgress} = useDialogs();
   const {confirmAxes, choosePolicy} = useImportQuestions();
   const undo = useUndoImport(job?.id);
   const working = (work) => withProgress(t('importing.working'), work);
@@ -37,10 +23,8 @@ export const useImportActions = (file, {job, projectId}) => {
     const entry = await working((task) => imports.run(job, {...file, policy}, task));
     const undoable = entry.added + entry.replaced > 0;
     navigation.goBack();
-    toast(
-      describeImport(t, entry),
-      undoable && {label: t('common.undo'), onPress: () => undo(entry)},
-    );
+    if (undoable) toastWithUndo(describeImport(t, entry), () => undo(entry));
+    else toast(describeImport(t, entry));
   };
 
   const asNewJob = async () => {
@@ -60,7 +44,8 @@ export const useImportActions = (file, {job, projectId}) => {
     toast(t('reference.added', {count}));
   };
 
+  const destinations = {intoJob, asNewJob, asReference};
   return useAction(async (destination) => {
-    if (await confirmAxes(file)) await {intoJob, asNewJob, asReference}[destination]();
+    if (await confirmAxes(file)) await destinations[destination]();
   });
 };

@@ -8,7 +8,7 @@ const EXAMPLES = 5;
 /** What the user is asked between the preview and the import. */
 export const useImportQuestions = () => {
   const {t} = useTranslation();
-  const {choose, confirm} = useDialogs();
+  const {chooseOrCancel, confirm} = useDialogs();
 
   /** Northings and eastings can be of one size, so only a header in words settles which is which. */
   const confirmAxes = async ({kind, listing, settings}) => {
@@ -27,7 +27,7 @@ export const useImportQuestions = () => {
     if (names.length === 0) return 'rename';
     const examples = names.slice(0, EXAMPLES).join(', ') + (names.length > EXAMPLES ? ', …' : '');
     const partly = replaceable > 0 && replaceable < names.length;
-    return choose({
+    return chooseOrCancel({
       tone: 'warning',
       icon: 'copy-outline',
       title: t('duplicateNames.title', {count: names.length}),
@@ -46,7 +46,6 @@ export const useImportQuestions = () => {
           label: t('duplicateNames.overwrite'),
           variant: 'danger',
         },
-        {value: null, label: t('common.cancel'), variant: 'secondary'},
       ].filter(Boolean),
     });
   };

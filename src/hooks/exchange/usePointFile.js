@@ -1,4 +1,4 @@
-import {useEffect, useMemo, useState} from 'react';
+import {useCallback, useEffect, useMemo, useState} from 'react';
 import {useServices} from '../../context/ServicesContext.jsx';
 import {listPoints, openPointFile} from '../../formats/import/index.js';
 import {runInSlices} from '../../survey/slices.js';
@@ -16,8 +16,8 @@ export const usePointFile = (crsId) => {
 
   const {encoding} = chosen;
   const opening = useWork(
-    useMemo(
-      () => (task) => runInSlices(openPointFile(kind, bytes, encoding), task),
+    useCallback(
+      (task) => runInSlices(openPointFile(kind, bytes, encoding), task),
       [kind, bytes, encoding],
     ),
   );

@@ -16,20 +16,17 @@ export const useSetPoints = ({projectId, fileId}) => {
 export const useSetActions = () => {
   const {t} = useTranslation();
   const {references} = useServices();
-  const {confirm, toast} = useDialogs();
-  const [restore] = useAction(references.restore);
+  const {confirmDelete, toastWithUndo} = useDialogs();
 
   const [remove] = useAction(async ({id, name}) => {
-    const agreed = await confirm({
-      tone: 'danger',
-      icon: 'trash-outline',
+    const agreed = await confirmDelete({
       title: t('reference.removeQuestion', {name}),
       message: t('reference.removeMessage'),
       confirmLabel: t('common.remove'),
     });
     if (!agreed) return;
     await references.remove(id);
-    toast(t('reference.removed', {name}), {label: t('common.undo'), onPress: () => restore(id)});
+    toastWithUndo(t('reference.removed', {name}), () => references.restore(id));
   });
 
   return {remove, rename: references.rename};

@@ -1,7 +1,7 @@
-import {useEffect, useState} from 'react';
 import {useStore} from 'zustand';
 import {useShallow} from 'zustand/react/shallow';
 import {useServices} from '../../context/ServicesContext.jsx';
+import {usePolled} from '../usePolled.js';
 
 const SKY_REFRESH_MS = 1000;
 
@@ -21,12 +21,4 @@ export const useCorrections = (select = whole) => useStore(useServices().correct
 
 export const useReceiver = () => useStore(useServices().receiver.state);
 
-export const useSky = () => {
-  const {gnss} = useServices();
-  const [sky, setSky] = useState(gnss.sky);
-  useEffect(() => {
-    const timer = setInterval(() => setSky(gnss.sky()), SKY_REFRESH_MS);
-    return () => clearInterval(timer);
-  }, [gnss]);
-  return sky;
-};
+export const useSky = () => usePolled(useServices().gnss.sky, SKY_REFRESH_MS);

@@ -5,16 +5,18 @@ import {useJob} from '../useJob.js';
 import {useOnline} from '../useOnline.js';
 import {usePreference} from '../usePreference.js';
 
+const obstacleTo = (basemap, frame, online) => {
+  if (!basemap) return 'plan.noMapsKey';
+  if (frame.crsId === SITE_CRS_ID && needsLocalization(frame)) return 'plan.notOnEarth';
+  return online ? null : 'plan.offline';
+};
+
 /** Whether imagery is `wanted` and `shown`. `obstacle` is the key of why there can be none. */
 export const useSatellite = () => {
   const {basemap} = useServices().platform;
   const {frame} = useJob();
   const online = useOnline();
   const [wanted, setWanted] = usePreference('satellite', false);
-  const obstacle =
-    (!basemap && 'plan.noMapsKey') ||
-    (frame.crsId === SITE_CRS_ID && needsLocalization(frame) && 'plan.notOnEarth') ||
-    (!online && 'plan.offline') ||
-    null;
+  const obstacle = obstacleTo(basemap, frame, online);
   return {wanted, setWanted, obstacle, shown: wanted && !obstacle, basemap};
 };

@@ -1,19 +1,19 @@
 import {useDeferredValue, useMemo} from 'react';
 import {useServices} from '../../context/ServicesContext.jsx';
 import {isCheck} from '../../survey/observations.js';
+import {isPlaced} from '../../survey/plan/bounds.js';
+import {roughDistance} from '../../survey/stakeout/targets.js';
 import {matchingPoints} from '../../utils/describePoint.js';
 import {useReferencePoints} from '../exchange/useReferencePoints.js';
 import {useJobPoints} from '../useJob.js';
 
 const NEARBY_M = 50;
 
-const isPlaced = (point) => point.n != null;
-
 const nearestFirst = (points, here) => {
   if (!here) return [];
-  const [n, e] = [Number(here.n), Number(here.e)];
+  const from = {n: Number(here.n), e: Number(here.e)};
   return points
-    .map((point) => ({point, distance: Math.hypot(point.n - n, point.e - e)}))
+    .map((point) => ({point, distance: roughDistance(from, point)}))
     .filter(({distance}) => distance <= NEARBY_M)
     .sort((a, b) => a.distance - b.distance)
     .map(({point}) => point);

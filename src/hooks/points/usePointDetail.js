@@ -14,7 +14,7 @@ export const usePointDetail = (pointId) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {points, session} = useServices();
-  const {confirm, toast, showError} = useDialogs();
+  const {confirmDelete, toastWithUndo} = useDialogs();
   const {projectId} = useJob().job;
   const {canEdit} = useAccess(projectId);
   const nameOf = useMemberName(projectId);
@@ -25,20 +25,14 @@ export const usePointDetail = (pointId) => {
   const [remove] = useAction(async () => {
     // A check bears the name of its known point, which is not what is being deleted.
     const name = isCheck(point) ? t('checks.named', {name: point.name}) : point.name;
-    const sure = await confirm({
-      icon: 'trash',
-      tone: 'danger',
+    const agreed = await confirmDelete({
       title: t('point.deleteTitle', {name}),
       message: t('point.deleteMessage'),
-      confirmLabel: t('common.delete'),
     });
-    if (!sure) return;
+    if (!agreed) return;
     await points.remove(point);
     navigation.goBack();
-    toast(t('point.deleted', {name}), {
-      label: t('point.restore'),
-      onPress: () => points.restore(point).catch(showError),
-    });
+    toastWithUndo(t('point.deleted', {name}), () => points.restore(point), t('point.restore'));
   });
 
   if (!point) return {loaded};

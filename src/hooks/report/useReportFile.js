@@ -1,4 +1,4 @@
-import {useQuery} from '@tanstack/react-query';
+import {keepPreviousData, useQuery} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 import {useDialogs} from '../../context/DialogContext.jsx';
@@ -15,7 +15,7 @@ export const useReportFile = (projectId, file) => {
   const {data: onDevice} = useQuery({
     queryKey: ['hasFile', fileId, arrivals],
     queryFn: () => sharedFiles.has(fileId),
-    placeholderData: (before) => before,
+    placeholderData: keepPreviousData,
   });
 
   const read = () =>

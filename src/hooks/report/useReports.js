@@ -38,7 +38,9 @@ export const useReports = ({projectId, jobIds, start}) => {
   const [generate, busy] = useAction(() => request({projectId, jobIds: choice.jobIds, language}));
   const [retry] = useAction(request);
 
-  const startNow = useEffectEvent(() => choice.problem || generate());
+  const startNow = useEffectEvent(() => {
+    if (!choice.problem) generate();
+  });
   const knowsJobs = Boolean(choice.jobs);
   useEffect(() => {
     if (start && knowsJobs) startNow();

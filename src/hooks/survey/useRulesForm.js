@@ -34,14 +34,14 @@ export const useRulesForm = (onSaved) => {
   };
 
   const onSubmit = async ({epochs: typedEpochs, limits, ...values}) => {
-    const changes = Object.entries({...values, ruleLimits: limits}).filter(([field, value]) =>
-      field === 'ruleLimits'
-        ? values.ruleProfile !== ruleProfile ||
-          Object.keys(value).some((name) => value[name] !== saved.ruleLimits[name])
-        : value !== saved[field],
+    const changed = Object.keys(values).filter((field) => values[field] !== saved[field]);
+    const patch = Object.fromEntries(changed.map((field) => [field, values[field]]));
+    const limitChanged = Object.keys(limits).some(
+      (name) => limits[name] !== saved.ruleLimits[name],
     );
-    if (changes.length > 0) {
-      await store.commit([{collection: 'jobs', id: job.id, patch: Object.fromEntries(changes)}]);
+    if (patch.ruleProfile || limitChanged) patch.ruleLimits = limits;
+    if (Object.keys(patch).length > 0) {
+      await store.commit([{collection: 'jobs', id: job.id, patch}]);
     }
     await setEpochs(Number(typedEpochs));
     onSaved();

@@ -16,7 +16,7 @@ const NONE = [];
 export const useTopoSurvey = () => {
   const {t} = useTranslation();
   const {points} = useServices();
-  const {toast} = useDialogs();
+  const {toastWithUndo} = useDialogs();
   const {deriver} = useJob();
   const shot = useShot();
   const series = usePointName();
@@ -53,22 +53,20 @@ export const useTopoSurvey = () => {
     await series.advancePast(point);
   });
 
-  const [redo] = useAction(async (point, ids) => {
+  const redo = async (point, ids) => {
     await points.restore(point);
     setRecentIds(ids);
     coding.setCycle(coding.cycle);
     await series.advancePast(point);
-  });
+  };
 
   const [undo] = useAction(async () => {
     await points.remove(last);
     setRecentIds(recentIds.slice(1));
     series.setName(last.name);
     coding.afterUndo(last);
-    toast(t('point.deleted', {name: last.name}), {
-      label: t('point.restore'),
-      onPress: () => redo(last, recentIds),
-    });
+    const restore = () => redo(last, recentIds);
+    toastWithUndo(t('point.deleted', {name: last.name}), restore, t('point.restore'));
   });
 
   // The next tap must wait until the name has moved on.

@@ -30,7 +30,8 @@ const ITEMS = [
 
 const Checklist = ({leftovers, onOpen}) => {
   const {t} = useTranslation();
-  const countOf = ({key}) => leftovers[key].length ?? leftovers[key];
+  const countOf = ({key}) =>
+    Array.isArray(leftovers[key]) ? leftovers[key].length : leftovers[key];
   const open = ITEMS.filter((item) => countOf(item) > 0);
   const clear = ITEMS.filter((item) => countOf(item) === 0);
   return (

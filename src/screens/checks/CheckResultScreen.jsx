@@ -8,6 +8,7 @@ import {
   EmptyState,
   List,
   Screen,
+  Subheading,
   Text,
   Toolbar,
 } from '../../components/index.js';
@@ -55,11 +56,7 @@ const Verdict = ({result, toRepeat, onDelete}) => {
       {onDelete && !passed ? (
         <Button variant="ghost" title={t('checks.wrongMark')} onPress={onDelete} />
       ) : null}
-      {toRepeat > 0 ? (
-        <Text role="heading" aria-level={2} variant="strong">
-          {t('checks.toRepeat', {count: toRepeat})}
-        </Text>
-      ) : null}
+      {toRepeat > 0 ? <Subheading>{t('checks.toRepeat', {count: toRepeat})}</Subheading> : null}
     </Toolbar>
   );
 };

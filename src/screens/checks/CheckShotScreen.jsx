@@ -30,7 +30,7 @@ const CheckShotScreen = () => {
         },
       ]}>
       <LiveDifferences known={known} />
-      <Row style={styles.inputs}>
+      <Row top>
         <View style={styles.known}>
           <PointPicker compact label={t('checks.known')} value={known} onChange={setKnown} />
         </View>
@@ -57,10 +57,6 @@ const CheckShotScreen = () => {
   );
 };
 
-const styles = StyleSheet.create({
-  inputs: {alignItems: 'flex-start'},
-  known: {flex: 2},
-  height: {flex: 1},
-});
+const styles = StyleSheet.create({known: {flex: 2}, height: {flex: 1}});
 
 export default CheckShotScreen;

@@ -9,9 +9,10 @@ import {
   Section,
 } from '../../components/index.js';
 import {useDialogs} from '../../context/DialogContext.jsx';
-import {useUndoImport} from '../../hooks/exchange/useImportActions.js';
+import {useLanguage} from '../../context/LanguageContext.jsx';
 import {useImportHistory} from '../../hooks/exchange/useImportHistory.js';
 import {useOpenFile} from '../../hooks/exchange/useOpenFile.js';
+import {useUndoImport} from '../../hooks/exchange/useUndoImport.js';
 import {useAccess} from '../../hooks/useAccess.js';
 import {useJob} from '../../hooks/useJob.js';
 import {formatAgo} from '../../utils/dates.js';
@@ -26,7 +27,8 @@ const FILE_ICONS = {
 };
 
 const RecentImports = ({jobId, canUndo}) => {
-  const {t, i18n} = useTranslation();
+  const {t} = useTranslation();
+  const language = useLanguage();
   const {confirm} = useDialogs();
   const entries = useImportHistory(jobId);
   const undo = useUndoImport(jobId);
@@ -50,7 +52,7 @@ const RecentImports = ({jobId, canUndo}) => {
           <ListRow
             key={entry.id}
             title={entry.name}
-            subtitle={joinParts(describeImport(t, entry), formatAgo(entry.at, i18n.language))}
+            subtitle={joinParts(describeImport(t, entry), formatAgo(entry.at, language))}
             accessory={
               <IconButton
                 icon="arrow-undo-outline"

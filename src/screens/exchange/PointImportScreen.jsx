@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import ChoiceRow from '../../components/exchange/ChoiceRow.jsx';
 import ImportReview from '../../components/exchange/ImportReview.jsx';
 import {Banner, Card, SwitchRow} from '../../components/index.js';
+import ChoiceRow from '../../components/team/ChoiceRow.jsx';
 import {useImportActions} from '../../hooks/exchange/useImportActions.js';
 import {usePointFile} from '../../hooks/exchange/usePointFile.js';
 import {useJob} from '../../hooks/useJob.js';

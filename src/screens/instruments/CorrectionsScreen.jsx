@@ -1,7 +1,14 @@
-import {FormikProvider} from 'formik';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner, Button, Card, ListRow, Screen, Skeleton} from '../../components/index.js';
+import {
+  Button,
+  Card,
+  ErrorBanner,
+  FormScreen,
+  ListRow,
+  Screen,
+  Skeleton,
+} from '../../components/index.js';
 import CasterFields from '../../components/instruments/CasterFields.jsx';
 import CastersModal from '../../components/instruments/CastersModal.jsx';
 import CorrectionsStatus from '../../components/instruments/CorrectionsStatus.jsx';
@@ -10,8 +17,6 @@ import {useServices} from '../../context/ServicesContext.jsx';
 import {useCasterForm, useLastCaster} from '../../hooks/instruments/useCasterForm.js';
 import {useCorrections} from '../../hooks/instruments/useInstruments.js';
 import {useAction} from '../../hooks/useAction.js';
-import {useDiscardGuard} from '../../hooks/useDiscardGuard.js';
-import {describeError} from '../../utils/describeError.js';
 
 const Running = () => {
   const {t} = useTranslation();
@@ -33,36 +38,29 @@ const CasterForm = ({initial}) => {
   const caster = useCasterForm(initial);
   const problem = useCorrections((state) => state.problem);
   const [choosing, setChoosing] = useState(false);
-  const {form} = caster;
-  useDiscardGuard(form.dirty && !form.isSubmitting);
-
-  const footer = (
-    <>
-      {problem ? <Banner tone="danger" title={describeError(t, problem)} /> : null}
-      <Button title={t('link.connect')} busy={form.isSubmitting} onPress={form.handleSubmit} />
-    </>
-  );
 
   return (
-    <FormikProvider value={form}>
-      <Screen title={t('corrections.title')} footer={footer}>
-        <Card flush>
-          <ListRow
-            icon="bookmarks"
-            title={t('corrections.casters')}
-            onPress={() => setChoosing(true)}
-          />
-        </Card>
-        <CasterFields caster={caster} />
-        {choosing ? (
-          <CastersModal
-            onSaved={caster.loadSaved}
-            onPreset={caster.loadPreset}
-            onClose={() => setChoosing(false)}
-          />
-        ) : null}
-      </Screen>
-    </FormikProvider>
+    <FormScreen
+      form={caster.form}
+      title={t('corrections.title')}
+      submitLabel={t('link.connect')}
+      notice={<ErrorBanner error={problem} />}>
+      <Card flush>
+        <ListRow
+          icon="bookmarks"
+          title={t('corrections.casters')}
+          onPress={() => setChoosing(true)}
+        />
+      </Card>
+      <CasterFields caster={caster} />
+      {choosing ? (
+        <CastersModal
+          onSaved={caster.loadSaved}
+          onPreset={caster.loadPreset}
+          onClose={() => setChoosing(false)}
+        />
+      ) : null}
+    </FormScreen>
   );
 };
 

@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import {useStore} from 'zustand';
 import {Button, ChipGroup, Screen} from '../../components/index.js';
 import DeviceChooser from '../../components/instruments/DeviceChooser.jsx';
 import LinkCard from '../../components/instruments/LinkCard.jsx';
@@ -8,6 +7,7 @@ import TotalStationSettings from '../../components/totalStation/TotalStationSett
 import {useDialogs} from '../../context/DialogContext.jsx';
 import {useServices} from '../../context/ServicesContext.jsx';
 import {useLinkState} from '../../hooks/instruments/useInstruments.js';
+import {useActiveInstrument} from '../../hooks/useLivePosition.js';
 
 const KIND_ICONS = {gnss: 'navigate', ts: 'telescope'};
 
@@ -15,7 +15,7 @@ const InstrumentScreen = ({navigation}) => {
   const {t} = useTranslation();
   const {instruments, receiver} = useServices();
   const {showError} = useDialogs();
-  const kind = useStore(instruments.state, ({active}) => active);
+  const kind = useActiveInstrument();
   const {status, device} = useLinkState(kind);
   const other = useLinkState(kind === 'gnss' ? 'ts' : 'gnss');
   const link = instruments[kind];

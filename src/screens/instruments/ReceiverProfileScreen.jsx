@@ -10,6 +10,7 @@ import {
 import {useReceiver} from '../../hooks/instruments/useInstruments.js';
 import {useReceiverProfileForm} from '../../hooks/instruments/useReceiverProfileForm.js';
 import {COMMAND_SETS, RATES_HZ} from '../../instruments/gnss/commandSets.js';
+import {optionsOf} from '../../utils/options.js';
 
 const RATES = RATES_HZ.map((value) => ({value, label: `${value} Hz`}));
 
@@ -54,10 +55,7 @@ const ReceiverProfileScreen = ({navigation}) => {
     {value: false, label: t('receiver.antenna')},
     {value: true, label: t('receiver.tip')},
   ];
-  const commandSets = Object.keys(COMMAND_SETS).map((value) => ({
-    value,
-    label: t(`receiver.commandSet.${value}`),
-  }));
+  const commandSets = optionsOf(t, 'receiver.commandSet', Object.keys(COMMAND_SETS));
 
   return (
     <FormScreen form={form} title={t('receiver.title')}>

@@ -1,35 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {Button, EmptyState, IconButton, List, ListRow, Screen} from '../../components/index.js';
-import {useDialogs} from '../../context/DialogContext.jsx';
-import {useServices} from '../../context/ServicesContext.jsx';
+import {useDeleteDrawing} from '../../hooks/plan/useDeleteDrawing.js';
 import {usePickDrawing} from '../../hooks/plan/usePickDrawing.js';
 import {useAccess} from '../../hooks/useAccess.js';
-import {useAction} from '../../hooks/useAction.js';
 import {useJob} from '../../hooks/useJob.js';
 import {useRecords} from '../../hooks/useRecords.js';
 import {crsLabel} from '../../utils/crsLabel.js';
 import {counted} from '../../utils/drawingText.js';
 import {joinParts} from '../../utils/format.js';
-
-const useDeleteDrawing = () => {
-  const {t} = useTranslation();
-  const {drawings} = useServices();
-  const {confirm, toast} = useDialogs();
-  const [restore] = useAction(drawings.restore);
-  return useAction(async ({id, name}) => {
-    const sure = await confirm({
-      tone: 'danger',
-      icon: 'trash',
-      title: t('drawings.deleteTitle'),
-      message: t('drawings.deleteMessage', {name}),
-      confirmLabel: t('common.delete'),
-    });
-    if (!sure) return;
-    const entry = {collection: 'drawings', id};
-    await drawings.remove(entry);
-    toast(t('drawings.deleted'), {label: t('common.undo'), onPress: () => restore(entry)});
-  });
-};
 
 /** The job's own drawings, and those that its project shares, which are managed there. */
 const DrawingsScreen = ({navigation}) => {

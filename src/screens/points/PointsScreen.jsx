@@ -6,6 +6,7 @@ import PointRow from '../../components/points/PointRow.jsx';
 import {usePointFindings} from '../../hooks/points/usePointFindings.js';
 import {useAccess} from '../../hooks/useAccess.js';
 import {useJob, useJobPoints} from '../../hooks/useJob.js';
+import {useModal} from '../../hooks/useModal.js';
 import {matchingPoints} from '../../utils/describePoint.js';
 import {formatCount} from '../../utils/format.js';
 
@@ -15,12 +16,11 @@ const PointsScreen = ({navigation}) => {
   const {points, loaded} = useJobPoints();
   const findingsOf = usePointFindings();
   const [query, setQuery] = useState('');
-  const [modal, setModal] = useState(null);
+  const modal = useModal();
   const typed = useDeferredValue(query);
   const shown = useMemo(() => matchingPoints(points, typed), [points, typed]);
   const go = (route) => () => navigation.navigate(route);
-  const keyIn = canAdd && {icon: 'add', label: t('point.keyIn'), onPress: () => setModal('keyed')};
-  const close = () => setModal(null);
+  const keyIn = canAdd && {icon: 'add', label: t('point.keyIn'), onPress: modal.opener('keyed')};
   const menu = [
     {icon: 'share-social', label: t('job.export'), onPress: go('Export')},
     {icon: 'trash', label: t('point.deletedPoints'), onPress: go('DeletedPoints')},
@@ -33,7 +33,7 @@ const PointsScreen = ({navigation}) => {
       subtitle={t('point.count', {count: points.length, shown: formatCount(points.length)})}
       actions={[
         points.length > 0 && keyIn,
-        {icon: 'ellipsis-vertical', label: t('common.more'), onPress: () => setModal('menu')},
+        {icon: 'ellipsis-vertical', label: t('common.more'), onPress: modal.opener('menu')},
       ]}>
       {points.length > 0 ? (
         <Toolbar>
@@ -63,8 +63,10 @@ const PointsScreen = ({navigation}) => {
           )
         }
       />
-      {modal === 'keyed' && <KeyedPointModal onClose={close} />}
-      {modal === 'menu' && <MenuModal title={t('job.points')} items={menu} onClose={close} />}
+      {modal.shown === 'keyed' ? <KeyedPointModal onClose={modal.close} /> : null}
+      {modal.shown === 'menu' ? (
+        <MenuModal title={t('job.points')} items={menu} onClose={modal.close} />
+      ) : null}
     </Screen>
   );
 };

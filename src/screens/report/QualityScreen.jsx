@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, EmptyState, List, MenuModal, Screen, Text} from '../../components/index.js';
+import {Button, EmptyState, Hint, List, MenuModal, Screen} from '../../components/index.js';
 import IssueRow from '../../components/report/IssueRow.jsx';
 import QualitySummary from '../../components/report/QualitySummary.jsx';
 import DownloadProgress from '../../components/sync/DownloadProgress.jsx';
@@ -15,11 +15,7 @@ const ReportButton = ({navigation, projectId, jobId, hasPoints}) => {
   const {isLead} = useAccess(projectId);
   const go = (params) => () => navigation.navigate('Reports', {projectId, ...params});
   if (projectId == null) {
-    return (
-      <Text variant="small" tone="muted" align="center">
-        {t('reports.needsProject')}
-      </Text>
-    );
+    return <Hint align="center">{t('reports.needsProject')}</Hint>;
   }
   if (!isLead) return <Button variant="tinted" title={t('reports.title')} onPress={go()} />;
   return (

@@ -1,19 +1,24 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner, Button, EmptyState, Screen, Skeleton} from '../../components/index.js';
+import {
+  Banner,
+  Button,
+  EmptyState,
+  ErrorBanner,
+  Screen,
+  ShowMore,
+  Skeleton,
+} from '../../components/index.js';
 import ReportCard from '../../components/report/ReportCard.jsx';
 import ReportChoices from '../../components/report/ReportChoices.jsx';
 import {useReports} from '../../hooks/report/useReports.js';
 import {useAccess} from '../../hooks/useAccess.js';
 import {useOnline} from '../../hooks/useOnline.js';
 import {useProject} from '../../hooks/useProjects.js';
-import {describeError} from '../../utils/describeError.js';
 
 const PAGE = 10;
 
 const ReportList = ({reports, ...card}) => {
   const {t} = useTranslation();
-  const [limit, setLimit] = useState(PAGE);
   if (reports.length === 0) {
     return (
       <EmptyState
@@ -23,16 +28,8 @@ const ReportList = ({reports, ...card}) => {
       />
     );
   }
-  return (
-    <>
-      {reports.slice(0, limit).map((report) => (
-        <ReportCard key={report.id} report={report} {...card} />
-      ))}
-      {reports.length > limit ? (
-        <Button variant="ghost" title={t('reports.older')} onPress={() => setLimit(limit + PAGE)} />
-      ) : null}
-    </>
-  );
+  const renderReport = (report) => <ReportCard key={report.id} report={report} {...card} />;
+  return <ShowMore items={reports} step={PAGE} renderItem={renderReport} />;
 };
 
 const ReportsScreen = ({route}) => {
@@ -59,9 +56,7 @@ const ReportsScreen = ({route}) => {
     <Screen title={t('reports.title')} subtitle={project?.name} footer={footer}>
       {isLead ? null : <Banner icon="lock-closed" message={t('reports.onlyLeads')} />}
       {isLead && !online ? <Banner icon="cloud-offline" message={t('reports.offline')} /> : null}
-      {isLead && loaded && choice.problem ? (
-        <Banner message={describeError(t, choice.problem)} />
-      ) : null}
+      {isLead && loaded ? <ErrorBanner tone="info" error={choice.problem} /> : null}
       {loaded ? (
         <ReportList reports={reports} jobs={choice.jobs} onRetry={isLead && retry} />
       ) : (

@@ -1,6 +1,15 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Card, ListRow, Logo, Screen, Stack, Text} from '../../components/index.js';
+import {
+  Card,
+  Hint,
+  ListRow,
+  Logo,
+  Screen,
+  Stack,
+  Subheading,
+  Text,
+} from '../../components/index.js';
 import release from '../../config/release.json';
 import {makeStyles, useTheme} from '../../context/ThemeContext.jsx';
 import {layoutStyles} from '../../css/layoutStyles.js';
@@ -17,18 +26,12 @@ const AboutScreen = ({navigation}) => {
           <Logo size={56} color={colors.onHero} />
         </View>
         <Text variant="title">{t('about.appName')}</Text>
-        <Text variant="small" tone="muted">
-          {t('about.version', {version: release.version})}
-        </Text>
+        <Hint>{t('about.version', {version: release.version})}</Hint>
       </Stack>
       <Text align="center">{t('about.description')}</Text>
       <Card>
-        <Text role="heading" aria-level={2} variant="strong">
-          {t('about.privacy')}
-        </Text>
-        <Text variant="small" tone="muted">
-          {t('about.privacyMessage')}
-        </Text>
+        <Subheading>{t('about.privacy')}</Subheading>
+        <Hint>{t('about.privacyMessage')}</Hint>
       </Card>
       <Card flush>
         <ListRow

@@ -10,7 +10,7 @@ const SettingsScreen = ({navigation}) => {
   const {t} = useTranslation();
   const {admin} = useUser();
   const [handleSignOut] = useSignOut();
-  const open = (route) => () => navigation.navigate(route);
+  const go = (route) => () => navigation.navigate(route);
   return (
     <Screen title={t('settings.title')}>
       <ProfileCard />
@@ -20,7 +20,7 @@ const SettingsScreen = ({navigation}) => {
             icon="shield-checkmark"
             title={t('admin.title')}
             subtitle={t('admin.subtitle')}
-            onPress={open('Admin')}
+            onPress={go('Admin')}
           />
         </Card>
       ) : null}
@@ -28,12 +28,12 @@ const SettingsScreen = ({navigation}) => {
       <AppearanceSettings />
       <Section title={t('settings.support')}>
         <Card flush>
-          <ListRow icon="help-buoy" tone="info" title={t('help.title')} onPress={open('Help')} />
+          <ListRow icon="help-buoy" tone="info" title={t('help.title')} onPress={go('Help')} />
           <ListRow
             icon="information-circle"
             tone="info"
             title={t('about.title')}
-            onPress={open('About')}
+            onPress={go('About')}
           />
         </Card>
       </Section>
@@ -50,7 +50,7 @@ const SettingsScreen = ({navigation}) => {
             icon="trash"
             tone="danger"
             title={t('account.delete')}
-            onPress={open('DeleteAccount')}
+            onPress={go('DeleteAccount')}
           />
         </Card>
       </Section>

@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import CodePickerModal from '../../components/codes/CodePickerModal.jsx';
 import CycleBanner from '../../components/codes/CycleBanner.jsx';
@@ -14,6 +13,7 @@ import ShotInputs from '../../components/survey/ShotInputs.jsx';
 import SurveyLayout from '../../components/survey/SurveyLayout.jsx';
 import TopoActions from '../../components/survey/TopoActions.jsx';
 import {useTopoSurvey} from '../../hooks/survey/useTopoSurvey.js';
+import {useModal} from '../../hooks/useModal.js';
 import {usePreference} from '../../hooks/usePreference.js';
 import {formatMetres} from '../../utils/format.js';
 
@@ -37,20 +37,22 @@ const TopoSurveyScreen = ({navigation}) => {
   const survey = useTopoSurvey();
   const {series, coding, offset, setOffset, last} = survey;
   const [grid, setGrid] = usePreference('codeGrid', false);
-  const [modal, setModal] = useState(null);
-  const close = () => setModal(null);
-  const open = (name) => () => setModal(name);
+  const modal = useModal();
   const go = (route) => () => navigation.navigate(route);
 
   const menu = [
-    {icon: 'keypad', label: t('point.keyIn'), onPress: open('keyed')},
-    {icon: 'git-branch', label: t('offsetShot.title'), onPress: open('offset')},
-    last && {icon: 'create', label: t('survey.editLast', {name: last.name}), onPress: open('edit')},
-    grid && {icon: 'star', label: t('codes.star'), onPress: open('code')},
-    {icon: 'analytics', label: t('lines.open'), onPress: open('lines')},
+    {icon: 'keypad', label: t('point.keyIn'), onPress: modal.opener('keyed')},
+    {icon: 'git-branch', label: t('offsetShot.title'), onPress: modal.opener('offset')},
+    last && {
+      icon: 'create',
+      label: t('survey.editLast', {name: last.name}),
+      onPress: modal.opener('edit'),
+    },
+    grid && {icon: 'star', label: t('codes.star'), onPress: modal.opener('code')},
+    {icon: 'analytics', label: t('lines.open'), onPress: modal.opener('lines')},
     coding.cycle
       ? {icon: 'shuffle', label: t('cycle.stop'), onPress: () => coding.setCycle(null)}
-      : {icon: 'shuffle', label: t('cycle.title'), onPress: open('cycle')},
+      : {icon: 'shuffle', label: t('cycle.title'), onPress: modal.opener('cycle')},
     {icon: 'shield-checkmark', label: t('checks.title'), onPress: go('CheckShot')},
     {icon: 'options', label: t('rules.title'), onPress: go('Rules')},
   ];
@@ -71,7 +73,7 @@ const TopoSurveyScreen = ({navigation}) => {
       actions={[
         gridSwitch,
         {icon: 'list', label: t('job.points'), onPress: go('Points')},
-        {icon: 'ellipsis-vertical', label: t('common.more'), onPress: open('menu')},
+        {icon: 'ellipsis-vertical', label: t('common.more'), onPress: modal.opener('menu')},
       ]}>
       <LiveCoordinates />
       <ShotInputs
@@ -82,15 +84,31 @@ const TopoSurveyScreen = ({navigation}) => {
       />
       {offset ? <OffsetBanner offset={offset} onClear={() => setOffset(null)} /> : null}
       {coding.cycle ? <CycleBanner coding={coding} /> : null}
-      <TopoActions survey={survey} grid={grid && !coding.cycle} onChooseCode={open('code')} />
+      <TopoActions
+        survey={survey}
+        grid={grid && !coding.cycle}
+        onChooseCode={modal.opener('code')}
+      />
 
-      {modal === 'menu' && <MenuModal title={t('job.topo')} items={menu} onClose={close} />}
-      {modal === 'keyed' && <KeyedPointModal initial={{code: coding.code}} onClose={close} />}
-      {modal === 'offset' && <OffsetModal previous={last} onSet={setOffset} onClose={close} />}
-      {modal === 'edit' && last && <EditPointModal point={last} onClose={close} />}
-      {modal === 'code' && <CodePickerModal onChange={coding.setCode} onClose={close} />}
-      {modal === 'lines' && <OpenLinesModal coding={coding} onClose={close} />}
-      {modal === 'cycle' && <CycleModal onStart={coding.setCycle} onClose={close} />}
+      {modal.shown === 'menu' ? (
+        <MenuModal title={t('job.topo')} items={menu} onClose={modal.close} />
+      ) : null}
+      {modal.shown === 'keyed' ? (
+        <KeyedPointModal initial={{code: coding.code}} onClose={modal.close} />
+      ) : null}
+      {modal.shown === 'offset' ? (
+        <OffsetModal previous={last} onSet={setOffset} onClose={modal.close} />
+      ) : null}
+      {modal.shown === 'edit' && last ? (
+        <EditPointModal point={last} onClose={modal.close} />
+      ) : null}
+      {modal.shown === 'code' ? (
+        <CodePickerModal onChange={coding.setCode} onClose={modal.close} />
+      ) : null}
+      {modal.shown === 'lines' ? <OpenLinesModal coding={coding} onClose={modal.close} /> : null}
+      {modal.shown === 'cycle' ? (
+        <CycleModal onStart={coding.setCycle} onClose={modal.close} />
+      ) : null}
     </SurveyLayout>
   );
 };

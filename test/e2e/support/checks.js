@@ -1,3 +1,5 @@
+import {pickPoint} from './points.js';
+
 /** From the job's menu, and back to it. */
 export const chooseProfile = async (phone, profile) => {
   await phone.tap('Averaging and rules');
@@ -7,14 +9,7 @@ export const chooseProfile = async (phone, profile) => {
 
 /** On the Check shot screen: picks the known point if one is named, and waits for the verdict. */
 export const checkOn = async (phone, {known, verdict = 'passed'} = {}) => {
-  if (known) await phone.choose('Known point', known, {role: 'button'});
+  if (known) await pickPoint(phone, 'Known point', known);
   await phone.tap('Check');
   await phone.see(`The check ${verdict}`);
-};
-
-/** On the Topo survey screen. */
-export const shootAt = async (phone, name, place) => {
-  await phone.standAt(place);
-  await phone.tap('Measure');
-  await phone.see(`Stored ${name}`);
 };

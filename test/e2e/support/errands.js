@@ -2,6 +2,7 @@ import {expect} from '@playwright/test';
 import {createI18n} from '../../../src/config/i18n.js';
 import {unproject} from '../../../src/survey/crs/index.js';
 import {crsLabel} from '../../../src/utils/crsLabel.js';
+import {escaped} from './gestures.js';
 
 const {t} = createI18n('en');
 
@@ -9,11 +10,11 @@ const DEFAULT_CRS_ID = 'KR-TM-CENTRAL';
 
 /** The errands that most tests begin with, each through the screens. */
 export const errandsOf = (phone, sim) => {
-  const {tap, tapRow, fill, see, back, control, page} = phone;
+  const {tap, tapRow, fill, see, back, control} = phone;
 
   const chooseCrs = (crsId) => {
     const label = crsLabel(t, crsId);
-    const row = new RegExp(`^${label.replace(/[()]/g, '\\$&')} (?!\\()`);
+    const row = new RegExp(`^${escaped(label)} (?!\\()`);
     return phone.choose('Coordinate system', row, {search: label});
   };
 
@@ -81,7 +82,7 @@ export const errandsOf = (phone, sim) => {
         await tap('Key in a point');
         await fill({'Point name': name, Code: code, Northing: n, Easting: e, Elevation: elev});
         await tap('Store');
-        await expect(page.getByRole('dialog')).toHaveCount(0);
+        await phone.seeNoDialog();
       }
       await back();
     },

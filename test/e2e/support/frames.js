@@ -1,4 +1,4 @@
-import {expect} from '@playwright/test';
+import {pickPoint} from './points.js';
 
 /** A GRAVSOFT grid on which the geoid is `undulationM` everywhere from 37.5° to 37.6°N. */
 export const flatGeoid = (name, undulationM) => ({
@@ -11,7 +11,7 @@ export const installGeoid = async (phone, button, file) => {
   await phone.pickFile(button, file);
   await phone.see('Save this geoid?');
   await phone.tap('Save');
-  await expect(phone.page.getByRole('dialog')).toHaveCount(0);
+  await phone.seeNoDialog();
 };
 
 /** From Localization, and back to it. Each is `[known point's name, where the pole stands]`. */
@@ -20,24 +20,11 @@ export const measurePairs = async (phone, pairs, crsId) => {
   await phone.tapRow('Measure on the spot');
   for (const [name, position] of pairs) {
     await phone.standAt(position, crsId);
-    await phone.choose('Known point', name, {role: 'button'});
+    await pickPoint(phone, 'Known point', name);
     await phone.tap('Measure');
     await phone.control('button', 'Known point: Choose').waitFor();
   }
   await phone.tap('Done');
 };
 
-/** On Topo survey. */
-export const measureAt = async (phone, name, position, crsId) => {
-  await phone.standAt(position, crsId);
-  await phone.tap('Measure');
-  await phone.see(`Stored ${name}`);
-};
-
-/** From the job's menu, and back to it. */
-export const seePoint = async (phone, name, figures) => {
-  await phone.tap('Points');
-  await phone.tapRow(name);
-  await phone.seeFigures(figures);
-  await phone.backTo();
-};
+export {measureAt, seePoint} from './points.js';

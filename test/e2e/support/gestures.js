@@ -1,7 +1,7 @@
 import {readFile} from 'node:fs/promises';
 import {expect} from '@playwright/test';
 
-const escaped = (text) => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
+export const escaped = (text) => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
 
 /** For a row, whose accessible name goes on after its title. */
 export const startingWith = (title) => new RegExp(`^${escaped(title)}(?![\\w-])`);
@@ -27,6 +27,7 @@ export const gesturesOn = (page) => {
     tapRow: (title) => tap(startingWith(title)),
     back: () => tap('Back'),
     see: (words) => expect(text(words).last()).toBeVisible(),
+    seeNoDialog: () => expect(page.getByRole('dialog')).toHaveCount(0),
 
     fill: async (values) => {
       for (const [label, value] of Object.entries(values)) await input(label).fill(String(value));

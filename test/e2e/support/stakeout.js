@@ -1,4 +1,6 @@
 import {expect} from '@playwright/test';
+import {openDrawing} from './plan.js';
+import {pickPoint} from './points.js';
 
 /** Presses Stake and waits for the result. */
 export const stake = async (phone, pointName) => {
@@ -8,8 +10,8 @@ export const stake = async (phone, pointName) => {
 
 /** Fills in the open sheet that asks for two points. */
 export const chooseTwoPoints = async (phone, from, to) => {
-  await phone.choose('From point', from, {role: 'button'});
-  await phone.choose('To point', to, {role: 'button'});
+  await pickPoint(phone, 'From point', from);
+  await pickPoint(phone, 'To point', to);
   await phone.tap('Use this line');
 };
 
@@ -33,9 +35,7 @@ export const importPolyline = async (phone, layer, vertices) => {
   const corners = vertices.flatMap(({n, e, bulge = 0}) => [10, e, 20, n, 42, bulge]);
   const entity = [0, 'LWPOLYLINE', 8, layer, 90, vertices.length, ...corners];
   const content = [0, 'SECTION', 2, 'ENTITIES', ...entity, 0, 'ENDSEC', 0, 'EOF'].join('\n');
-  await phone.tap('Plan');
-  await phone.tap('Drawings');
-  await phone.pickFile('Import a DXF', {name: 'design.dxf', content});
+  await openDrawing(phone, content, 'design.dxf');
   await phone.tap(/^Import \(/);
   await phone.see('1 entity imported');
   await phone.backTo();

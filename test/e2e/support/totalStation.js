@@ -1,4 +1,4 @@
-import {expect} from '@playwright/test';
+import {pickPoint} from './points.js';
 
 const DEVICES = {'Leica GSI Online': 'Leica GSI'};
 
@@ -11,8 +11,6 @@ export const connectTotalStation = async (phone, protocol = 'Leica GeoCOM') => {
   await phone.see('Connected');
   await phone.back();
 };
-
-export const pickPoint = (phone, label, name) => phone.choose(label, name, {role: 'button'});
 
 /** From Station setup to the backsight step. The simulated instrument is 1.5 m high. */
 export const standOn = async (phone, station, height = '1.5') => {
@@ -27,5 +25,7 @@ export const measureSight = async (phone, name) => {
   await pickPoint(phone, 'Known point', name);
   await phone.fill({'Target height': '2'});
   await phone.tap('Measure');
-  await expect(phone.page.getByRole('dialog')).toHaveCount(0);
+  await phone.seeNoDialog();
 };
+
+export {pickPoint} from './points.js';

@@ -19,11 +19,11 @@ export const common = {
   next: 'Next',
   noMatches: 'Nothing matches',
   ok: 'OK',
-  previous: 'Previous',
   remove: 'Remove',
   retry: 'Retry',
   save: 'Save',
   search: 'Search',
+  showMore: 'Show more ({{left}} left)',
   undo: 'Undo',
   unexpectedError: 'Something unexpected happened: {{detail}}. Try again.',
 };

@@ -32,7 +32,6 @@ export const quality = {
 export const reports = {
   title: 'Reports',
   all: 'All reports',
-  older: 'Show older reports',
   generate: 'Generate report',
   jobs: 'Jobs',
   language: 'Language',

@@ -19,11 +19,11 @@ export const common = {
   next: '다음',
   noMatches: '일치하는 항목이 없습니다',
   ok: '확인',
-  previous: '이전',
   remove: '제거',
   retry: '다시 시도',
   save: '저장',
   search: '검색',
+  showMore: '더 보기({{left}}건 남음)',
   undo: '되돌리기',
   unexpectedError: '예상하지 못한 오류입니다: {{detail}}. 다시 시도하세요.',
 };

@@ -30,7 +30,6 @@ export const quality = {
 export const reports = {
   title: '보고서',
   all: '보고서 목록',
-  older: '이전 보고서 보기',
   generate: '보고서 생성',
   jobs: '작업',
   language: '언어',

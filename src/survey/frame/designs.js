@@ -47,7 +47,6 @@ const usualWay = ({gridCrsId}, crsId) => {
  * and by site coordinates that were entered under it before the job was localized.
  */
 const listWays = (frame, crsId) => {
-  if (crsId == null || crsId === SITE_CRS_ID || !isOnEarth(frame)) return [AS_THEY_ARE];
   const usual = usualWay(frame, crsId);
   if (!frame.site || !isLocalizedInPlan(frame)) return [usual];
   const control = controlOf(frame);
@@ -59,6 +58,7 @@ const listWays = (frame, crsId) => {
 const knownWays = new WeakMap();
 
 const waysOf = (frame, crsId) => {
+  if (crsId == null || crsId === SITE_CRS_ID || !isOnEarth(frame)) return [AS_THEY_ARE];
   if (!knownWays.has(frame)) knownWays.set(frame, new Map());
   const bySystem = knownWays.get(frame);
   if (!bySystem.has(crsId)) bySystem.set(crsId, listWays(frame, crsId));

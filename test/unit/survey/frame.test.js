@@ -72,6 +72,7 @@ test('keyed points are converted from their system, and site coordinates stay', 
   expect(misses(jobToDesign(frame, CENTRAL, HALL.utm), HALL.central)).toEqual([]);
   expect(misses(designConverter(frame, CENTRAL)(HALL.central), HALL.utm)).toEqual([]);
   expect(designConverter(frame, UTM)).toBeNull();
+  expect(designConverter(undefined, null)).toBeNull();
 });
 
 test('repeats are weighted by 1/σ², component by component', () => {

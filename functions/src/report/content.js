@@ -11,8 +11,8 @@ import {grouped} from './grouped.js';
 
 const {compare} = new Intl.Collator('en', {numeric: true});
 
-function* surveyOf(loaded, {codes, conflicts = []}) {
-  const survey = yield* jobSurvey(loaded);
+function* surveyOf(loaded, {codes, members, conflicts = []}) {
+  const survey = yield* jobSurvey({...loaded, members});
   return {
     ...survey,
     results: survey.points

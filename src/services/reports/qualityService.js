@@ -5,7 +5,7 @@ import {runInSlices} from '../../survey/slices.js';
 import {jobOf} from '../../survey/sync/collections.js';
 
 /** The quality check, on what this device holds. */
-export const createQualityService = ({store, points, sync}) => {
+export const createQualityService = ({store, projects, points, sync}) => {
   const conflictsIn = async (jobIds) =>
     (await sync.listHeld())
       .filter(({hold}) => hold.conflict)
@@ -21,7 +21,8 @@ export const createQualityService = ({store, points, sync}) => {
       points.load(jobId),
       ...['stakeRecords', 'setups', 'acceptedFindings'].map((name) => store.list(name, jobId)),
     ]);
-    return {...loaded, stakeRecords, setups, acceptedFindings};
+    const members = projects.find(loaded.job.projectId)?.members ?? [];
+    return {...loaded, stakeRecords, setups, acceptedFindings, members};
   };
 
   /** Resolves to `{issues, pointCount}`. */

@@ -88,13 +88,19 @@ const withConflicts = (issues, conflicts) => {
   return [...byId.values()];
 };
 
-const createAcceptanceFinder = (acceptances) => {
+/** The rules let any member store an acceptance, so it is here that only the owner's or a lead's counts. */
+const createAcceptanceFinder = ({acceptedFindings, members}) => {
+  const leads = new Set(members.filter(({role}) => role === 'lead').map(({userId}) => userId));
   const bySubject = new Map();
-  for (const record of [...acceptances].sort(byAge)) {
+  for (const record of [...acceptedFindings].sort(byAge)) {
     bySubject.set(record.subjectId, [record, ...(bySubject.get(record.subjectId) ?? [])]);
   }
+  const isEntitled = ({createdBy}, {point, setup}) =>
+    createdBy === (point ?? setup).createdBy || leads.has(createdBy);
   const covers = (record, issue) =>
-    isAcceptable(issue) && issue.reasons.every((reason) => record.reasons.includes(keyOf(reason)));
+    isAcceptable(issue) &&
+    isEntitled(record, issue) &&
+    issue.reasons.every((reason) => record.reasons.includes(keyOf(reason)));
   return (issue) => bySubject.get(issue.id)?.find((record) => covers(record, issue)) ?? null;
 };
 
@@ -106,7 +112,7 @@ export function* findIssues(survey, conflicts) {
   const jobId = survey.job.id;
   const found = (yield* pointIssues(survey)).concat(setupIssues(survey));
   const ofJob = conflicts.filter((conflict) => conflict.jobId === jobId);
-  const findAcceptance = createAcceptanceFinder(survey.acceptedFindings);
+  const findAcceptance = createAcceptanceFinder(survey);
   return yield* mapping(withConflicts(found, ofJob), (issue) => ({
     ...issue,
     jobId,

@@ -4,8 +4,9 @@ import {byAge} from '../sync/envelope.js';
 
 /**
  * A job's work as the quality check and the report read it. `loaded` holds the `job`, its `frame`,
- * `deriver` and derived `points`, and its `stakeRecords`, `setups` and `acceptedFindings`. This adds
- * `getPoint`, the `solvedSetups`, and `stakes`: the latest of each target. Sliceable work.
+ * `deriver` and derived `points`, its `stakeRecords`, `setups` and `acceptedFindings`, and the
+ * project's `members`. This adds `getPoint`, the `solvedSetups`, and `stakes`: the latest of each
+ * target. Sliceable work.
  */
 export function* jobSurvey(loaded) {
   const {job, frame, deriver, points, stakeRecords, setups} = loaded;

@@ -1,5 +1,7 @@
 import {buildDemoProject} from '../../../dev/demo/seed.js';
 import {makePair} from '../../../src/survey/localization/pairs.js';
+import {alignmentAlong} from '../../../src/survey/roads/polyline.js';
+import {sectionTags} from '../../../src/survey/roads/sections.js';
 import {auditDxf} from '../support/cadTools.js';
 import {createTestDevice} from '../support/device.js';
 import {dxfContents, misplacedWords, pdfPages, sheetRows} from '../support/readBack.js';
@@ -184,7 +186,33 @@ test('a localization is reported with its residuals, and site coordinates under 
   expect(text).toContain('CP2 G2 Horizontal and vertical 0.000 0.000 0.000 0.060');
   expect(text).toContain('Vertical shift dH [m] -25.970');
   expect(text).toMatch(/^G1 .* 1100\.000 2000\.000 10\.030/m);
+  expect(text).toContain('Transverse Mercator, origin 38°, 127°');
   expect(text).not.toContain('EPSG');
+});
+
+test('site coordinates that nothing ties to the Earth are listed under no ellipsoid', async () => {
+  const site = await openSite({crsId: 'SITE'});
+  await site.keyIn('K1', {n: 10, e: 20, elev: '3'});
+  const text = textOf((await deliverablesOf(site.device, [site.job])).pdf);
+
+  expect(text).toMatch(/^K1 10\.000 20\.000 3\.000/m);
+  expect(text).not.toContain('GRS80');
+});
+
+test('a long road has profile sheets where it was surveyed', async () => {
+  const site = await openSite();
+  const {alignments, session} = site.device;
+  const vertices = [0, 3000].map((north) => ({...spot(north, 0), elev: 36}));
+  const [road] = await alignments.save([
+    alignmentAlong({name: 'Road', crsId: site.job.crsId, vertices}),
+  ]);
+  for (const station of [600, 700]) {
+    const draft = sectionTags(session.state.getState().frame, road, station, spot(station, 0));
+    await site.shoot(`S${station}`, spot(station, 0), {draft});
+  }
+  const text = textOf((await deliverablesOf(site.device, [site.job])).pdf);
+
+  expect(text.match(/\S+ ~ \S+/g)).toEqual(['0+500.000 ~ 1+000.000']);
 });
 
 test('a report needs a point, and a check shot is none', async () => {

@@ -72,6 +72,28 @@ test('an acceptance holds until it is withdrawn, the miss changes or another rea
   expect(await openIn(site)).toEqual([['K1-S1', 'hPrecision', 'stakeout']]);
 });
 
+test.each([
+  ['crew-a', false],
+  ['lead', false],
+  ['crew-b', true],
+  ['stranger', true],
+])("crew-a's point, accepted by %s, is open: %s", async (createdBy, open) => {
+  const site = await openSite();
+  const {quality} = site.device;
+  await site.shoot('P1', ORIGIN, {solution: 'float'});
+  const [record] = await quality.accept((await issuesOf(site))[0], 'Under trees');
+  const loaded = {
+    ...(await quality.load(site.job.id)),
+    acceptedFindings: [{...record, createdBy}],
+    members: [
+      {userId: 'lead', role: 'lead'},
+      {userId: 'crew-a', role: 'member'},
+      {userId: 'crew-b', role: 'member'},
+    ],
+  };
+  expect(runToEnd(findIssues(runToEnd(jobSurvey(loaded)), [])).map(isOpen)).toEqual([open]);
+});
+
 test('an open conflict is an issue that no reason settles', async () => {
   const site = await openSite();
   const {device, job} = site;

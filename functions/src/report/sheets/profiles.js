@@ -63,21 +63,26 @@ const stretchesOf = (columns, lengthM) => {
   return stretches;
 };
 
+const plotOf = (t, road, columns) => ({
+  title: `${columns[0].label} ~ ${columns.at(-1).label}`,
+  ground: columns.filter(({isLevelled}) => isLevelled),
+  design: evenly(columns[0].x, columns.at(-1).x, DESIGN_STEPS)
+    .map((x) => ({x, y: road.elevationAt(x)?.toNumber()}))
+    .filter(({y}) => y != null),
+  bands: [...heightBands(t), t('coordinate.station')],
+  columns,
+});
+
+/** Of a road that was surveyed in part, only the stretches with measured ground. */
 const plotsOf = (report, alignment, sections) => {
-  const {t} = report;
   const road = roadOf(alignment);
   const intervalM = Math.max(PEG_M, roundLength((road.end - road.start) / MOST_PEGS));
-  return stretchesOf(columnsOf(report, road, sections, intervalM), intervalM * PEGS_PER_SHEET)
-    .map((columns) => ({
-      title: `${columns[0].label} ~ ${columns.at(-1).label}`,
-      ground: columns.filter(({isLevelled}) => isLevelled),
-      design: evenly(columns[0].x, columns.at(-1).x, DESIGN_STEPS)
-        .map((x) => ({x, y: road.elevationAt(x)?.toNumber()}))
-        .filter(({y}) => y != null),
-      bands: [...heightBands(t), t('coordinate.station')],
-      columns,
-    }))
+  const columns = columnsOf(report, road, sections, intervalM);
+  const plots = stretchesOf(columns, intervalM * PEGS_PER_SHEET)
+    .map((stretch) => plotOf(report.t, road, stretch))
     .filter(({ground, design}) => ground.length > 1 || design.length > 1);
+  const surveyed = plots.filter(({ground}) => ground.length > 0);
+  return surveyed.length > 0 ? surveyed : plots;
 };
 
 /** The long section of each of a job's roads that has a design profile or measured ground. */

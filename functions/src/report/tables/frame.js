@@ -18,10 +18,8 @@ export const systemOf = (t, {crsId, site, localization}) => {
   );
 };
 
-const projectionFact = (t, frame) => {
-  const crs = !frame.site && crsById(frame.crsId);
-  if (!crs) return null;
-  const {ellipsoid, lat0, lon0, k0, falseN, falseE} = crs;
+const projectionFact = (t, {projectionId}) => {
+  const {ellipsoid, lat0, lon0, k0, falseN, falseE} = crsById(projectionId);
   const origin = {lat0: Number(lat0.toFixed(9)), lon0: Number(lon0.toFixed(9))};
   return [
     t('paper.projection'),
@@ -51,7 +49,7 @@ const inMetres = (label, value) => [`${label} [m]`, metres(value)];
 export const frameTable = ({t}, {job, frame, results}) =>
   factTable(t, 'frame', t('paper.frame'), [
     [t('paper.crs'), systemOf(t, frame)],
-    projectionFact(t, frame),
+    !frame.site && projectionFact(t, frame),
     [t('paper.geoid'), geoidLabel(t, frame)],
     missingElevationFact(t, results),
     !frame.localization && [t('localization.title'), t('paper.none')],
@@ -62,12 +60,13 @@ export const frameTable = ({t}, {job, frame, results}) =>
     ...changedLimits(job).map(([name, value]) => [t(`rules.limits.${name}`), String(value)]),
   ]);
 
-export const localizationTable = ({t}, {frame: {localization}}) => {
-  if (!localization) return null;
-  const {params, maxResidualM} = localization;
+export const localizationTable = ({t}, {frame}) => {
+  if (!frame.localization) return null;
+  const {params, maxResidualM} = frame.localization;
   const label = (name) => t(`localization.param.${name}`);
   return factTable(t, 'localization', t('localization.title'), [
     [t('paper.method'), 'E′ = a·E − b·N + tE,  N′ = b·E + a·N + tN'],
+    frame.site && projectionFact(t, frame),
     ['a', figure(params.a, 12)],
     ['b', figure(params.b, 12)],
     ...['tN', 'tE', 'dH'].map((name) => inMetres(label(name), params[name])),

@@ -1,4 +1,5 @@
 import {crsById, hasDatumShift} from '../../../../src/survey/crs/index.js';
+import {isOnEarth} from '../../../../src/survey/frame/index.js';
 import {column, figure, flagged, metres, under, workbookColumn} from './cells.js';
 
 const POOR_SOLUTIONS = ['float', 'dgps', 'single'];
@@ -28,7 +29,7 @@ export const resultTable = ({t, nameOf, clock}, {frame, results}) => {
       column(t('paper.point'), 12, ({name}) => name),
       ...(onOneEllipsoid
         ? under(crsById(frame.crsId).ellipsoid, [...geodetic, ...grid])
-        : [...under('GRS80', geodetic), ...grid]),
+        : [...under('GRS80', isOnEarth(frame) ? geodetic : []), ...grid]),
       elevation,
       column(t('point.code'), 9, ({code}) => code),
       column(t('paper.solution'), 8, ({solution}) =>

@@ -33,7 +33,10 @@ export const acceptInvites = async (account) => {
   });
 };
 
-/** The answer is the same whether or not the address has an account. */
+/**
+ * The answer is the same whether or not the address has an account. It is safe to repeat, as
+ * Firestore does by itself when the answer to a commit is lost.
+ */
 export const inviteMember = callable(
   {args: {projectId: idArgument(), email: emailInput, role: roleInput}},
   async ({projectId, role, email: typedEmail}, caller) => {
@@ -42,7 +45,11 @@ export const inviteMember = callable(
       await requireLead(caller, projectId, transaction);
       const invitee = await findAccount({email});
       const {memberIds} = (await transaction.get(projectRef(projectId))).data();
-      if (memberIds.includes(invitee?.uid)) throw new Problem('members.alreadyMember', {email});
+      if (memberIds.includes(invitee?.uid)) {
+        const membership = await transaction.get(memberRef(projectId, invitee.uid));
+        if (membership.get('role') === role) return;
+        throw new Problem('members.alreadyMember', {email});
+      }
 
       const {docs} = await transaction.get(invitesOf(projectId));
       const otherInvites = docs.filter((invite) => invite.get('email') !== email);

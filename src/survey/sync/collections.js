@@ -27,3 +27,10 @@ export const pickFields = (record, names) =>
 /** All that an edit can change: the declared fields, and whether the record is deleted. */
 export const contentOf = (collection, record) =>
   pickFields(record, [...Object.keys(declarationOf(collection).fields), 'deleted']);
+
+/** `names`, with the rest of the fields that conflict as a group if one of those is among them. */
+export const withGroup = (collection, names) => {
+  const {conflicts} = declarationOf(collection);
+  const inGroup = Array.isArray(conflicts) && conflicts.some((name) => names.includes(name));
+  return inGroup ? [...names, ...conflicts] : names;
+};

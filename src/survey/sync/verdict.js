@@ -1,4 +1,4 @@
-import {contentOf, declarationOf, pickFields} from './collections.js';
+import {contentOf, declarationOf, pickFields, withGroup} from './collections.js';
 import {acknowledged, newRow, nextToSend, rowOn} from './edits.js';
 import {asFirstRevision, authorOf, isSame, MAX_OPS} from './envelope.js';
 
@@ -11,6 +11,12 @@ const changedFields = (collection, from, to) =>
 const touches = ({patch}, names) => names.some((name) => name in patch);
 
 const mergedPatch = (edits) => edits.reduce((all, {patch}) => ({...all, ...patch}), {});
+
+/** What is left of an edit without the fields `names`: one edit, or none. */
+const editsApartFrom = (edit, names) => {
+  const rest = Object.keys(edit.patch).filter((name) => !names.includes(name));
+  return rest.length > 0 ? [{...edit, patch: pickFields(edit.patch, rest)}] : [];
+};
 
 const hasLanded = (sent, server) => {
   if (server.ops.includes(sent.ops[0])) return true;
@@ -56,6 +62,7 @@ const lastWriteWins = ({collection, record, base, server}, edits, contested) => 
     // A reading never takes on the quality figures of the reading that it beat.
     const beaten = collides && isWhole && pickFields(mine, contested);
     if (!loses) kept.push({...edit, patch: {...edit.patch, ...beaten, ...stale}});
+    else if (!isWhole) kept.push(...editsApartFrom(edit, contested));
   }
   return {row: rowOn(collection, server, kept), replaced: [...replaced]};
 };
@@ -72,7 +79,7 @@ export const reconciled = (row) => {
     return {row: {...row, hold: {reason: 'sync.refused'}}};
   }
   const edits = editsOf(row, sent);
-  const contested = changedFields(collection, base, server);
+  const contested = withGroup(collection, changedFields(collection, base, server));
   if (isConflict(row, edits, contested)) return {row: {...row, hold: {conflict: true}}};
   return lastWriteWins(row, edits, contested);
 };
@@ -86,10 +93,8 @@ export const keepingMine = ({collection, record, edits, server}, stamp) => {
 /** Edits of fields that were not in conflict, such as a job's name, are still sent. */
 export const keepingTheirs = ({collection, record, edits, server}, stamp) => {
   const {conflicts} = declarationOf(collection);
-  const apart = Object.keys(mergedPatch(edits)).filter(
-    (name) => conflicts !== true && !conflicts.includes(name),
-  );
-  const rest = apart.length > 0 ? [{...stamp, patch: pickFields(record, apart)}] : [];
+  const mine = {...stamp, patch: mergedPatch(edits)};
+  const rest = conflicts === true ? [] : editsApartFrom(mine, conflicts);
   return {row: rowOn(collection, server, rest), replaced: [record]};
 };
 

@@ -1,6 +1,7 @@
-import {disableNetwork, enableNetwork} from 'firebase/firestore';
+import {disableNetwork, enableNetwork, getDocsFromCache} from 'firebase/firestore';
 import {CURSOR_LAG_MS} from '../../../src/services/sync/cloud/pullCollection.js';
-import {editPoint, newPoint, newPoints} from '../../unit/support/records.js';
+import {recordsRef} from '../../../src/services/sync/cloud/remote.js';
+import {editPoint, newJob, newPoint, newPoints} from '../../unit/support/records.js';
 import {createCloudDevice, stopDevices} from '../support/device.js';
 import {countPulled, createSite, eventually, openProject} from '../support/site.js';
 
@@ -65,7 +66,7 @@ test('a write that commits minutes after its timestamp is still pulled, whatever
   await holds(await openProject(await crew.restart(), projectId), job, 2);
 });
 
-test('the empty answers of a silent network do not move the cursor', async () => {
+test('the empty answers of a silent network do not move the cursor, and Sync now redials', async () => {
   const {lead, crew, projectId, job, send} = await createSite();
   const phone = await crew.restart();
   const before = await cursorOf(phone, projectId);
@@ -73,11 +74,11 @@ test('the empty answers of a silent network do not move the cursor', async () =>
   await disableNetwork(phone.platform.firebase.db);
   phone.projects.open(projectId);
   await phone.clock.serverTime();
-  await expect(phone.sync.refresh()).rejects.toThrow('cloud.unreachable');
+  await eventually(() => phone.sync.state.getState().reached === false);
   await send(lead, newPoint(job.id, 'P2'));
   expect(await cursorOf(phone, projectId)).toEqual(before);
 
-  await enableNetwork(phone.platform.firebase.db);
+  await phone.sync.refresh();
   await holds(phone, job, 2);
   await eventually(async () => (await cursorOf(phone, projectId)).since > before.since);
 });
@@ -96,19 +97,42 @@ test('records that could not be stored keep the cursor back, and the listener st
   await holds(phone, job, 1);
 });
 
-test('while a project stays open its cursor moves on, so reopening it reads nothing', async () => {
+test('an open project moves its cursor on, lets go of an import, and reads it no more', async () => {
   const intervals = jest.spyOn(global, 'setInterval');
-  const {crew, projectId, job, send} = await createSite();
-  await send(crew, ...newPoints(job.id, 20));
+  const {lead, crew, projectId, job, server} = await createSite();
+  await lead.kill();
   const phone = await crew.restart();
+  await server.seed(newPoints(job.id, 600), lead.uid, 0);
   intervals.mockClear();
-  expect(await countPulled(phone, projectId)).toBe(20);
+  expect(await countPulled(phone, projectId)).toBe(600);
+  const inMemory = async () =>
+    (await getDocsFromCache(recordsRef(phone.platform.firebase.db, projectId, 'points'))).size;
+  expect(await inMemory()).toBe(600);
 
   jest.spyOn(phone.clock, 'serverTime').mockResolvedValue(Date.now() + CURSOR_LAG_MS);
-  const [tick] = intervals.mock.calls.find(([, period]) => period === CURSOR_LAG_MS / 2);
+  const [tick] = intervals.mock.calls.findLast(([, period]) => period === CURSOR_LAG_MS / 2);
   await tick();
 
-  expect(await countPulled(await phone.restart(), projectId)).toBe(0);
+  await server.seed([newPoint(job.id, 'later')], lead.uid, 0);
+  await holds(phone, job, 601);
+  expect(await inMemory()).toBe(1);
+  expect(await countPulled(await phone.restart(), projectId)).toBe(1);
+});
+
+test("a job deleted under an offline crew keeps the crew's shots, and a lead restores it", async () => {
+  const {lead, crew, projectId, send} = await createSite();
+  const [job] = await send(crew, newJob(projectId));
+  await eventually(() => lead.store.get('jobs', job.id));
+  await lead.setOnline(false);
+  await lead.store.commit(newPoints(job.id, 3));
+  await crew.jobs.remove(job);
+  await lead.setOnline(true);
+  await eventually(async () => (await lead.store.listDeleted('jobs', projectId)).length === 1);
+
+  await lead.jobs.restore(job);
+
+  await eventually(async () => !(await crew.store.get('jobs', job.id)).deleted);
+  await holds(crew, job, 3);
 });
 
 test('both crews get all points when each pushes while pulling over a failing link', async () => {

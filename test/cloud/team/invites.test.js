@@ -60,6 +60,13 @@ test('inviting an address again replaces its role, even with a slash in it', asy
   expect(await pending()).toMatchObject([{email: 'crew/a@example.test', role: 'member'}]);
 });
 
+test('an invite that is sent twice admits its account once', async () => {
+  const {uid, email} = await createCaller();
+  expect([await invite(email), await invite(email)]).toEqual([{email}, {email}]);
+  expect((await readProject(projectId)).memberIds).toEqual([lead.uid, member.uid, uid]);
+  expect(await pending()).toEqual([]);
+});
+
 test('an invite cannot demote a lead, but brings a removed member back', async () => {
   await expect(invite(lead.email)).rejects.toMatchObject(refusal('members.alreadyMember'));
   await lead.call('removeMember', {projectId, userId: member.uid});

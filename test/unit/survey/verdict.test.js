@@ -9,7 +9,7 @@ import {
 } from '../../../src/survey/sync/edits.js';
 import {firstRevision, follows, nextRevision} from '../../../src/survey/sync/envelope.js';
 import {reconciled} from '../../../src/survey/sync/verdict.js';
-import {newPoint} from '../support/records.js';
+import {newJob, newPoint} from '../support/records.js';
 
 let serial = 0;
 const edit = (by, at, patch) => ({op: `${by}:${(serial += 1)}`, by, at, patch});
@@ -57,6 +57,25 @@ test('a float reading that wins is not labelled with the fixed solution that it 
   ]);
   expect(row.record).toMatchObject({observation: {lat: '2'}, solution: 'float'});
   expect(replaced).toMatchObject([{solution: 'fixed'}]);
+});
+
+describe('an edit of a job that loses one field to a later edit', () => {
+  const job = firstRevision({...newJob('site').create, id: 'job'}, edit('crew', 0));
+  const localized = {frameId: 'mine', crsId: 'UTM-52N', localization: {dH: '0.3'}};
+  const outcome = (theirs) => {
+    const row = rowOn('jobs', job, [edit('crew', 1, {...localized, name: 'Mine'})]);
+    return reconciled({...row, server: nextRevision(job, theirs)}).row.record;
+  };
+
+  test('keeps its localization when only the name is beaten', () => {
+    const name = 'Theirs';
+    expect(outcome(edit('lead', 2, {name}))).toMatchObject({...localized, name});
+  });
+
+  test('leaves no part of its frame in the frame that beat it', () => {
+    const frame = {frameId: 'tablet', crsId: 'UTM-51N', localization: null};
+    expect(outcome(edit('crew', 2, frame))).toMatchObject({...frame, name: 'Mine'});
+  });
 });
 
 test('a record of another project with the same id replaces nothing', () => {

@@ -100,14 +100,23 @@ export const createConnection = (services, state) => {
     update();
   };
 
+  // Left to itself, Firestore can take over a minute to notice that the server is back.
+  const redial = () => {
+    disableNetwork(platform.firebase.db);
+    enableNetwork(platform.firebase.db);
+  };
+
   /** Asks for the projects afresh, and retries now whatever is waiting to. */
   const renew = () => {
+    const {connected, reached, unsent} = state.getState();
+    if (connected && (reached === false || unsent > 0)) redial();
     roster.restart();
     retryNow();
   };
 
-  // Left to itself, Firestore can take a minute to notice that the network is back.
+  // Android also reports a move between networks, as from a receiver's Wi-Fi to mobile data.
   const handleNetwork = ({online}, before) => {
+    if (online && state.getState().reached === false) redial();
     if (online === before.online) return;
     switchedOff = !online;
     (online ? enableNetwork : disableNetwork)(platform.firebase.db);

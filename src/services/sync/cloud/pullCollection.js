@@ -21,6 +21,8 @@ export const CURSOR_LAG_MS = 5 * 60_000;
 // A record with a write on its way is left out of a page, so a page must outnumber those.
 const PAGE_SIZE = 2 * MAX_WRITES;
 
+const syncTimeOf = (document) => document.get('syncedAt')?.toMillis() ?? 0;
+
 const storeDocuments = (ledger, collection, documents) => {
   const settled = documents.filter(({metadata}) => !metadata.hasPendingWrites);
   return storePulled(ledger, collection, settled.map(recordOf));
@@ -35,7 +37,7 @@ export const createCollectionPull = ({platform, ledger}, projectId, collection) 
   const key = cursorKey(projectId, collection);
   let cursor;
   let queue = Promise.resolve();
-  let isCurrent = false;
+  let heard = null;
   let newestSeen = 0;
   let stopped = false;
   let unsubscribe;
@@ -88,7 +90,7 @@ export const createCollectionPull = ({platform, ledger}, projectId, collection) 
   /** Moves the cursor up to a time that the listener is known to have heard everything until. */
   const confirm = async (serverTime) => {
     const since = serverTime - CURSOR_LAG_MS;
-    if (!isCurrent || stopped) return;
+    if (!heard || heard.metadata.fromCache || stopped) return;
     await inOrder(() => since > cursor.since && moveCursor({since}));
   };
 
@@ -99,16 +101,15 @@ export const createCollectionPull = ({platform, ledger}, projectId, collection) 
         .docChanges({includeMetadataChanges: true})
         .filter(({type}) => type !== 'removed')
         .map(({doc}) => doc);
-      const fromServer = !snapshot.metadata.fromCache;
-      isCurrent = fromServer;
-      for (const one of documents) {
-        newestSeen = Math.max(newestSeen, one.get('syncedAt')?.toMillis() ?? 0);
-      }
+      heard = snapshot;
+      for (const one of documents) newestSeen = Math.max(newestSeen, syncTimeOf(one));
       const storing = inOrder(() => storeDocuments(ledger, collection, documents));
       await Promise.all([storing, confirm(serverTime)]);
-      if (fromServer) await onCurrent();
+      if (!snapshot.metadata.fromCache) await onCurrent();
     };
     if (stopped) return;
+    unsubscribe?.();
+    heard = null;
     unsubscribe = onSnapshot(
       query(records, pastCursor()),
       {includeMetadataChanges: true},
@@ -117,10 +118,17 @@ export const createCollectionPull = ({platform, ledger}, projectId, collection) 
     );
   };
 
+  /**
+   * Whether to `listen` anew. Firestore keeps all that a listener has heard and goes through it at
+   * each change, so after a large import every shot would cost as much as the job is big.
+   */
+  const isLaden = () =>
+    heard?.size > PAGE_SIZE && syncTimeOf(heard.docs[Math.floor(heard.size / 2)]) <= cursor.since;
+
   const stop = () => {
     stopped = true;
     unsubscribe?.();
   };
 
-  return {catchUp, listen, confirm, stop, lagsBehind: () => newestSeen > cursor?.since};
+  return {catchUp, listen, confirm, isLaden, stop, lagsBehind: () => newestSeen > cursor?.since};
 };

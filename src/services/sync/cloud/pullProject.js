@@ -24,11 +24,7 @@ export const pullProject = (services, projectId, {onProgress, onHealthy, onError
     }
   };
 
-  const follow = async (pull, serverTime) => {
-    await pull.catchUp(serverTime, (count) => {
-      counts.set(pull, count);
-      report();
-    });
+  const listen = (pull, serverTime) => {
     const onCurrent = async () => {
       if (behind.delete(pull)) report();
       if (behind.size > 0) return;
@@ -36,6 +32,15 @@ export const pullProject = (services, projectId, {onProgress, onHealthy, onError
       await projects.markSynced(projectId);
     };
     pull.listen(serverTime, {onCurrent, onError});
+  };
+
+  const follow = async (pull, serverTime) => {
+    await pull.catchUp(serverTime, (count) => {
+      counts.set(pull, count);
+      onHealthy();
+      report();
+    });
+    listen(pull, serverTime);
   };
 
   // A quiet listener may be a stalled one. All reads share its stream and are answered as of one
@@ -46,6 +51,7 @@ export const pullProject = (services, projectId, {onProgress, onHealthy, onError
     await getDocFromServer(doc(recordsRef(platform.firebase.db, projectId, 'members'), uid));
     await nextTurn();
     await Promise.all(pulls.map((pull) => pull.confirm(serverTime)));
+    pulls.filter((pull) => pull.isLaden()).forEach((pull) => listen(pull, serverTime));
   };
 
   report();

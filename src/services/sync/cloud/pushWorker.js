@@ -29,6 +29,7 @@ export const createPushWorker = (services, {isConnected, onFailure}) => {
         try {
           if (!(await turn.step(services, turn.id))) continue;
           busy = true;
+          if (!failure) onFailure(null);
           await projects.markSynced(turn.id);
         } catch (error) {
           turn.failed = true;

@@ -53,9 +53,16 @@ export const keepAlive = (start, onFailure) => {
   const setWanted = (value) => {
     if (value === wanted) return;
     wanted = value;
+    backoff.reset();
     restart();
     if (!wanted) onFailure(null);
   };
 
-  return {setWanted, restart, revive: () => current || restart()};
+  /** For when whatever made it fail has passed. */
+  const revive = () => {
+    backoff.reset();
+    if (!current) restart();
+  };
+
+  return {setWanted, restart, revive};
 };

@@ -21,7 +21,7 @@ export const watchProjects = ({uid, platform, projects}, {onAnswer, onError}) =>
   let silence = null;
 
   const saveOne = (id) => {
-    if (!watched.has(id)) return projects.update(id, {removed: true});
+    if (!watched.has(id)) return projects.find(id) && projects.update(id, {removed: true});
     const {project, members} = watched.get(id);
     const me = members?.find(({userId}) => userId === uid);
     if (!me) return null;

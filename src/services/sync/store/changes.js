@@ -1,6 +1,6 @@
 import {v7 as uuid} from 'uuid';
 import {Problem} from '../../../survey/problem.js';
-import {declarationOf, pickFields} from '../../../survey/sync/collections.js';
+import {declarationOf, pickFields, withGroup} from '../../../survey/sync/collections.js';
 import {newRow, withEdit} from '../../../survey/sync/edits.js';
 import {
   ENVELOPE,
@@ -43,9 +43,7 @@ const effectivePatch = ({collection, record}, patch) => {
   const isContent = (name) => name === 'deleted' || !(name in ENVELOPE || name === 'jobId');
   const names = Object.keys(patch).filter((n) => isContent(n) && !isSame(patch[n], record[n]));
   if (names.length === 0) return null;
-  const {conflicts} = declarationOf(collection);
-  const inGroup = Array.isArray(conflicts) && conflicts.some((name) => names.includes(name));
-  return pickFields({...record, ...patch}, inGroup ? [...names, ...conflicts] : names);
+  return pickFields({...record, ...patch}, withGroup(collection, names));
 };
 
 /** The keys that `rowsFor` needs loaded. */

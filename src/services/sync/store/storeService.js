@@ -1,5 +1,6 @@
 import {cancellation} from '../../../survey/problem.js';
 import {batches} from '../../../survey/sync/batches.js';
+import {scopeOf} from '../../../survey/sync/collections.js';
 import {byAge} from '../../../survey/sync/envelope.js';
 import {createStamper, keysFor, newId, rowsFor} from './changes.js';
 import {countKey, historyKey, listKey, nameKey} from './keys.js';
@@ -21,10 +22,12 @@ export const createStoreService = ({uid, ledger, clock, projects}) => {
     return [...records.values()].sort(byAge);
   };
 
-  const listDeleted = async (collection, scopeId) => {
+  const listDeleted = async (collection, scopeId = null) => {
+    // A job that was moved into a project stays in the list of local jobs.
+    const isWanted = (record) => record.deleted && scopeOf(collection, record) === scopeId;
     const found = [];
     for (const ids of batches(await readList(ledger, listKey(collection, scopeId)), SLICE)) {
-      found.push((await ledger.readRecords(collection, ids)).filter(({deleted}) => deleted));
+      found.push((await ledger.readRecords(collection, ids)).filter(isWanted));
     }
     return found.flat();
   };

@@ -204,3 +204,12 @@ test('the unsent records can be listed while the outbox is being drained', async
   const unsent = await phone.sync.listUnsent(job.projectId);
   expect(unsent.map(({record}) => record)).toEqual(points.slice(70));
 });
+
+test('a job deleted after its move into a project is not among the deleted local jobs', async () => {
+  const {phone, job: shared} = await createProjectJob();
+  const [job] = await phone.store.commit([newJob(null)]);
+  await phone.sync.moveJob(job.id, shared.projectId);
+  await phone.jobs.remove(job);
+  expect(await phone.store.listDeleted('jobs', null)).toEqual([]);
+  expect(await phone.store.listDeleted('jobs', shared.projectId)).toMatchObject([{id: job.id}]);
+});

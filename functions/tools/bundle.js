@@ -11,8 +11,9 @@ export const manifest = JSON.parse(readFileSync(local('../package.json'), 'utf8'
  */
 export const bundleOptions = {
   entryPoints: [local('../src/index.js')],
-  outfile: local(`../${manifest.main}`),
+  outdir: local('../build'),
   bundle: true,
+  splitting: true,
   platform: 'node',
   target: 'node20',
   format: 'esm',

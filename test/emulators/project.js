@@ -38,7 +38,7 @@ export const writeEmulatorProject = async ({host, ports}) => {
 
   const bundler = await context({
     ...bundleOptions,
-    outfile: join(folder, 'functions', manifest.main),
+    outdir: join(folder, 'functions', dirname(manifest.main)),
     // The CLI loads the bundle with a bare environment, where firebase-admin would look for
     // Google's metadata server.
     banner: {js: `process.env.METADATA_SERVER_DETECTION = 'none';${bundleOptions.banner.js}`},

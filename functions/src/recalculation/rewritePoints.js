@@ -1,13 +1,11 @@
-import {FieldPath, GrpcStatus} from 'firebase-admin/firestore';
+import {GrpcStatus} from 'firebase-admin/firestore';
 import {DERIVED_FIELDS} from '../../../src/survey/frame/index.js';
 import {pickFields} from '../../../src/survey/sync/collections.js';
-import {db, projectRef} from '../admin.js';
+import {db} from '../admin.js';
+import {pagesOf, recordsOfJob} from '../records.js';
 
 const PAGE = 400;
 const MAX_ATTEMPTS = 8;
-
-export const pointsOf = ({projectId, id}) =>
-  projectRef(projectId).collection('points').where('jobId', '==', id);
 
 // Only the cached results are written, not `rev` or `syncedAt`: every device derives the same for
 // itself, so there is nothing to download and nothing for an offline edit to conflict with.
@@ -34,10 +32,6 @@ const rewritePage = async (query, derive, attempt = 1) => {
 
 /** Brings a job's stored coordinates up to date, and yields the size of each page. */
 export async function* rewritePoints(job, {derive}) {
-  const firstPage = pointsOf(job).orderBy(FieldPath.documentId()).limit(PAGE);
-  for (let query = firstPage; query;) {
-    const docs = await rewritePage(query, derive);
-    yield docs.length;
-    query = docs.length === PAGE && firstPage.startAfter(docs.at(-1));
-  }
+  const rewrite = (page) => rewritePage(page, derive);
+  for await (const docs of pagesOf(recordsOfJob(job, 'points'), PAGE, rewrite)) yield docs.length;
 }

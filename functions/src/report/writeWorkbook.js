@@ -1,5 +1,6 @@
 import {PassThrough} from 'node:stream';
 import {buffer} from 'node:stream/consumers';
+import excel from 'exceljs';
 import {mapping, runInSlices} from '../../../src/survey/slices.js';
 import {grouped} from './grouped.js';
 import {isPublicSurvey, observationTable} from './tables/annex40.js';
@@ -91,8 +92,6 @@ function* fill(workbook, sheets) {
 
 /** The report's tables as an .xlsx file. Text is always a string cell, so never a formula. */
 export const writeWorkbook = async (report) => {
-  // Loaded here, so that the other functions do not pay for it when they start.
-  const {default: excel} = await import('exceljs');
   const stream = new PassThrough();
   const bytes = buffer(stream);
   const workbook = new excel.stream.xlsx.WorkbookWriter({

@@ -1,9 +1,9 @@
+import './realPdfkit.js';
 import {checklistOf} from '../../../functions/src/report/tables/annex39.js';
 import {createI18n} from '../../../src/config/i18n.js';
 import {withObservation} from '../../../src/survey/observations.js';
 import {misplacedWords, pdfPages, sheetRows} from '../support/readBack.js';
 import {deliverablesOf} from '../support/reports.js';
-import './realPdfkit.js';
 import {openSite, ORIGIN, spot} from './site.js';
 
 const {t} = createI18n('en');

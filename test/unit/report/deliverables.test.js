@@ -1,3 +1,4 @@
+import './realPdfkit.js';
 import {buildDemoProject} from '../../../dev/demo/seed.js';
 import {makePair} from '../../../src/survey/localization/pairs.js';
 import {alignmentAlong} from '../../../src/survey/roads/polyline.js';
@@ -7,7 +8,6 @@ import {createTestDevice} from '../support/device.js';
 import {dxfContents, misplacedWords, pdfPages, sheetRows} from '../support/readBack.js';
 import {editJob} from '../support/records.js';
 import {deliverablesOf} from '../support/reports.js';
-import './realPdfkit.js';
 import {openSite, ORIGIN, spot} from './site.js';
 
 const textOf = (pdf) => pdfPages(pdf).join('\n');

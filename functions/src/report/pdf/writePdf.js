@@ -1,4 +1,5 @@
 import {buffer} from 'node:stream/consumers';
+import PdfDocument from 'pdfkit';
 import {runInSlices} from '../../../../src/survey/slices.js';
 import {joinParts} from '../../../../src/utils/format.js';
 import {isPublicSurvey} from '../tables/annex40.js';
@@ -100,8 +101,6 @@ function* paint({doc, type, contents}, {t, project}, pages) {
 
 /** The report as a PDF. `drawings` holds the sheets of each frame, and `fonts` the paths of two fonts. */
 export const writePdf = async (report, drawings, {fonts, onProgress}) => {
-  // Loaded here, so that the other functions do not pay for it when they start.
-  const {default: PdfDocument} = await import('pdfkit');
   const {t, project, author, issuedAt, language} = report;
   const doc = new PdfDocument({
     autoFirstPage: false,

@@ -1,28 +1,21 @@
 import {randomUUID} from 'node:crypto';
-import {string} from 'yup';
 import {crsById, SITE_CRS_ID} from '../../../src/survey/crs/index.js';
 import {frameSettings, recordedSettings} from '../../../src/survey/frame/settings.js';
 import {nationalModels} from '../../../src/survey/geoid/choice.js';
 import {Problem} from '../../../src/survey/problem.js';
-import {GEOID_KINDS, MAX_CRS_ID} from '../../../src/survey/records/frames.js';
 import {isSame} from '../../../src/survey/sync/envelope.js';
 import {projectRef} from '../admin.js';
-import {callable, idArgument, requireLead} from '../callable.js';
+import {createFrameLoader, loadDeriver} from '../jobFrames.js';
+import {readAll, recordsOfJob} from '../records.js';
 import {newRecord, revisedRecord} from '../sync/envelope.js';
-import {createFrameLoader, loadDeriver} from './jobFrames.js';
-import {pointsOf, rewritePoints} from './rewritePoints.js';
+import {rewritePoints} from './rewritePoints.js';
 import {startRun} from './run.js';
-
-const listOf = async (projectId, collection) => {
-  const {docs} = await projectRef(projectId).collection(collection).get();
-  return docs.map((doc) => doc.data()).filter(({deleted}) => !deleted);
-};
 
 /** The geoid fields that every job gets; none if each is to keep its own. */
 const chosenGeoid = async ({projectId, geoidKind, geoidFileId}) => {
   if (!geoidKind && !geoidFileId) return {};
   if (geoidKind === 'none') return {geoidKind, geoidFileId: null};
-  const files = await listOf(projectId, 'geoidFiles');
+  const files = await readAll(projectRef(projectId).collection('geoidFiles'));
   const file = geoidFileId
     ? files.find(({id}) => id === geoidFileId)
     : geoidKind === 'national' && nationalModels(files).at(-1);
@@ -53,11 +46,11 @@ const reframe = async (transaction, {projectId, id}, {wanted, frameOf, uid}) => 
 };
 
 const countPoints = async (jobs) => {
-  const counts = await Promise.all(jobs.map((job) => pointsOf(job).count().get()));
+  const counts = await Promise.all(jobs.map((job) => recordsOfJob(job, 'points').count().get()));
   return counts.reduce((total, snapshot) => total + snapshot.data().count, 0);
 };
 
-const recalculate = async (run, jobs, context) => {
+const recalculateJobs = async (run, jobs, context) => {
   // Frames first: as soon as they are out, every device shows the new coordinates.
   const frames = new Map();
   for (const job of jobs) {
@@ -75,33 +68,16 @@ const recalculate = async (run, jobs, context) => {
 };
 
 /** Running it again does only what is left: jobs and points that are up to date are not written. */
-export const recalculateProject = callable(
-  {
-    timeoutSeconds: 3600,
-    memory: '512MiB',
-    args: {
-      projectId: idArgument(),
-      crsId: string().required().max(MAX_CRS_ID),
-      geoidKind: string().oneOf(GEOID_KINDS).nullable(),
-      geoidFileId: idArgument().notRequired(),
-    },
-  },
-  async (args, caller) => {
-    const {projectId, crsId} = args;
-    await requireLead(caller, projectId);
-    if (!crsById(crsId)?.ellipsoid) throw new Problem('crs.unknown', {id: crsId});
-    const wanted = {crsId, ...(await chosenGeoid(args))};
-    const jobs = await listOf(projectId, 'jobs');
-    const run = await startRun(
-      {projectId, crsId, pointsTotal: await countPoints(jobs)},
-      caller.uid,
-    );
-    try {
-      const frameOf = createFrameLoader(projectId);
-      return await recalculate(run, jobs, {wanted, frameOf, uid: caller.uid});
-    } catch (error) {
-      await run.fail();
-      throw error;
-    }
-  },
-);
+export const recalculate = async (args, uid) => {
+  const {projectId, crsId} = args;
+  if (!crsById(crsId)?.ellipsoid) throw new Problem('crs.unknown', {id: crsId});
+  const wanted = {crsId, ...(await chosenGeoid(args))};
+  const jobs = await readAll(projectRef(projectId).collection('jobs'));
+  const run = await startRun({projectId, crsId, pointsTotal: await countPoints(jobs)}, uid);
+  try {
+    return await recalculateJobs(run, jobs, {wanted, frameOf: createFrameLoader(projectId), uid});
+  } catch (error) {
+    await run.fail();
+    throw error;
+  }
+};

@@ -1,9 +1,9 @@
-import {unpackGrid} from '../../../src/formats/geoid/packed.js';
-import {createDeriver, resolveFrame} from '../../../src/survey/frame/index.js';
-import {findGeoidFile} from '../../../src/survey/geoid/choice.js';
-import {pointIdsOf} from '../../../src/survey/totalStation/setupSolver.js';
-import {db, projectRef} from '../admin.js';
-import {readSharedFile} from '../sync/files.js';
+import {unpackGrid} from '../../src/formats/geoid/packed.js';
+import {createDeriver, resolveFrame} from '../../src/survey/frame/index.js';
+import {findGeoidFile} from '../../src/survey/geoid/choice.js';
+import {pointIdsOf} from '../../src/survey/totalStation/setupSolver.js';
+import {db, projectRef} from './admin.js';
+import {readSharedFile} from './sync/files.js';
 
 const dataById = (docs) => new Map(docs.map((doc) => [doc.id, doc.data()]));
 

@@ -1,10 +1,10 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import ChoiceRow from './ChoiceRow.jsx';
 import EmptyState from './EmptyState.jsx';
 import List from './List.jsx';
 import SearchBar from './SearchBar.jsx';
 import SheetModal from './SheetModal.jsx';
-import ChoiceRow from './team/ChoiceRow.jsx';
 import Toolbar from './Toolbar.jsx';
 
 const MOST_WITHOUT_SEARCH = 10;

@@ -32,6 +32,7 @@ export {default as ScreenFrame} from './ScreenFrame.jsx';
 export {default as SearchBar} from './SearchBar.jsx';
 export {default as Section} from './Section.jsx';
 export {default as Select} from './Select.jsx';
+export {default as SelectRow} from './SelectRow.jsx';
 export {default as SheetModal} from './SheetModal.jsx';
 export {default as ShowMore} from './ShowMore.jsx';
 export {default as Skeleton} from './Skeleton.jsx';

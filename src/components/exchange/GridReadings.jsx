@@ -4,8 +4,7 @@ import {crsById} from '../../survey/crs/index.js';
 import {readingKey} from '../../survey/gridFinder.js';
 import {crsLabel} from '../../utils/crsLabel.js';
 import {formatCount, joinParts} from '../../utils/format.js';
-import {Banner, Card, Stack} from '../index.js';
-import ChoiceRow from '../team/ChoiceRow.jsx';
+import {Banner, Card, ChoiceRow, Stack} from '../index.js';
 
 const ADVICE = ['gridFinder.none', 'gridFinder.one', 'gridFinder.several'];
 

@@ -1,8 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {LANGUAGES} from '../../config/i18n.js';
 import {useSetting} from '../../hooks/usePreference.js';
-import {Card, Section} from '../index.js';
-import ChoiceRow from './ChoiceRow.jsx';
+import {Card, Section, SelectRow} from '../index.js';
 
 const LANGUAGE_OPTIONS = Object.entries(LANGUAGES).map(([value, label]) => ({value, label}));
 
@@ -15,14 +14,14 @@ const AppearanceSettings = () => {
   return (
     <Section title={t('settings.appearance')}>
       <Card flush>
-        <ChoiceRow
+        <SelectRow
           icon="language"
           title={t('settings.language')}
           options={[system, ...LANGUAGE_OPTIONS]}
           value={language}
           onChange={setLanguage}
         />
-        <ChoiceRow
+        <SelectRow
           icon="contrast"
           title={t('settings.theme')}
           options={[system, ...themes]}

@@ -1,8 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import ImportReview from '../../components/exchange/ImportReview.jsx';
-import {Banner, Card, SwitchRow} from '../../components/index.js';
-import ChoiceRow from '../../components/team/ChoiceRow.jsx';
+import {Banner, Card, ChoiceRow, SwitchRow} from '../../components/index.js';
 import {useImportActions} from '../../hooks/exchange/useImportActions.js';
 import {usePointFile} from '../../hooks/exchange/usePointFile.js';
 import {useJob} from '../../hooks/useJob.js';

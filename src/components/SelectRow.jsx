@@ -1,8 +1,9 @@
 import {useState} from 'react';
-import {ListRow, OptionsModal} from '../index.js';
+import ListRow from './ListRow.jsx';
+import OptionsModal from './OptionsModal.jsx';
 
-/** A settings row that shows the chosen one of `options`, and opens them when pressed. */
-const ChoiceRow = ({icon, title, options, value, onChange}) => {
+/** A row that shows the chosen one of `options`, and opens them when pressed. */
+const SelectRow = ({icon, title, options, value, onChange}) => {
   const [open, setOpen] = useState(false);
   const chosen = options.find((option) => option.value === value);
   return (
@@ -21,4 +22,4 @@ const ChoiceRow = ({icon, title, options, value, onChange}) => {
   );
 };
 
-export default ChoiceRow;
+export default SelectRow;

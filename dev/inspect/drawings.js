@@ -1,6 +1,7 @@
 import {readDxf} from '../../src/formats/dxf/reader.js';
 import {traceSegment} from '../../src/survey/drawing/arcs.js';
-import {segmentsOf, shapeAt, shapeCount} from '../../src/survey/drawing/model.js';
+import {shapeAt, shapeCount} from '../../src/survey/drawing/model.js';
+import {segmentsOf} from '../../src/survey/lists.js';
 import {runToEnd} from '../../src/survey/slices.js';
 
 const TOLERANCE = 0.002;

@@ -36,7 +36,7 @@ export const callable = ({args = {}, ...options}, handle) => {
 
 export const denial = (key) => new HttpsError('permission-denied', key, {key});
 
-export const requireCertified = (caller) => {
+const requireCertified = (caller) => {
   if (caller.token.certified !== true) throw denial('cloud.notCertified');
 };
 

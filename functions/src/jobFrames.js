@@ -3,6 +3,7 @@ import {createDeriver, resolveFrame} from '../../src/survey/frame/index.js';
 import {findGeoidFile} from '../../src/survey/geoid/choice.js';
 import {pointIdsOf} from '../../src/survey/totalStation/setupSolver.js';
 import {db, projectRef} from './admin.js';
+import {recordsOfJob} from './records.js';
 import {readSharedFile} from './sync/files.js';
 
 const dataById = (docs) => new Map(docs.map((doc) => [doc.id, doc.data()]));
@@ -28,9 +29,7 @@ export const createFrameLoader = (projectId) => {
 /** A deriver for a job, having read only its setups and the points that they rest on. */
 export const loadDeriver = async (job, frame) => {
   const project = projectRef(job.projectId);
-  const setups = dataById(
-    (await project.collection('setups').where('jobId', '==', job.id).get()).docs,
-  );
+  const setups = dataById((await recordsOfJob(job, 'setups').get()).docs);
   const ids = new Set([...setups.values()].flatMap(pointIdsOf));
   const refs = [...ids].map((id) => project.collection('points').doc(id));
   const points = dataById(refs.length > 0 ? await db().getAll(...refs) : []);

@@ -1,4 +1,6 @@
+import {totalOf} from '../survey/numbers.js';
 import {Problem} from '../survey/problem.js';
+import {joinBytes} from './bytes.js';
 import {decodeText, encodeText} from './text.js';
 
 // An imported drawing is stored as its arrays, end to end, so that opening it parses almost
@@ -14,13 +16,7 @@ export const packDrawing = ({vertices, shapes, textLayouts, layers, texts}) => {
   const words = encodeText(JSON.stringify({layers, texts}));
   const parts = [vertices, shapes, textLayouts, words].map(bytesOf);
   const table = Uint32Array.of(MARK, VERSION, ...parts.map(({length}) => length));
-  const packed = new Uint8Array(parts.reduce((size, {length}) => size + length, TABLE_BYTES));
-  let at = 0;
-  for (const part of [bytesOf(table), ...parts]) {
-    packed.set(part, at);
-    at += part.length;
-  }
-  return packed;
+  return joinBytes([bytesOf(table), ...parts]);
 };
 
 export const unpackDrawing = (bytes) => {
@@ -28,7 +24,7 @@ export const unpackDrawing = (bytes) => {
   const table =
     bytes.length < TABLE_BYTES ? [] : new Uint32Array(buffer, byteOffset, TABLE_BYTES / 4);
   const [mark, version, ...sizes] = table;
-  const isWhole = sizes.reduce((sum, size) => sum + size, TABLE_BYTES) === bytes.length;
+  const isWhole = TABLE_BYTES + totalOf(sizes) === bytes.length;
   if (mark !== MARK || version !== VERSION || !isWhole) throw new Problem('drawings.unreadable');
 
   let at = byteOffset + TABLE_BYTES;

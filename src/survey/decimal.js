@@ -31,6 +31,9 @@ export const storedDegrees = storedTo(12);
 /** `a − b`, or null where either is unknown. */
 export const difference = (a, b) => (a == null || b == null ? null : dec(a).minus(b));
 
+/** `height + byM`, or null where the height is unknown. */
+export const raised = (height, byM) => (height == null ? null : dec(height).plus(byM ?? 0));
+
 export const sum = (values) => values.reduce((total, value) => total.plus(value), dec(0));
 
 export const mean = (values) => sum(values).div(values.length);

@@ -8,12 +8,16 @@ import {
 } from './crs/index.js';
 import {dec} from './decimal.js';
 import {designConverter, fromJobPosition, keyedCrsId} from './frame/index.js';
+import {roughDistance, swapAxes} from './plane.js';
+import {METRES_IN} from './units.js';
 
 // A reading is one way to take a file's numbers: `{crsId, swapped, metresPerUnit}`, where a null
 // `crsId` means site coordinates.
 
-/** Metres in one unit. The US survey foot is 1200/3937 m. */
-export const LENGTH_UNITS = {m: '1', mm: '0.001', ft: '0.3048', usft: '0.304800609601219202'};
+/** The units on offer for a file of points, as metres in each. */
+export const LENGTH_UNITS = Object.fromEntries(
+  ['m', 'mm', 'ft', 'usft'].map((unit) => [unit, METRES_IN[unit].toString()]),
+);
 
 /** Data within this of the job is plausible. The nearest wrong Korean false northing is 50 km off. */
 const NEAR_M = 20_000;
@@ -34,7 +38,7 @@ export const sampleOf = (items, size = SAMPLE_SIZE) =>
 
 /** A point of the file in metres, with north and east the right way round. */
 export const applyReading = (point, {swapped, metresPerUnit = 1}) => {
-  const turned = swapped ? {...point, n: point.e, e: point.n} : point;
+  const turned = swapped ? swapAxes(point) : point;
   if (Number(metresPerUnit) === 1) return turned;
   const scaled = {...turned};
   for (const key of point.heightInMetres ? ['n', 'e'] : ['n', 'e', 'elev', 'h']) {
@@ -64,7 +68,7 @@ export const distanceOf = (reading, {positions, frame, anchors}) => {
   const distances = sampleOf(positions).map((position) => {
     const [n, e] = [position.n * metresPerUnit, position.e * metresPerUnit];
     const at = convert(swapped ? {n: e, e: n} : {n, e});
-    const nearest = Math.min(...anchors.map((to) => Math.hypot(to.n - at.n, to.e - at.e)));
+    const nearest = Math.min(...anchors.map((to) => roughDistance(at, to)));
     return Number.isNaN(nearest) ? Infinity : nearest;
   });
   return distances.sort((a, b) => a - b)[distances.length >> 2];
@@ -74,8 +78,7 @@ export const distanceOf = (reading, {positions, frame, anchors}) => {
 const agreesWithDegrees = (reading, positions) => {
   const agreeing = sampleOf(positions).filter((position) => {
     const expected = reading.crsId && position.lat != null && project(reading.crsId, position);
-    const {n, e} = applyReading(position, reading);
-    return expected && Math.hypot(expected.n - n, expected.e - e) < AGREEMENT_M;
+    return expected && roughDistance(expected, applyReading(position, reading)) < AGREEMENT_M;
   });
   return agreeing.length > sampleOf(positions).length / 2;
 };

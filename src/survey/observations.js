@@ -1,4 +1,5 @@
 import {Decimal, storedMetres} from './decimal.js';
+import {totalOf} from './numbers.js';
 import {deltas} from './plane.js';
 import {MAX_REPEATS} from './records/points.js';
 
@@ -9,6 +10,14 @@ export const observationsOf = (point) => [point.observation, ...(point.repeats ?
 
 /** Whether a pole stood on the spot. A keyed point and a resected station were not shot. */
 export const wasShot = ({source, atStation}) => source !== 'keyed' && !atStation;
+
+/** Each time that an instrument observed `point` in this job, as `{point, observation, at}`. */
+export const visitsOf = (point) =>
+  point.importId
+    ? []
+    : observationsOf(point)
+        .filter(wasShot)
+        .map((observation) => ({point, observation, at: observation.endedAt ?? point.createdAt}));
 
 /** The pole or target height that an observation was made with; null for a keyed one. */
 export const poleHeightOf = (observation) =>
@@ -47,7 +56,7 @@ const madeOf = (observations) => {
     solution: WORST_FIRST.find((solution) => solutions.includes(solution)),
     hPrecM: worst(quality.map(horizontalSigma)),
     vPrecM: worst(quality.map(({sigmaU}) => sigmaU ?? null)),
-    epochs: observations.reduce((total, {epochs}) => total + (epochs ?? 1), 0),
+    epochs: totalOf(observations, ({epochs}) => epochs ?? 1),
   };
 };
 

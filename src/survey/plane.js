@@ -1,6 +1,6 @@
-import {dec, Decimal, difference} from './decimal.js';
+import {dec, Decimal, difference, storedMetres} from './decimal.js';
 
-const FULL_TURN = 2 * Math.PI;
+export const FULL_TURN = 2 * Math.PI;
 
 export const toRadians = (degrees) => (Number(degrees) * Math.PI) / 180;
 
@@ -28,3 +28,28 @@ export const pointAlong = (from, azimuthRad, distanceM) => ({
   n: dec(distanceM).times(Math.cos(azimuthRad)).plus(from.n),
   e: dec(distanceM).times(Math.sin(azimuthRad)).plus(from.e),
 });
+
+/** How far `position` lies `ahead` of and to the `right` of `from`, which faces `azimuthRad`. */
+export const aheadAndRight = (from, position) => {
+  const [dN, dE] = [difference(position.n, from.n), difference(position.e, from.e)];
+  const [cos, sin] = [dec(Math.cos(from.azimuthRad)), dec(Math.sin(from.azimuthRad))];
+  return {ahead: dN.times(cos).plus(dE.times(sin)), right: dE.times(cos).minus(dN.times(sin))};
+};
+
+export const swapAxes = (place) => ({...place, n: place.e, e: place.n});
+
+export const storedPlace = ({n, e, elev}) => ({
+  n: storedMetres(n),
+  e: storedMetres(e),
+  elev: storedMetres(elev),
+});
+
+// The rest are plain numbers, for comparing, searching and drawing.
+
+export const roughPlace = ({n, e}) => ({n: Number(n), e: Number(e)});
+
+export const roughDistance = (from, to) => Math.hypot(to.n - from.n, to.e - from.e);
+
+/** Positive where `place` lies to the left of the line from `a` to `b`. */
+export const leftOf = (a, b, place) =>
+  (b.e - a.e) * (place.n - a.n) - (b.n - a.n) * (place.e - a.e);

@@ -32,3 +32,10 @@ export const parseTypedAngle = (typed) => {
   const size = seconds.div(60).plus(minutes).div(60).plus(degrees);
   return storedDegrees(sign ? size.neg() : size);
 };
+
+/** `parseTypedAngle` for a decimal string in which 37.301250 stands for 37°30′12.50″. */
+export const parsePackedAngle = (packed) => {
+  const [whole, fraction = ''] = packed.split('.');
+  const digits = fraction.padEnd(5, '0');
+  return parseTypedAngle(`${whole} ${digits.slice(0, 2)} ${digits.slice(2, 4)}.${digits.slice(4)}`);
+};

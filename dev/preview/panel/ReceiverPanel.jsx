@@ -1,4 +1,4 @@
-import {bytesToLatin1} from '../../../src/instruments/bytes.js';
+import {bytesToLatin1} from '../../../src/formats/bytes.js';
 import Choice from './Choice.jsx';
 import Facts from './Facts.jsx';
 import Toggle from './Toggle.jsx';

@@ -1,5 +1,6 @@
 import {createI18n} from '../../../src/config/i18n.js';
 import {buildLinework} from '../../../src/survey/codes/linework.js';
+import {grouped} from '../../../src/survey/lists.js';
 import {isCheck} from '../../../src/survey/observations.js';
 import {findIssues} from '../../../src/survey/quality/issues.js';
 import {jobSurvey} from '../../../src/survey/quality/jobSurvey.js';
@@ -7,7 +8,6 @@ import {jobSections} from '../../../src/survey/roads/sections.js';
 import {pegLabel, usualStationStyle} from '../../../src/survey/roads/stationText.js';
 import {byAge} from '../../../src/survey/sync/envelope.js';
 import {DASH} from '../../../src/utils/format.js';
-import {grouped} from './grouped.js';
 
 const {compare} = new Intl.Collator('en', {numeric: true});
 

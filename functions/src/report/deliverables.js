@@ -1,4 +1,5 @@
 import {safeFileName} from '../../../src/formats/fileName.js';
+import {totalOf} from '../../../src/survey/numbers.js';
 import {isOpen} from '../../../src/survey/quality/issues.js';
 import {reportSizeProblem} from '../../../src/survey/quality/reportSize.js';
 import {nextTurn, runInSlices} from '../../../src/survey/slices.js';
@@ -22,7 +23,7 @@ const fileName = ({project, clock, issuedAt}, kind, ...parts) =>
 export const makeDeliverables = async (request, {fonts, onProgress = () => {}}) => {
   const report = await runInSlices(reportContent(request));
   const {surveys, frames} = report;
-  const pointCount = surveys.reduce((total, {results}) => total + results.length, 0);
+  const pointCount = totalOf(surveys, ({results}) => results.length);
   const problem = reportSizeProblem({jobCount: surveys.length, pointCount});
   if (problem) throw problem;
 

@@ -1,8 +1,8 @@
 import {PassThrough} from 'node:stream';
 import {buffer} from 'node:stream/consumers';
 import excel from 'exceljs';
+import {grouped} from '../../../src/survey/lists.js';
 import {mapping, runInSlices} from '../../../src/survey/slices.js';
-import {grouped} from './grouped.js';
 import {isPublicSurvey, observationTable} from './tables/annex40.js';
 import {asCell, column, isFigure} from './tables/cells.js';
 import {jobTables, projectTables} from './tables/index.js';

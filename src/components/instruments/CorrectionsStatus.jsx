@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {useCorrections, useEpoch, useLinkState} from '../../hooks/instruments/useInstruments.js';
 import {usePolled} from '../../hooks/usePolled.js';
-import {baselineM} from '../../instruments/gnss/distance.js';
 import {hasPosition} from '../../instruments/nmea/epoch.js';
+import {baselineM} from '../../survey/crs/earth.js';
 import {formatCount} from '../../utils/format.js';
 import {Banner, Card, ErrorBanner, Figure, ListRow, Pill, Row} from '../index.js';
 import {formatDistance, STATUS_TONES} from './looks.js';

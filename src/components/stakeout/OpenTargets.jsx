@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useServices} from '../../context/ServicesContext.jsx';
-import {roughDistance} from '../../survey/stakeout/targets.js';
+import {roughDistance} from '../../survey/plane.js';
 import {describePlace} from '../../utils/describePoint.js';
 import {formatFixed, joinParts} from '../../utils/format.js';
 import {EmptyState, IconButton, List, ListRow, Text} from '../index.js';

@@ -11,7 +11,7 @@ import {
 import {curvatureOf} from '../../survey/roads/shape.js';
 import {steadyShortElements} from '../../survey/roads/shortElements.js';
 import {stationJumps} from '../../survey/roads/statedStations.js';
-import {parseTypedAngle} from '../../survey/typed.js';
+import {parsePackedAngle, parseTypedAngle} from '../../survey/typed.js';
 import {COLUMNS, rowsUnderHeader} from './rows.js';
 
 const NAMES = {
@@ -50,12 +50,7 @@ const among = (choices) => (cell) =>
 
 const PACKED = /^(\d+)[.,]([0-5]\d)([0-5]\d)(\d*)$/;
 
-const unpack = (degrees) =>
-  parseTypedAngle(
-    dec(degrees)
-      .toFixed(8)
-      .replace(/\.(..)(..)/, ' $1 $2.'),
-  );
+const unpack = (degrees) => parsePackedAngle(dec(degrees).toFixed(8));
 
 /** Degrees, decimal or with minutes and seconds set apart, unless the column's title says more. */
 const azimuthOf = (row) =>
@@ -161,7 +156,7 @@ export const designFromElementRows = (rows) => {
   const drafts = [];
   given.forEach((element, i) => {
     if (element.type === 'end') return;
-    const draft = draftOf(element, drafts[drafts.length - 1], given[i + 1]);
+    const draft = draftOf(element, drafts.at(-1), given[i + 1]);
     if (Number(draft.length) > 0) drafts.push(draft);
   });
   const startStation = drafts[0]?.statedStation ?? 0;

@@ -1,4 +1,4 @@
-import {parseTypedAngle} from '../../survey/typed.js';
+import {parsePackedAngle, parseTypedAngle} from '../../survey/typed.js';
 
 const HEMISPHERE = /^[NSEW]|[NSEW]$|^(?:북위|남위|동경|서경)/;
 
@@ -23,7 +23,5 @@ export const readDegrees = (cell, number) => {
 export const readPackedDegrees = (cell, number) => {
   const packed = readDegrees(cell, number);
   if (packed === null || number(cell.replace(HEMISPHERE, '').trim()) === null) return packed;
-  const [whole, fraction = ''] = packed.split('.');
-  const digits = fraction.padEnd(5, '0');
-  return parseTypedAngle(`${whole} ${digits.slice(0, 2)} ${digits.slice(2, 4)}.${digits.slice(4)}`);
+  return parsePackedAngle(packed);
 };

@@ -1,9 +1,8 @@
+import {medianOf} from '../../survey/numbers.js';
 import {readDegrees} from './angles.js';
 
 /** `10:07:28`, `12-05-17` and `1-2-3` pass for angles, but without a header they are none. */
 const CLOCK_OR_NAME = /^\d+[-:]\d+(?:[-:]\d+)?$/;
-
-export const middleOf = (values) => [...values].sort((a, b) => a - b)[values.length >> 1] ?? 0;
 
 export const describeColumn = (rows, column, number) => {
   const cells = rows.map((row) => row.cells[column]).filter(Boolean);
@@ -20,7 +19,7 @@ export const describeColumn = (rows, column, number) => {
     whole: figures.every((cell) => /^[NSEW-]?\d+([.,]0)?$/.test(cell)),
     toMillimetres: mostly(/[.,]\d{3}/),
     sexagesimal,
-    size: middleOf(values),
+    size: medianOf(values),
     most,
     // Degrees are written finely, and one survey spans few of them.
     angular: (sexagesimal || mostly(/[.,]\d{5}/)) && most <= 180 && most - Math.min(...values) < 6,

@@ -1,6 +1,7 @@
+import {medianOf} from '../../survey/numbers.js';
 import {Problem} from '../../survey/problem.js';
 import {readDegrees} from './angles.js';
-import {describeColumn, guessColumns, middleOf, startsSplitAngle} from './guessColumns.js';
+import {describeColumn, guessColumns, startsSplitAngle} from './guessColumns.js';
 import {otherContent} from './otherTables.js';
 import {findPointHeader, hasPair, unitIn} from './pointHeaders.js';
 
@@ -121,7 +122,7 @@ export const guessLayout = (table) => {
         : firstUntitled(table, settled.columns, firstGood),
     titles,
     width,
-    usualWidth: titles && separator !== ' ' ? titles.length : middleOf(widths),
+    usualWidth: titles && separator !== ' ' ? titles.length : medianOf(widths),
     unit: unitIn(titles?.[n]) ?? unitIn(units?.[n]) ?? unitIn(system) ?? 'm',
   };
 };

@@ -4,7 +4,7 @@ import {forEachLine} from '../text.js';
 import {findNotation, looksLikeNumber, readNumber} from './numbers.js';
 
 /** In order of preference, where several split a file equally well. A space means any run of them. */
-export const SEPARATORS = ['\t', ';', ',', '|', ' '];
+const SEPARATORS = ['\t', ';', ',', '|', ' '];
 
 export const MAX_ROWS = 250_000;
 

@@ -1,4 +1,4 @@
-import {strFromU8} from 'fflate';
+import {bytesToLatin1} from '../bytes.js';
 
 const SENTINEL = 'AutoCAD Binary DXF\r\n\x1a\0';
 const BATCH = 4096;
@@ -20,7 +20,7 @@ for (const [kind, ends] of Object.entries(RANGES)) {
 }
 
 export const isBinaryDxf = (bytes) =>
-  strFromU8(bytes.subarray(0, SENTINEL.length), true) === SENTINEL;
+  bytesToLatin1(bytes.subarray(0, SENTINEL.length)) === SENTINEL;
 
 /** Past the end of the file, numbers read as NaN and `at` keeps counting. */
 const createCursor = (bytes) => {
@@ -44,7 +44,7 @@ const createCursor = (bytes) => {
       const start = cursor.at;
       const zero = bytes.indexOf(0, start);
       cursor.at = (zero < 0 ? bytes.length : zero) + 1;
-      return strFromU8(bytes.subarray(start, cursor.at - 1), true);
+      return bytesToLatin1(bytes.subarray(start, cursor.at - 1));
     },
   };
   return cursor;

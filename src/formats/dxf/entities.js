@@ -1,13 +1,13 @@
 import {alignment, TYPE} from '../../survey/drawing/model.js';
-import {toRadians, wrapAzimuth} from '../../survey/plane.js';
+import {clamp} from '../../survey/numbers.js';
+import {FULL_TURN, toRadians, wrapAzimuth} from '../../survey/plane.js';
+import {cross, lengthOf, scaled, unit} from '../../survey/vectors.js';
 import {EMBEDDED, toNumber} from './records.js';
 import {splineFromControls, splineThrough} from './splines.js';
-import {cross, lengthOf, objectSystem, scaled, turn, unit} from './transform.js';
+import {objectSystem, turn} from './transform.js';
 
 // Each reader turns a record into an entity of one `form`, or into null where it makes no sense.
 // `system` is the transform from the entity's own coordinates to those of the space it is in.
-
-const FULL_TURN = 2 * Math.PI;
 
 const pointAt = (record, code) => [
   record.number(code),
@@ -178,7 +178,7 @@ const readText = (record, verticalCode = 73) => {
 
 const readParagraph = (record) => {
   const angleRad = toRadians(record.number(50));
-  const corner = Math.min(8, Math.max(0, (record.number(71, 1) | 0) - 1));
+  const corner = clamp((record.number(71, 1) | 0) - 1, 0, 8);
   return {
     form: 'text',
     type: TYPE.MTEXT,

@@ -1,13 +1,16 @@
 import {stepsFor} from '../../survey/drawing/arcs.js';
 import {PART, TYPE, VERTEX_SIZE} from '../../survey/drawing/model.js';
+import {entryOf} from '../../survey/lists.js';
+import {totalOf} from '../../survey/numbers.js';
 import {Problem} from '../../survey/problem.js';
+import {added, lengthOf, scaled} from '../../survey/vectors.js';
 import {countSkipped} from './builder.js';
 import {BY_BLOCK, BY_LAYER} from './colours.js';
 import {path} from './entities.js';
 import {MAX_BLOCK_DEPTH, MAX_VERTICES, soundOrNaN} from './limits.js';
 import {placePath, placeText, toleranceBefore} from './shapes.js';
 import {traceSpline} from './splines.js';
-import {added, compose, lengthOf, move, scaled} from './transform.js';
+import {compose, move} from './transform.js';
 
 const LAYER_ZERO = 0;
 
@@ -17,9 +20,8 @@ export const weighItems = (items) => {
 
   const weighBlock = (block, depth) => {
     if (depth > MAX_BLOCK_DEPTH) throw new Problem('dxf.runawayBlocks');
-    if (!blocks.has(block)) blocks.set(block, []);
-    const byDepth = blocks.get(block);
-    byDepth[depth] ??= block.items.reduce((total, {entity}) => total + weigh(entity, depth), 0);
+    const byDepth = entryOf(blocks, block, () => []);
+    byDepth[depth] ??= totalOf(block.items, ({entity}) => weigh(entity, depth));
     return byDepth[depth];
   };
 
@@ -33,7 +35,7 @@ export const weighItems = (items) => {
   };
 
   const weights = items.map(({entity}) => weigh(entity, 0));
-  const total = weights.reduce((sum, weight) => sum + weight, 0);
+  const total = totalOf(weights);
   if (total > MAX_VERTICES) throw new Problem('dxf.runawayBlocks');
   return {weights, total};
 };

@@ -1,6 +1,6 @@
-import {strToU8} from 'fflate';
 import {FOREGROUND, SHAPE, SHAPE_SIZE, TYPE} from '../../survey/drawing/model.js';
 import {mapping} from '../../survey/slices.js';
+import {latin1ToBytes} from '../bytes.js';
 import {decodeText, detectEncoding} from '../text.js';
 import {copyBuilder} from './builder.js';
 import {BY_BLOCK, BY_LAYER} from './colours.js';
@@ -68,8 +68,8 @@ export function* completeDxf(parsed, {tolerance, encoding}) {
 
   const encoded = isUnicode(parsed) ? [] : encodedStrings({layers: parsed.layers, builder});
   const codePage =
-    encoding ?? declaredEncoding(parsed) ?? detectEncoding(strToU8(encoded.join(' '), true));
-  const decode = (raw) => (NOT_ASCII.test(raw) ? decodeText(strToU8(raw, true), codePage) : raw);
+    encoding ?? declaredEncoding(parsed) ?? detectEncoding(latin1ToBytes(encoded.join(' ')));
+  const decode = (raw) => (NOT_ASCII.test(raw) ? decodeText(latin1ToBytes(raw), codePage) : raw);
   const named = ({name, frozen, ...layer}) => ({name: plainLine(decode(name)), ...layer});
   const layers = yield* stage(mapping(parsed.layers, named), 0.7, 0.7);
   yield* stage(settleShapes(builder, layers, decode), 0.7, 1);

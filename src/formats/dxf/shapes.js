@@ -1,9 +1,11 @@
 import {traceSegment} from '../../survey/drawing/arcs.js';
-import {CLOSED, segmentsOf, TRACED, VERTEX_SIZE} from '../../survey/drawing/model.js';
+import {CLOSED, TRACED, VERTEX_SIZE} from '../../survey/drawing/model.js';
+import {segmentsOf} from '../../survey/lists.js';
 import {Problem} from '../../survey/problem.js';
+import {lengthOf} from '../../survey/vectors.js';
 import {addShape} from './builder.js';
 import {MAX_VERTICES, soundOrNaN} from './limits.js';
-import {circleSense, compose, lengthOf, turn} from './transform.js';
+import {circleSense, compose, turn} from './transform.js';
 
 // A placement says where entities land: `{builder, transform, flags, tolerance}`.
 

@@ -1,4 +1,5 @@
-import {added, between, cross, lengthOf, scaled, unit} from './transform.js';
+import {clamp} from '../../survey/numbers.js';
+import {added, between, cross, lengthOf, scaled, unit} from '../../survey/vectors.js';
 
 const MAX_DEGREE = 15;
 const MAX_HALVINGS = 10;
@@ -59,7 +60,7 @@ export function* traceSpline(spline, tolerance) {
 }
 
 const evenKnots = (count, degree) =>
-  Array.from({length: count + degree + 1}, (_, i) => Math.min(count, Math.max(degree, i)));
+  Array.from({length: count + degree + 1}, (_, i) => clamp(i, degree, count));
 
 /** A NURBS curve, or null where the figures do not make one. */
 export const splineFromControls = ({degree, points, weights, knots}) => {
@@ -101,7 +102,7 @@ const tangentsAlong = (chords, startTangent, endTangent) => {
   return solveTridiagonal(
     [endRow(startTangent, chords[0], 'above')].concat(
       chords.slice(1).map(innerRow),
-      endRow(endTangent, chords[chords.length - 1], 'below'),
+      endRow(endTangent, chords.at(-1), 'below'),
     ),
   );
 };

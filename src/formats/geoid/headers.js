@@ -1,9 +1,8 @@
 import {Problem} from '../../survey/problem.js';
 import {parseTypedAngle} from '../../survey/typed.js';
+import {METRES_IN} from '../../survey/units.js';
 
 // Each of these gives where the nodes lie: `{south, west, latStep, lonStep, rows, columns}`.
-
-const METRES_PER_FOOT = 0.3048;
 
 // Headers round their step, so the true one comes from the bounds and the number of cells.
 const cellsBetween = (min, max, step) => {
@@ -55,7 +54,7 @@ const isgAxis = (fields, axis, count) => {
 export const isgValues = (fields) => ({
   noData: Number(fields.get('nodata')),
   metresPerUnit: /^feet/i.test(fields.get('data units') ?? fields.get('units'))
-    ? METRES_PER_FOOT
+    ? METRES_IN.ft.toNumber()
     : 1,
 });
 

@@ -17,7 +17,7 @@ const axisThrough = (values) => {
   const least = gaps.reduce((a, b) => Math.min(a, b), Infinity);
   const cells = gaps.reduce((total, gap) => total + Math.round(gap / least), 0);
   const [first] = sorted;
-  const step = (sorted[sorted.length - 1] - first) / cells;
+  const step = (sorted.at(-1) - first) / cells;
   const indexOf = (value) => Math.round((value - first) / step);
   const isOnLine = (value) => Math.abs((value - first) / step - indexOf(value)) < OFF_LINE;
   if (cells === 0 || cells > 4 * gaps.length || !sorted.every(isOnLine)) {

@@ -1,5 +1,6 @@
 import {storedDegrees, storedMetres} from '../../survey/decimal.js';
 import {applyReading, LENGTH_UNITS} from '../../survey/gridFinder.js';
+import {storedPlace} from '../../survey/plane.js';
 import {mapping} from '../../survey/slices.js';
 import {guessLayout} from '../csv/pointLayout.js';
 import {readPoints} from '../csv/readPoints.js';
@@ -14,7 +15,7 @@ const observationOf = ({n, e, lat, lon, h, elev}, crsId) =>
         h: storedMetres(h),
         elev: storedMetres(elev),
       }
-    : {source: 'keyed', crsId, n: storedMetres(n), e: storedMetres(e), elev: storedMetres(elev)};
+    : {source: 'keyed', crsId, ...storedPlace({n, e, elev})};
 
 export const csvSource = {
   *open(bytes, encoding) {

@@ -1,20 +1,14 @@
 import {readingFromEpochs} from '../../instruments/gnss/reading.js';
 import {readNmeaLog} from '../../instruments/nmea/log.js';
-import {toRadians} from '../../survey/plane.js';
+import {groundDistanceM} from '../../survey/crs/earth.js';
 import {Problem} from '../../survey/problem.js';
 import {mapping} from '../../survey/slices.js';
-
-const METRES_PER_DEGREE = 111_200;
 
 /** A fixed receiver that stands still stays within this. */
 const STILL_M = 0.1;
 
-const spreadM = (epochs) => {
-  const [first] = epochs;
-  const squeeze = Math.cos(toRadians(first.lat));
-  const degreesAway = ({lat, lon}) => Math.hypot(lat - first.lat, (lon - first.lon) * squeeze);
-  return epochs.reduce((most, epoch) => Math.max(most, degreesAway(epoch)), 0) * METRES_PER_DEGREE;
-};
+const spreadM = (epochs) =>
+  epochs.reduce((most, epoch) => Math.max(most, groundDistanceM(epochs[0], epoch)), 0);
 
 const asOnePoint = (epochs, name) => {
   const {lat, lon, antennaH} = readingFromEpochs(epochs).observation;

@@ -1,17 +1,17 @@
-import {dec} from '../../survey/decimal.js';
 import {Problem} from '../../survey/problem.js';
+import {METRES_IN} from '../../survey/units.js';
 import {childOf, firstNamed, nodesNamed, numberOf, tagOf, wordsOf} from './nodes.js';
 
 const METRES_PER_UNIT = new Map([
-  ['millimeter', dec('0.001')],
-  ['centimeter', dec('0.01')],
-  ['meter', dec(1)],
-  ['kilometer', dec(1000)],
-  ['inch', dec('0.0254')],
-  ['foot', dec('0.3048')],
-  ['internationalfoot', dec('0.3048')],
-  ['ussurveyfoot', dec(1200).div(3937)],
-  ['mile', dec('1609.344')],
+  ['millimeter', METRES_IN.mm],
+  ['centimeter', METRES_IN.cm],
+  ['meter', METRES_IN.m],
+  ['kilometer', METRES_IN.km],
+  ['inch', METRES_IN.in],
+  ['foot', METRES_IN.ft],
+  ['internationalfoot', METRES_IN.ft],
+  ['ussurveyfoot', METRES_IN.usft],
+  ['mile', METRES_IN.ft.times(5280)],
 ]);
 const MOST_REFERENCES = 8;
 const FARTHEST_M = 1e9;
@@ -33,7 +33,7 @@ const scaleOf = (unit) => {
 const readUnits = (text) => {
   const units = firstNamed(text, 'Units');
   const system = units && (childOf(units, 'Metric') ?? childOf(units, 'Imperial'));
-  if (!system) return {unit: null, linear: dec(1), vertical: dec(1)};
+  if (!system) return {unit: null, linear: METRES_IN.m, vertical: METRES_IN.m};
   const {linearUnit, elevationUnit} = system.attributes;
   const imperial = tagOf(system) === 'Imperial';
   const unit = linearUnit || (imperial ? 'foot' : 'meter');

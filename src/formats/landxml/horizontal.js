@@ -171,7 +171,7 @@ export const readHorizontal = (alignment, context) => {
     if (!drafts?.every(isPlausible)) {
       throw new Problem('landXml.badElement', {number: i + 1, tag: tagOf(node)});
     }
-    previousEnd = drafts[drafts.length - 1]?.end ?? previousEnd;
+    previousEnd = drafts.at(-1)?.end ?? previousEnd;
     return drafts;
   });
 };

@@ -1,3 +1,4 @@
+import {roughDistance} from '../../survey/plane.js';
 import {Problem} from '../../survey/problem.js';
 import {MAX_DESIGN_NAME} from '../../survey/records/stakeout.js';
 import {chainElements, endOf, newAlignment} from '../../survey/roads/elements.js';
@@ -11,15 +12,15 @@ import {readHorizontal} from './horizontal.js';
 import {childrenOf, firstNamed, nodesNamed} from './nodes.js';
 import {readProfiles} from './vertical.js';
 
-export const MAX_ALIGNMENTS = 2000;
+const MAX_ALIGNMENTS = 2000;
 
 const TAIL_CHARACTERS = 65536;
 
 /** Any other element that misses its end point shows as a gap before the next. */
 const endFinding = (drafts, road) => {
-  const {end} = drafts[drafts.length - 1];
-  const reached = endOf(road.elements[road.elements.length - 1]);
-  const metres = Math.hypot(reached.n - end.n, reached.e - end.e);
+  const {end} = drafts.at(-1);
+  const reached = endOf(road.elements.at(-1));
+  const metres = roughDistance(reached, end);
   return metres > ROUNDING_M && {kind: 'gap', station: road.end, metres};
 };
 

@@ -1,6 +1,6 @@
 import {gsiAngle, gsiLength, gsiPrismConstant, gsiText, gsiWords} from './gsiWords.js';
 import {asSlope} from './polar.js';
-import {LENGTH_UNITS} from './units.js';
+import {READ_LENGTH} from './units.js';
 
 const UNNAMED_STATION = 'STN';
 // The code blocks by which crews mark a new station: its name is word 42 and its height word 43.
@@ -35,7 +35,7 @@ const createReader = (book) => {
   const readCodeBlock = (words) => {
     if (!STATION_CODE.test(gsiText(words.get(41))) || !words.has(42)) return;
     const height = gsiText(words.get(43));
-    const heightM = height?.includes('.') ? LENGTH_UNITS.metres(height) : gsiLength(words.get(43));
+    const heightM = height?.includes('.') ? READ_LENGTH.metres(height) : gsiLength(words.get(43));
     beginStation({name: gsiText(words.get(42)), heightM});
   };
 

@@ -1,5 +1,5 @@
 import {Problem} from '../../survey/problem.js';
-import {ANGLE_UNITS, LENGTH_UNITS, withPoint} from './units.js';
+import {READ_ANGLE, READ_LENGTH, withPoint} from './units.js';
 
 // A word is two digits of index, four of information (the last is the unit), a sign, and eight or
 // sixteen characters of data.
@@ -9,8 +9,8 @@ const WORD_START = /^\d\d[\d. ]{4}[+-]/;
 const BETWEEN_WORDS = /\s\*?(?=\d\d[\d. ]{4}[+-])/;
 const NOT_MEASURED = /^[+-]0*(?:-+|\.+)$/;
 
-const {dms, degrees, gon, mil} = ANGLE_UNITS;
-const {metres, feet} = LENGTH_UNITS;
+const {dms, degrees, gon, mil} = READ_ANGLE;
+const {metres, feet} = READ_LENGTH;
 const ANGLES = {2: [gon, 5], 3: [degrees, 5], 4: [dms, 5], 5: [mil, 4]};
 const LENGTHS = {
   '.': [metres, 3],

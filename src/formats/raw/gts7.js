@@ -1,10 +1,10 @@
 import {Problem} from '../../survey/problem.js';
 import {toDegrees} from '../../survey/plane.js';
 import {asSlope} from './polar.js';
-import {ANGLE_UNITS, circleDegrees, declared, LENGTH_UNITS} from './units.js';
+import {circleDegrees, declared, READ_ANGLE, READ_LENGTH} from './units.js';
 
-const ANGLES = {D: ANGLE_UNITS.dms, G: ANGLE_UNITS.gon};
-const LENGTHS = {M: LENGTH_UNITS.metres, F: LENGTH_UNITS.feet};
+const ANGLES = {D: READ_ANGLE.dms, G: READ_ANGLE.gon};
+const LENGTHS = {M: READ_LENGTH.metres, F: READ_LENGTH.feet};
 
 const createReader = (book) => {
   let units = null;

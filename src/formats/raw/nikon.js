@@ -1,7 +1,7 @@
-import {ANGLE_UNITS, declared, LENGTH_UNITS, withPoint} from './units.js';
+import {declared, READ_ANGLE, READ_LENGTH, withPoint} from './units.js';
 
-const {dms, gon, mil} = ANGLE_UNITS;
-const {metres, feet, usFeet} = LENGTH_UNITS;
+const {dms, gon, mil} = READ_ANGLE;
+const {metres, feet, usFeet} = READ_LENGTH;
 
 const ZENITH_ORIGINS = {zenith: false, horizon: true, horizontal: true, compass: true};
 

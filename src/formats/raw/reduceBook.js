@@ -1,10 +1,10 @@
-import {mean, storedMetres} from '../../survey/decimal.js';
-import {pointAlong, toDegrees, toRadians} from '../../survey/plane.js';
+import {mean} from '../../survey/decimal.js';
+import {pointAlong, roughDistance, storedPlace, toDegrees, toRadians} from '../../survey/plane.js';
 import {Problem} from '../../survey/problem.js';
 import {MAX_REPEATS} from '../../survey/records/points.js';
-import {isFaceRight} from '../../survey/totalStation/reduction.js';
+import {faceOf, isFaceRight} from '../../survey/totalStation/reduction.js';
 import {shotPosition, sightAzimuth} from '../../survey/totalStation/station.js';
-import {apart, faceOf, sameDirection, solveStand} from './stands.js';
+import {sameDirection, solveStand} from './stands.js';
 import {circleDegrees} from './units.js';
 
 const ROUNDING_M = 0.001;
@@ -13,14 +13,8 @@ const SAME_MARK_M = 0.1;
 const ORIGIN = {n: '0', e: '0', elev: '0'};
 
 const within = (a, b, limitM) =>
-  apart(a, b) <= limitM &&
+  roughDistance(a, b) <= limitM &&
   (b.elev == null || (a.elev != null && Math.abs(a.elev - b.elev) <= limitM));
-
-const stored = ({n, e, elev}) => ({
-  n: storedMetres(n),
-  e: storedMetres(e),
-  elev: storedMetres(elev),
-});
 
 const positionOf = ({station, reading}, shift) => {
   const position = shotPosition(station, reading);
@@ -36,12 +30,12 @@ const meanOf = (sightings) => {
   const positions = sightings.map(({position}) => position);
   const along = (axis) =>
     positions.some((each) => each[axis] == null) ? null : mean(positions.map((each) => each[axis]));
-  return stored({n: along('n'), e: along('e'), elev: along('elev')});
+  return storedPlace({n: along('n'), e: along('e'), elev: along('elev')});
 };
 
 /** Joins a further face or set to a point that the same station has just measured. */
 const joinSet = (point, sighting) => {
-  const last = point.sightings[point.sightings.length - 1];
+  const last = point.sightings.at(-1);
   const isOtherFace =
     last.setup === sighting.setup &&
     !last.reading.otherFace &&
@@ -148,7 +142,7 @@ export function* reduceBook(book, skip) {
 
     const hzDeg = shot.isAzimuth && shot.reading.hzDeg - toDegrees(station.orientationRad);
     const reading = shot.isAzimuth ? {...shot.reading, hzDeg: circleDegrees(hzDeg)} : shot.reading;
-    const position = stored(positionOf({station, reading}, shift));
+    const position = storedPlace(positionOf({station, reading}, shift));
     const sighting = {setup, station, reading, position};
     if (!shot.place && !shift && continuesSet(known, sighting, position)) joinSet(known, sighting);
     else if (!(known && shot.isSetupSight)) {

@@ -2,10 +2,10 @@ import {difference, storedMetres} from '../../survey/decimal.js';
 import {Problem} from '../../survey/problem.js';
 import {MAX_NOTE} from '../../survey/records/points.js';
 import {asSlope} from './polar.js';
-import {ANGLE_UNITS, declared, LENGTH_UNITS} from './units.js';
+import {declared, READ_ANGLE, READ_LENGTH} from './units.js';
 
-const ANGLES = {0: ANGLE_UNITS.dms, 1: ANGLE_UNITS.gon};
-const LENGTHS = {0: LENGTH_UNITS.feet, 1: LENGTH_UNITS.metres, 2: LENGTH_UNITS.usFeet};
+const ANGLES = {0: READ_ANGLE.dms, 1: READ_ANGLE.gon};
+const LENGTHS = {0: READ_LENGTH.feet, 1: READ_LENGTH.metres, 2: READ_LENGTH.usFeet};
 
 // Grid coordinates of a GNSS point are always written as a note, and the mode sometimes is.
 const NOTE_WITH_DATA = /^--(?=(?:GS|MO),)/i;
@@ -76,8 +76,8 @@ const createReader = (book) => {
 
   // Whatever the job's units, these are DD.MMSS and the antenna's ellipsoidal height in metres.
   const readGnss = ({PN, LA, LN, EL, note}) => {
-    const [lat, lon] = [LA, LN].map(ANGLE_UNITS.dms);
-    const antennaM = LENGTH_UNITS.metres(EL);
+    const [lat, lon] = [LA, LN].map(READ_ANGLE.dms);
+    const antennaM = READ_LENGTH.metres(EL);
     if (!(Math.abs(lat ?? NaN) <= 90 && Math.abs(lon ?? NaN) <= 180)) {
       throw new Problem('rawFile.damagedLine');
     }
@@ -87,7 +87,7 @@ const createReader = (book) => {
 
   // Only its coordinates are imported, so a poor shot would look as good as the rest.
   const readPoorQuality = (line) => {
-    const point = book.entries[book.entries.length - 1];
+    const point = book.entries.at(-1);
     if (!gnssLine || point.name !== gnssLine.name) return;
     point.note = line.slice(2, MAX_NOTE);
     book.notice('importing.notFixed', {name: point.name});

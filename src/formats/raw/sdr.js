@@ -1,8 +1,8 @@
 import {asSlope} from './polar.js';
-import {ANGLE_UNITS, declared, LENGTH_UNITS} from './units.js';
+import {declared, READ_ANGLE, READ_LENGTH} from './units.js';
 
-const {degrees, gon, mil} = ANGLE_UNITS;
-const {metres, feet, usFeet} = LENGTH_UNITS;
+const {degrees, gon, mil} = READ_ANGLE;
+const {metres, feet, usFeet} = READ_LENGTH;
 const ANGLES = {1: degrees, 2: gon, 3: mil, 4: degrees};
 const LENGTHS = {1: metres, 2: feet, 3: usFeet};
 

@@ -1,28 +1,23 @@
-import {toRadians, wrapTurn} from '../../survey/plane.js';
+import {roughDistance, toRadians, wrapTurn} from '../../survey/plane.js';
 import {Problem} from '../../survey/problem.js';
-import {isFaceRight, meanReading} from '../../survey/totalStation/reduction.js';
-import {solveSetup} from '../../survey/totalStation/solveSetup.js';
+import {faceOf, isFaceRight, meanReading} from '../../survey/totalStation/reduction.js';
+import {MIN_BACKSIGHT_M, solveSetup} from '../../survey/totalStation/solveSetup.js';
 import {sightAzimuth} from '../../survey/totalStation/station.js';
 
 const SAME_DIRECTION_RAD = toRadians(3 / 60);
 const SAME_DISTANCE_M = 0.25;
-const MIN_BACKSIGHT_M = 0.5;
 const NORTH = {azimuthDeg: '0', hzDeg: '0'};
-
-export const faceOf = ({hzDeg, zenithDeg, slopeM}) => ({hzDeg, zenithDeg, slopeM});
 
 export const sameDirection = (a, b) =>
   Math.abs(wrapTurn(meanReading(a).hzRad - meanReading(b).hzRad)) < SAME_DIRECTION_RAD;
-
-export const apart = (a, b) => Math.hypot(a.n - b.n, a.e - b.e);
 
 /** With no backsight record, a shot to a known point serves, if its distance bears the name out. */
 const impliedBacksight = (stand, mark, find) => {
   const shot = stand.shots.find(({name, reading, place, isAzimuth}) => {
     const known = !place && !isAzimuth && find(name);
-    if (!known || apart(mark, known) < MIN_BACKSIGHT_M) return false;
+    if (!known || roughDistance(mark, known) < MIN_BACKSIGHT_M) return false;
     const {zenithRad, slopeM} = meanReading(reading);
-    const missM = slopeM == null ? 0 : slopeM * Math.sin(zenithRad) - apart(mark, known);
+    const missM = slopeM == null ? 0 : slopeM * Math.sin(zenithRad) - roughDistance(mark, known);
     return Math.abs(missM) < SAME_DISTANCE_M + 0.001 * slopeM;
   });
   return shot && {name: shot.name, reading: shot.reading};
@@ -42,7 +37,9 @@ const backsightReading = (stand, {name, hzDeg, reading}) => {
 const orientationOf = (stand, mark, backsight, find) => {
   const sight = {...backsightReading(stand, backsight), use: 'all', target: null};
   const target = find(backsight.name);
-  if (target && apart(mark, target) > MIN_BACKSIGHT_M) return {sights: [{...sight, target}]};
+  if (target && roughDistance(mark, target) > MIN_BACKSIGHT_M) {
+    return {sights: [{...sight, target}]};
+  }
   if (backsight.azimuthDeg == null) return null;
   return {sights: [sight], azimuth: {deg: backsight.azimuthDeg, n: mark.n, e: mark.e}};
 };

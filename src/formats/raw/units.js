@@ -1,5 +1,6 @@
-import {dec, storedMetres} from '../../survey/decimal.js';
+import {storedMetres} from '../../survey/decimal.js';
 import {Problem} from '../../survey/problem.js';
+import {METRES_IN} from '../../survey/units.js';
 
 // Each unit turns a field's text into degrees (a number) or metres (a decimal string). A blank
 // field is null, and anything else that is not a number is refused.
@@ -25,20 +26,17 @@ const fromPacked = (value) => {
   return value[0] === '-' ? -size : size;
 };
 
-export const ANGLE_UNITS = {
+export const READ_ANGLE = {
   dms: field(fromPacked),
   degrees: field(Number),
   gon: field((value) => value * 0.9),
   mil: field((value) => (value * 360) / 6400),
 };
 
-const US_FOOT_M = dec(1200).div(3937);
-const FOOT_M = dec('0.3048');
-
-export const LENGTH_UNITS = {
+export const READ_LENGTH = {
   metres: field((value) => (ALREADY_STORED.test(value) ? value : storedMetres(value))),
-  feet: field((value) => storedMetres(FOOT_M.times(value))),
-  usFeet: field((value) => storedMetres(US_FOOT_M.times(value))),
+  feet: field((value) => storedMetres(METRES_IN.ft.times(value))),
+  usFeet: field((value) => storedMetres(METRES_IN.usft.times(value))),
 };
 
 /** Digits with an implied decimal point: `withPoint('-0012345', 3)` is `-12.345`. */

@@ -2,7 +2,7 @@ import {useDeferredValue, useMemo} from 'react';
 import {useServices} from '../../context/ServicesContext.jsx';
 import {isCheck} from '../../survey/observations.js';
 import {isPlaced} from '../../survey/plan/bounds.js';
-import {roughDistance} from '../../survey/stakeout/targets.js';
+import {roughDistance} from '../../survey/plane.js';
 import {matchingPoints} from '../../utils/describePoint.js';
 import {useReferencePoints} from '../exchange/useReferencePoints.js';
 import {useJobPoints} from '../useJob.js';

@@ -1,4 +1,4 @@
-import {latin1ToBytes} from '../bytes.js';
+import {latin1ToBytes} from '../../formats/bytes.js';
 import {UBLOX_PORTS, ubloxRoverFrame} from './ubx.js';
 
 const SKY_PERIOD_S = 5;

@@ -1,6 +1,6 @@
+import {groundDistanceM} from '../../survey/crs/earth.js';
 import {Problem} from '../../survey/problem.js';
 import {hasPosition} from '../nmea/epoch.js';
-import {groundDistanceM} from './distance.js';
 
 // Fixed epochs further apart than both of these are two places, and their mean is neither.
 const MOVED_M = 0.1;
@@ -25,7 +25,7 @@ export const createOccupation = ({epochs: wanted = 1, minSeconds = 0}) => {
   const add = (epoch) => {
     if (!hasPosition(epoch)) throw new Problem('gnss.fixLost');
     if (epoch.solution === 'fixed') requireStill(epoch);
-    const previous = epochs[epochs.length - 1] ?? epoch;
+    const previous = epochs.at(-1) ?? epoch;
     elapsedMs += Math.max(0, epoch.timeMs - previous.timeMs);
     epochs.push(epoch);
     return Math.min(1, epochs.length / wanted, minSeconds > 0 ? elapsedMs / 1000 / minSeconds : 1);

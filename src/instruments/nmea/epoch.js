@@ -3,7 +3,7 @@ import {countInUse} from './satellites.js';
 const DAY_S = 86_400;
 
 /** Many receivers send GST and GSA less often than GGA, so each holds for this long. */
-export const HOLD_S = 5;
+const HOLD_S = 5;
 
 /** From worst to best. */
 const SOLUTION_RANK = {none: 0, single: 1, dgps: 2, float: 3, fixed: 4};

@@ -1,4 +1,4 @@
-import {bytesToLatin1} from '../bytes.js';
+import {bytesToLatin1} from '../../formats/bytes.js';
 
 // The standard says 82, but an RTK receiver's GGA is longer than that.
 const MAX_SENTENCE = 256;

@@ -1,5 +1,5 @@
+import {bytesToLatin1} from '../../formats/bytes.js';
 import {Problem} from '../../survey/problem.js';
-import {bytesToLatin1} from '../bytes.js';
 
 const LINE_FEED = 0x0a;
 const MAX_SIZE_LINE = 1024;

@@ -1,5 +1,5 @@
+import {bytesToLatin1, latin1ToBytes} from '../../formats/bytes.js';
 import {Problem} from '../../survey/problem.js';
-import {bytesToLatin1, latin1ToBytes} from '../bytes.js';
 import {createChunkDecoder} from './chunks.js';
 
 const MAX_HEAD_BYTES = 16_384;

@@ -1,6 +1,6 @@
 import {Buffer} from 'buffer';
+import {latin1ToBytes} from '../../formats/bytes.js';
 import {Problem} from '../../survey/problem.js';
-import {latin1ToBytes} from '../bytes.js';
 
 // Some casters answer 401 to an agent whose name does not start with NTRIP.
 const USER_AGENT = 'NTRIP Tribrach/1.0';

@@ -1,5 +1,5 @@
 import {Buffer} from 'buffer';
-import {groundDistanceM} from '../gnss/distance.js';
+import {groundDistanceM} from '../../survey/crs/earth.js';
 
 export const END_OF_TABLE = 'ENDSOURCETABLE';
 

@@ -1,4 +1,4 @@
-import {joinBytes, NO_BYTES} from '../bytes.js';
+import {joinBytes, NO_BYTES} from '../../formats/bytes.js';
 
 const PREAMBLE = 0xd3;
 const HEADER_BYTES = 3;

@@ -1,7 +1,7 @@
-import {bytesToLatin1, latin1ToBytes} from '../bytes.js';
+import {bytesToLatin1, latin1ToBytes} from '../../formats/bytes.js';
 import {Problem} from '../../survey/problem.js';
 
-export const REPLY_MS = 5000;
+const REPLY_MS = 5000;
 export const MEASURE_MS = 30_000;
 export const SEARCH_MS = 60_000;
 

@@ -1,8 +1,8 @@
 import {
-  ANGLE_UNITS,
   circleDegrees,
-  LENGTH_UNITS,
   packedDigits,
+  READ_ANGLE,
+  READ_LENGTH,
   withPoint,
 } from '../../formats/raw/units.js';
 import {Problem} from '../../survey/problem.js';
@@ -39,13 +39,13 @@ const parseSettings = (line) => {
   return {
     angles: [ANGLES[Number(angle)]],
     lengths: [LENGTHS[Number(length)]],
-    appliedConstantM: LENGTH_UNITS.metres((constant / 1000).toFixed(4)),
+    appliedConstantM: READ_LENGTH.metres((constant / 1000).toFixed(4)),
   };
 };
 
 const angleIn = (unit, digits) => {
   const places = digits.replace('-', '').length - (unit === 'mil' ? 4 : 3);
-  return circleDegrees(ANGLE_UNITS[unit](withPoint(digits, places)));
+  return circleDegrees(READ_ANGLE[unit](withPoint(digits, places)));
 };
 
 const couldBeDms = (digits) => /^-?\d{3}[0-5]\d[0-5]/.test(digits);
@@ -60,7 +60,7 @@ const possibleFaces = ({angles, lengths}, [slope, vertical, horizontal]) =>
           units: `${angle} ${length} ${places}`,
           hzDeg: angleIn(angle, horizontal),
           zenithDeg: angleIn(angle, vertical),
-          slopeM: slope[0] === 'E' ? null : LENGTH_UNITS[length](withPoint(slope, places)),
+          slopeM: slope[0] === 'E' ? null : READ_LENGTH[length](withPoint(slope, places)),
         })),
       ),
     );

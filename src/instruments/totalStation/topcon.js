@@ -1,8 +1,8 @@
 import {
-  ANGLE_UNITS,
   circleDegrees,
-  LENGTH_UNITS,
   packedDigits,
+  READ_ANGLE,
+  READ_LENGTH,
   withPoint,
 } from '../../formats/raw/units.js';
 import {toRadians} from '../../survey/plane.js';
@@ -32,11 +32,11 @@ const digitCount = (field) => field.replace(/[+-]/, '').length;
 
 const angleOf = (field, unit) => {
   const places = digitCount(field) - (unit === 'm' ? 4 : 3);
-  return circleDegrees(ANGLE_UNITS[ANGLES[unit]](withPoint(field, places)));
+  return circleDegrees(READ_ANGLE[ANGLES[unit]](withPoint(field, places)));
 };
 
 const lengthOf = (field, unit) =>
-  LENGTH_UNITS[LENGTHS[unit]](withPoint(field, digitCount(field) - 5));
+  READ_LENGTH[LENGTHS[unit]](withPoint(field, digitCount(field) - 5));
 
 const anglesOf = (vertical, horizontal, unit) => ({
   units: ANGLES[unit],

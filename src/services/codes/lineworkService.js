@@ -65,7 +65,7 @@ export const createLineworkService = ({uid, store, session, points, codes}) => {
 
   /** Ends an open line at its last point, joining it to its first if `close`. */
   const finish = (line, close) => {
-    const last = line.points[line.points.length - 1];
+    const last = line.points.at(-1);
     return points.edit(last, {line: {...last.line, [close ? 'close' : 'end']: true}});
   };
 

@@ -1,5 +1,6 @@
 import {resolveFrame, toJobPosition} from '../../survey/frame/index.js';
 import {sampleOf} from '../../survey/gridFinder.js';
+import {roughPlace} from '../../survey/plane.js';
 
 const REFERENCE_WAIT_MS = 1500;
 
@@ -21,10 +22,8 @@ export const createWhereaboutsService = (services) => {
     return sampleOf(lists.flatMap((points) => sampleOf(points)));
   };
 
-  const frameOfProject = (projectId) => {
-    const project = projects.state.getState().projects.find(({id}) => id === projectId);
-    return resolveFrame({crsId: project.defaultCrsId});
-  };
+  const frameOfProject = (projectId) =>
+    resolveFrame({crsId: projects.find(projectId).defaultCrsId});
 
   /** `{frame, anchors}` of the open job or, given a `projectId`, of that project as a whole. */
   const find = async (projectId) => {
@@ -39,7 +38,7 @@ export const createWhereaboutsService = (services) => {
       ...(await referenceAnchors(projectId ?? job.projectId, frame)),
     ];
     const placed = anchors.filter((anchor) => anchor?.n != null);
-    return {frame, anchors: placed.map(({n, e}) => ({n: Number(n), e: Number(e)}))};
+    return {frame, anchors: placed.map(roughPlace)};
   };
 
   return {find};

@@ -4,6 +4,7 @@ import {withCorrectedHeight} from '../../survey/frame/heights.js';
 import {createDeriver, DERIVED_FIELDS} from '../../survey/frame/index.js';
 import {summarizeMovement} from '../../survey/frame/movement.js';
 import {frameSettings, recordedSettings} from '../../survey/frame/settings.js';
+import {indexById} from '../../survey/lists.js';
 import {draftIn} from '../../survey/localization/draft.js';
 import {followPoints} from '../../survey/localization/pairs.js';
 import {Problem} from '../../survey/problem.js';
@@ -18,7 +19,7 @@ const mapInSlices = (items, transform, task) =>
 
 /** Looks records up by id, as they will be once `changes` are stored. */
 const lookUp = (collection, records, changes) => {
-  const byId = new Map(records.map((record) => [record.id, record]));
+  const byId = indexById(records);
   for (const change of changes) {
     if (change.collection !== collection || !byId.has(change.id)) continue;
     byId.set(change.id, {...byId.get(change.id), ...change.patch, frameTag: null});

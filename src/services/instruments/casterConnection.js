@@ -1,4 +1,4 @@
-import {bytesToLatin1, joinBytes, latin1ToBytes} from '../../instruments/bytes.js';
+import {bytesToLatin1, joinBytes, latin1ToBytes} from '../../formats/bytes.js';
 import {createReplyReader} from '../../instruments/ntrip/reply.js';
 import {buildRequest} from '../../instruments/ntrip/request.js';
 import {END_OF_TABLE, readSourceTable} from '../../instruments/ntrip/sourceTable.js';

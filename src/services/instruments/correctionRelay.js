@@ -1,4 +1,4 @@
-import {joinBytes} from '../../instruments/bytes.js';
+import {joinBytes} from '../../formats/bytes.js';
 import {basePosition, createFramer} from '../../instruments/rtcm/frames.js';
 import {pause} from './countdown.js';
 

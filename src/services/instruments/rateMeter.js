@@ -1,3 +1,5 @@
+import {averageOf} from '../../survey/numbers.js';
+
 // Corrections come in a burst each second, so a single second's count would jump about.
 const WINDOW_S = 5;
 
@@ -10,7 +12,7 @@ export const createRateMeter = (onRate) => {
   const tick = () => {
     counts = [...counts, count].slice(-WINDOW_S);
     count = 0;
-    onRate(Math.round(counts.reduce((a, b) => a + b) / counts.length));
+    onRate(Math.round(averageOf(counts)));
   };
 
   const add = (bytes) => {

@@ -1,5 +1,5 @@
 import {createStore} from 'zustand/vanilla';
-import {bytesToLatin1} from '../../instruments/bytes.js';
+import {bytesToLatin1} from '../../formats/bytes.js';
 import {COMMAND_SETS, judgeReplies} from '../../instruments/gnss/commandSets.js';
 import {pause} from './countdown.js';
 

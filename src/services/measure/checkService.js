@@ -1,9 +1,8 @@
 import {createStore} from 'zustand/vanilla';
-import {visitsOf} from '../../survey/checks/brackets.js';
 import {dueCheck} from '../../survey/checks/dueCheck.js';
 import {evaluateCheck} from '../../survey/checks/evaluateCheck.js';
 import {leftoverPoints} from '../../survey/checks/leftovers.js';
-import {isCheck} from '../../survey/observations.js';
+import {isCheck, visitsOf} from '../../survey/observations.js';
 import {reviewPoints} from '../../survey/rules/pointFindings.js';
 import {rulesOf} from '../../survey/rules/profiles.js';
 import {runInSlices, runToEnd} from '../../survey/slices.js';

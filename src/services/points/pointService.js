@@ -1,4 +1,5 @@
 import {createDeriver, keyedCrsId} from '../../survey/frame/index.js';
+import {indexById} from '../../survey/lists.js';
 import {freeName} from '../../survey/names.js';
 import {isCheck} from '../../survey/observations.js';
 import {Problem} from '../../survey/problem.js';
@@ -6,8 +7,6 @@ import {mapping, runInSlices} from '../../survey/slices.js';
 import {pointIdsOf} from '../../survey/totalStation/setupSolver.js';
 
 const OBSERVED = ['observation', 'repeats', 'useMean', 'shift'];
-
-const byId = (records) => new Map(records.map((record) => [record.id, record]));
 
 export const createPointService = ({store, frames, session}) => {
   const coordinatesOf = (point) => session.state.getState().deriver.results(point);
@@ -37,9 +36,9 @@ export const createPointService = ({store, frames, session}) => {
     const [frame, records, setups] = await Promise.all([
       frames.resolve(job),
       store.list('points', jobId),
-      store.list('setups', jobId).then(byId),
+      store.list('setups', jobId).then(indexById),
     ]);
-    const stored = byId(records);
+    const stored = indexById(records);
     const deriver = createDeriver({
       frame,
       getPoint: (id) => stored.get(id),

@@ -5,7 +5,7 @@ import {stakedIds} from '../../survey/stakeout/stakeList.js';
 import {newStakeRecord} from '../../survey/stakeout/stakes.js';
 import {isWithdrawn, storedTarget} from '../../survey/stakeout/targets.js';
 
-export const MAX_TARGETS = 5000;
+const MAX_TARGETS = 5000;
 
 const SUFFIX = '-S';
 const COUNTER_DIGITS = 5;

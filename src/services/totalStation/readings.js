@@ -3,12 +3,10 @@ import {storedMetres} from '../../survey/decimal.js';
 import {Problem} from '../../survey/problem.js';
 import {verifyFaces} from '../../survey/totalStation/checks.js';
 import {inOtherFace} from '../../survey/totalStation/guidance.js';
-import {constantFromMillimetres} from '../../survey/totalStation/reduction.js';
-
-const valuesOf = ({hzDeg, zenithDeg, slopeM}) => ({hzDeg, zenithDeg, slopeM});
+import {constantFromMillimetres, faceOf} from '../../survey/totalStation/reduction.js';
 
 const distinct = (faces) => [
-  ...new Map(faces.map((face) => [Object.values(valuesOf(face)).join(), face])).values(),
+  ...new Map(faces.map((face) => [Object.values(faceOf(face)).join(), face])).values(),
 ];
 
 /** Turns a driver's replies, or the user's typing, into whole readings. */
@@ -37,7 +35,7 @@ export const createReadings = ({link, prefs, state, prompts}) => {
     if (!driver) return {face: await prompts.ask('keyed', {anglesOnly, isSecond}), raw: ''};
     const reply = await readFace(driver, {anglesOnly});
     const face = settledFace(reply, anglesOnly) ?? (await confirmFace(reply, anglesOnly));
-    return {...reply, face: valuesOf(face)};
+    return {...reply, face: faceOf(face)};
   };
 
   const turnOver = async (driver, face, anglesOnly) => {

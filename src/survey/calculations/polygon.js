@@ -1,14 +1,14 @@
 import Flatbush from 'flatbush';
 import {dec, sum} from '../decimal.js';
-import {deltas} from '../plane.js';
+import {segmentsOf} from '../lists.js';
+import {deltas, leftOf, roughDistance} from '../plane.js';
 import {Problem} from '../problem.js';
 
 export const MAX_CORNERS = 2000;
 
-const isSamePlace = (a, b) => Math.hypot(a.n - b.n, a.e - b.e) < 0.0005;
+const isSamePlace = (a, b) => roughDistance(a, b) < 0.0005;
 
-const side = (a, b, place) =>
-  Math.sign((b.e - a.e) * (place.n - a.n) - (b.n - a.n) * (place.e - a.e));
+const side = (a, b, place) => Math.sign(leftOf(a, b, place));
 
 const cross = ([a, b], [c, d]) =>
   side(a, b, c) * side(a, b, d) < 0 && side(c, d, a) * side(c, d, b) < 0;
@@ -49,9 +49,9 @@ const measureSide = (origin, [from, to]) => {
 
 /** A closed figure. A corner's `bulge`, as in DXF, makes the side that leaves it an arc. */
 export const measurePolygon = (corners) => {
-  const sides = corners
-    .map((corner, i) => [corner, corners[(i + 1) % corners.length]])
-    .filter(([from, to]) => !isSamePlace(from, to));
+  const sides = segmentsOf({vertices: corners, closed: true}).filter(
+    ([from, to]) => !isSamePlace(from, to),
+  );
   if (crossesItself(sides)) throw new Problem('calculations.crossed');
   const measured = sides.map((each) => measureSide(corners[0], each));
   return {

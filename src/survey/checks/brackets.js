@@ -1,20 +1,11 @@
-import {isCheck, observationsOf, wasShot} from '../observations.js';
+import {entryOf} from '../lists.js';
+import {isCheck, visitsOf} from '../observations.js';
 import {breach} from '../rules/profiles.js';
 import {exceedsPrecision} from '../rules/unmetRules.js';
 import {mapping} from '../slices.js';
 
 /** A pause this long ends a day's work: no check vouches for a shot across it. */
 export const NEW_DAY_MS = 6 * 3600 * 1000;
-
-/** Each time that an instrument observed `point` in this job, as `{point, observation, at}`. */
-export const visitsOf = (point) =>
-  point.importId
-    ? []
-    : observationsOf(point)
-        .filter(wasShot)
-        .map((observation) => ({point, observation, at: observation.endedAt ?? point.createdAt}));
-
-const entryOf = (map, key, create) => map.get(key) ?? map.set(key, create()).get(key);
 
 /**
  * The visits of each person with each kind of instrument, in time order. They are sorted a few
@@ -51,7 +42,7 @@ export function* bracketShots(points) {
   for (const visits of yield* visitsByCrew(points)) {
     yield* mapping(visits, (visit, i) => {
       if (i === 0 || visit.at - visits[i - 1].at > NEW_DAY_MS) begin(null);
-      const open = brackets[brackets.length - 1];
+      const open = brackets.at(-1);
       if (isCheck(visit.point)) {
         open.after = visit;
         begin(visit);

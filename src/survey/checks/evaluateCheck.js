@@ -1,18 +1,11 @@
-import {storedMetres} from '../decimal.js';
-import {designToJob, keyedCrsId} from '../frame/index.js';
+import {designToJob, storedDesign} from '../frame/index.js';
 import {compareWithKnown, likelyCause} from './checkShot.js';
 
 /** What a check shot keeps of the known point that was picked for it. */
-export const checkAgainst = (known, frame) => {
-  const {crsId, n, e} = known.design ?? {...known, crsId: keyedCrsId(frame)};
-  return {
-    knownId: known.origin === 'reference' ? null : known.id,
-    crsId,
-    n: storedMetres(n),
-    e: storedMetres(e),
-    elev: storedMetres(known.elev),
-  };
-};
+export const checkAgainst = (known, frame) => ({
+  knownId: known.origin === 'reference' ? null : known.id,
+  ...storedDesign(frame, known),
+});
 
 /**
  * A derived check shot's differences and verdict, with a `cause` if it failed; null while the frame

@@ -16,7 +16,7 @@ const unclosedShots = (brackets, uid, now) =>
   new Set(
     brackets
       .filter(({shots}) => shots[0].point.createdBy === uid)
-      .filter(({after, shots}) => !after && now - shots[shots.length - 1].at < NEW_DAY_MS)
+      .filter(({after, shots}) => !after && now - shots.at(-1).at < NEW_DAY_MS)
       .flatMap(({shots}) => shots.map(({point}) => point)),
   );
 

@@ -1,4 +1,5 @@
 import {traceSegment} from '../drawing/arcs.js';
+import {segmentsOf} from '../lists.js';
 
 // Three points that turn by less than this are a straight line; by nearly a half turn, a blunder.
 const LEAST_SINE = 1e-6;
@@ -34,15 +35,13 @@ export const verticesOf = (points, closed) => {
 const asSpot = ({n, e, elev, bulge}) => ({x: e, y: n, z: elev, bulge});
 
 /** The `[from, to]` of each segment, as the drawing code takes them. */
-export const segmentsOf = ({vertices, closed}) =>
-  vertices
-    .slice(0, closed ? undefined : -1)
-    .map((from, i) => [asSpot(from), asSpot(vertices[(i + 1) % vertices.length])]);
+export const drawnSegments = ({vertices, closed}) =>
+  segmentsOf({vertices: vertices.map(asSpot), closed});
 
 /** The line with its arcs as chords, since a 3D polyline has no arcs. Every shot stays a vertex. */
 export const tracedVertices = (line, toleranceM) =>
   [line.vertices[0]].concat(
-    segmentsOf(line)
+    drawnSegments(line)
       .flatMap(([from, to]) => traceSegment(from, to, toleranceM))
       .slice(0, line.closed ? -1 : undefined)
       .map(({x, y, z}) => ({n: y, e: x, elev: z})),

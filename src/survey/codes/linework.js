@@ -1,3 +1,4 @@
+import {entryOf, indexById} from '../lists.js';
 import {byAge} from '../sync/envelope.js';
 import {BLANK_CODE, codeWord, createCodeLookup} from './codeList.js';
 import {verticesOf} from './lineShape.js';
@@ -18,8 +19,6 @@ const inOrderShot = (a, b) => shotAt(a) - shotAt(b) || byAge(a, b);
 
 const finishes = ({line}) => Boolean(line?.end || line?.close);
 
-const lastOf = (items) => items[items.length - 1];
-
 const cut = (points) => {
   const pieces = [];
   let run = null;
@@ -30,7 +29,7 @@ const cut = (points) => {
       run = null;
     }
     run ??= own;
-    lastOf(pieces).push(point);
+    pieces.at(-1).push(point);
   });
   return pieces;
 };
@@ -49,7 +48,7 @@ export const createLinework = (codes) => {
   };
 
   const lineThrough = (points) => {
-    const [first, last] = [points[0], lastOf(points)];
+    const [first, last] = [points[0], points.at(-1)];
     const code = codeWord(first.code);
     const {type, layer, colour} = featureOf(code) ?? {...BLANK_CODE, layer: code};
     const closed = points.length > 2 && (type === 'area' || Boolean(last.line?.close));
@@ -83,8 +82,7 @@ export const createLinework = (codes) => {
   function* update(changes) {
     const [added, removed] = [[], []];
     for (const [key, {oldest, arrivals}] of yield* gather(changes)) {
-      if (!strings.has(key)) strings.set(key, []);
-      const lines = strings.get(key);
+      const lines = entryOf(strings, key, () => []);
       let from = lines.length - 1;
       while (from > 0 && inOrderShot(lines[from].points[0], oldest) > 0) from -= 1;
       const stale = lines.splice(Math.max(0, from));
@@ -92,7 +90,7 @@ export const createLinework = (codes) => {
       const kept = stale.flatMap(({points}) => points).filter(({id}) => !changes.has(id));
       for (const points of cut(kept.concat(arrivals).sort(inOrderShot))) {
         lines.push(lineThrough(points));
-        if (added.push(lastOf(lines)) % 128 === 0) yield 1;
+        if (added.push(lines.at(-1)) % 128 === 0) yield 1;
       }
     }
     return {added, removed};
@@ -104,12 +102,12 @@ export const createLinework = (codes) => {
 
     /** The line that `uid`'s next shot with this code would continue, or null. */
     openLine: (uid, code) => {
-      const line = lastOf(strings.get(stringKey(uid, code)) ?? []);
+      const line = strings.get(stringKey(uid, code))?.at(-1);
       return line?.open ? line : null;
     },
 
     openLines: (uid) =>
-      Array.from(strings.values(), lastOf).filter(
+      Array.from(strings.values(), (lines) => lines.at(-1)).filter(
         (line) => line?.open && line.points[0].createdBy === uid,
       ),
   };
@@ -121,6 +119,6 @@ export const createLinework = (codes) => {
  */
 export function* buildLinework(points, codes) {
   const linework = createLinework(codes);
-  yield* linework.update(new Map(points.map((point) => [point.id, point])));
+  yield* linework.update(indexById(points));
   return linework.lines().filter(({vertices}) => vertices.length > 1);
 }

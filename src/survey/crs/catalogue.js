@@ -3,17 +3,6 @@ export const SITE_CRS_ID = 'SITE';
 
 export const DEFAULT_CRS_ID = 'KR-TM-CENTRAL';
 
-export const ELLIPSOIDS = {
-  GRS80: {a: 6378137, rf: 298.257222101},
-  WGS84: {a: 6378137, rf: 298.257223563},
-  // Korean 1985: EPSG operation 5189, rewritten about the Earth's centre. It is good to about 1 m.
-  Bessel: {
-    a: 6377397.155,
-    rf: 299.1528128,
-    toWgs84: '-114.61999,475.96297,675.01833,1.162,-2.347,-1.592,6.342',
-  },
-};
-
 const TOKYO_CORRECTION_DEG = 10.405 / 3600;
 
 const BELTS = {

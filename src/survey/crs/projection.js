@@ -1,7 +1,9 @@
 import proj4 from 'proj4';
+import {entryOf} from '../lists.js';
 import {toRadians} from '../plane.js';
 import {Problem} from '../problem.js';
-import {crsById, ELLIPSOIDS} from './catalogue.js';
+import {crsById} from './catalogue.js';
+import {ELLIPSOIDS, heightFactor, normalRadiusM} from './earth.js';
 
 // Transverse Mercator by proj4's sixth-order Krüger series, within 0.1 mm of PROJ in and around a
 // zone. Latitudes and longitudes are always on the GNSS datum, in degrees. Results are plain
@@ -21,10 +23,7 @@ const buildProjection = (crsId) => {
   return {crs, shifted: Boolean(toWgs84), converter: proj4(definition)};
 };
 
-const projectionOf = (crsId) => {
-  if (!projections.has(crsId)) projections.set(crsId, buildProjection(crsId));
-  return projections.get(crsId);
-};
+const projectionOf = (crsId) => entryOf(projections, crsId, buildProjection);
 
 /** The ellipsoidal height `h` matters only across a datum shift. */
 export const project = (crsId, {lat, lon, h}) => {
@@ -52,15 +51,6 @@ export const convertGrid = ({n, e}, fromCrsId, toCrsId) => {
   const place = unproject(fromCrsId, {n, e});
   return place && project(toCrsId, place);
 };
-
-const {a: EQUATOR_M, rf: INVERSE_FLATTENING} = ELLIPSOIDS.GRS80;
-const E2 = (2 - 1 / INVERSE_FLATTENING) / INVERSE_FLATTENING;
-
-const normalRadiusM = (lat) => EQUATOR_M / Math.sqrt(1 - E2 * Math.sin(toRadians(lat)) ** 2);
-
-/** Ground metres at the height `h` per metre on the ellipsoid, by its Gaussian mean radius. */
-export const heightFactor = ({lat, h}) =>
-  1 + (Number(h ?? 0) * EQUATOR_M) / (normalRadiusM(lat) ** 2 * Math.sqrt(1 - E2));
 
 const HALF_SPAN_DEG = 0.001;
 

@@ -1,6 +1,6 @@
 import {toDegrees, toRadians, wrapTurn} from '../plane.js';
 import {crsById, customCrsId, KOREAN_SYSTEMS, UTM_SYSTEMS} from './catalogue.js';
-import {heightFactor} from './projection.js';
+import {heightFactor} from './earth.js';
 
 // Work often runs a little over a zone's edge on purpose, to keep one site in one system.
 const OVERLAP_DEG = 0.5;

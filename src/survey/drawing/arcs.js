@@ -1,3 +1,4 @@
+import {clamp} from '../numbers.js';
 import {wrapAzimuth} from '../plane.js';
 
 const MAX_STEPS = 20_000;
@@ -23,7 +24,7 @@ export const pointOnArc = ({x, y, radius, startRad, sweepRad}, fraction) => ({
 });
 
 /** How far along the arc a direction from its centre lies. Over 1 is off the arc. */
-export const fractionAt = ({startRad, sweepRad}, angleRad) =>
+const fractionAt = ({startRad, sweepRad}, angleRad) =>
   wrapAzimuth((angleRad - startRad) * Math.sign(sweepRad)) / Math.abs(sweepRad);
 
 /** How many chords keep within `tolerance` of an arc. */
@@ -59,7 +60,7 @@ const nearestOnChord = (from, to, probe) => {
   const dx = to.x - from.x;
   const dy = to.y - from.y;
   const along = ((probe.x - from.x) * dx + (probe.y - from.y) * dy) / (dx * dx + dy * dy);
-  const fraction = Math.min(1, Math.max(0, along || 0));
+  const fraction = clamp(along || 0, 0, 1);
   return {x: from.x + dx * fraction, y: from.y + dy * fraction, fraction};
 };
 

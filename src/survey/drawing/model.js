@@ -68,10 +68,3 @@ export const shapeAt = ({shapes, vertices, layers, texts}, index) => {
     vertices: Array.from({length: row[SHAPE.count]}, vertex),
   };
 };
-
-/** The `[from, to]` vertex pairs of a shape from `shapeAt`. */
-export const segmentsOf = ({vertices, closed}) =>
-  (closed ? vertices : vertices.slice(0, -1)).map((from, i) => [
-    from,
-    vertices[(i + 1) % vertices.length],
-  ]);

@@ -1,16 +1,11 @@
+import {METRES_IN} from '../units.js';
 import {bulkOf} from './extent.js';
 import {TEXT_LAYOUT_SIZE, VERTEX_SIZE} from './model.js';
 
-/** Metres in each unit. */
-export const DRAWING_UNITS = {
-  m: 1,
-  mm: 0.001,
-  cm: 0.01,
-  km: 1000,
-  ft: 0.3048,
-  usft: 1200 / 3937,
-  in: 0.0254,
-};
+/** Metres in each unit, as plain numbers. */
+export const DRAWING_UNITS = Object.fromEntries(
+  Object.entries(METRES_IN).map(([unit, metres]) => [unit, metres.toNumber()]),
+);
 
 /**
  * A copy of a drawing in metres, as sliceable work. `swapped` is for one drawn with its northings

@@ -1,4 +1,4 @@
-import {dec} from '../decimal.js';
+import {dec, raised} from '../decimal.js';
 import {azimuthBetween, pointAlong, toRadians} from '../plane.js';
 import {createSetupSolver} from '../totalStation/setupSolver.js';
 import {designToJobScale} from './designs.js';
@@ -14,8 +14,6 @@ const NORTHWARD_DEG = 0.001;
 const UNSOLVED = {noElev: 'noSetup'};
 
 const nothing = () => null;
-
-const raised = (height, dH) => (height == null ? null : dec(height).plus(dH ?? 0));
 
 /**
  * The one way from what was observed to a point's coordinates, on the device and in the cloud.

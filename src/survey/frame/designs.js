@@ -1,9 +1,12 @@
 import {convertGrid, project, SITE_CRS_ID, unproject} from '../crs/index.js';
+import {entryOf} from '../lists.js';
 import {MOST_SHIFT_IN_SYSTEM_M} from '../localization/fit.js';
+import {roughDistance, storedPlace} from '../plane.js';
 import {
   fromJobPosition,
   isLocalizedInPlan,
   isOnEarth,
+  keyedCrsId,
   storedPlane,
   toJobPlane,
 } from './positions.js';
@@ -33,7 +36,7 @@ const BY_LOCALIZATION = {
 /** No site is this wide, so a way that lands so much further from the control is the wrong one. */
 const OFF_SITE_M = 50_000;
 
-const gapBetween = (from, to) => (to ? Math.hypot(to.n - from.n, to.e - from.e) : Infinity);
+const gapBetween = (from, to) => (to ? roughDistance(from, to) : Infinity);
 
 const controlOf = (frame) => frame.localization.area.corners[0];
 
@@ -59,10 +62,8 @@ const knownWays = new WeakMap();
 
 const waysOf = (frame, crsId) => {
   if (crsId == null || crsId === SITE_CRS_ID || !isOnEarth(frame)) return [AS_THEY_ARE];
-  if (!knownWays.has(frame)) knownWays.set(frame, new Map());
-  const bySystem = knownWays.get(frame);
-  if (!bySystem.has(crsId)) bySystem.set(crsId, listWays(frame, crsId));
-  return bySystem.get(crsId);
+  const bySystem = entryOf(knownWays, frame, () => new Map());
+  return entryOf(bySystem, crsId, () => listWays(frame, crsId));
 };
 
 const wayOf = (frame, crsId, position) => {
@@ -77,6 +78,12 @@ const fromDesign = (frame, crsId, position) =>
   wayOf(frame, crsId, position).toJob(frame, crsId, position);
 
 const stored = (plane) => ({n: storedPlane(plane?.n), e: storedPlane(plane?.e)});
+
+/** A known place as `{crsId, n, e, elev}`, in the coordinates that it was given in. */
+export const storedDesign = (frame, place) => {
+  const {crsId, n, e} = place.design ?? {...place, crsId: keyedCrsId(frame)};
+  return {crsId, ...storedPlace({n, e, elev: place.elev})};
+};
 
 /** Known coordinates in `crsId` (null for site coordinates) as the job's, in decimal strings. */
 export const designToJob = (frame, crsId, position) => stored(fromDesign(frame, crsId, position));

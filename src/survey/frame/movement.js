@@ -1,11 +1,10 @@
 import {difference} from '../decimal.js';
+import {changeOrZero} from '../numbers.js';
 import {deltas} from '../plane.js';
 
 // Below half a millimetre, nothing changes on a screen or in an export.
 const NOTICED_M = 0.0005;
 const MOST_LISTED = 5;
-
-const gap = (before, after) => (before == null || after == null ? 0 : after - before);
 
 const tallyChange = (summary, name, before, after) => {
   if (before == null && after != null) summary.gained[name] += 1;
@@ -26,8 +25,8 @@ const describe = ({before, after, height}) => ({
 
 const measureMove = (before, after) => {
   const height = before.elev == null && after.elev == null ? 'h' : 'elev';
-  const plan = Math.hypot(gap(before.n, after.n), gap(before.e, after.e));
-  const rise = Math.abs(gap(before[height], after[height]));
+  const plan = Math.hypot(changeOrZero(before.n, after.n), changeOrZero(before.e, after.e));
+  const rise = Math.abs(changeOrZero(before[height], after[height]));
   return {before, after, height, plan, rise, size: Math.hypot(plan, rise)};
 };
 

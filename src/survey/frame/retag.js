@@ -21,7 +21,7 @@ export const retagPoint = ({observation}, {from, to}) =>
 
 export const untagPoint = ({observation}, {from, to}) => {
   const former = observation.formerCrsIds ?? [];
-  if (!bears(observation, from) || former[former.length - 1] !== to) return null;
+  if (!bears(observation, from) || former.at(-1) !== to) return null;
   return {observation: {...observation, crsId: to, formerCrsIds: former.slice(0, -1)}};
 };
 

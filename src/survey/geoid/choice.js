@@ -1,8 +1,8 @@
+import {byAge} from '../sync/envelope.js';
+
 /** The national models among a project's or the device's geoid files, oldest first. */
 export const nationalModels = (files) =>
-  files
-    .filter((file) => file.kind === 'national' && !file.deleted)
-    .sort((a, b) => a.createdAt - b.createdAt || (a.id < b.id ? -1 : 1));
+  files.filter((file) => file.kind === 'national' && !file.deleted).sort(byAge);
 
 /** True for a job that was set to the national model before there was one. */
 export const awaitsNationalModel = (job) => job.geoidKind === 'national' && !job.geoidFileId;

@@ -1,17 +1,18 @@
 import {createDeriver, keyedCrsId, needsLocalization} from '../frame/index.js';
+import {indexById} from '../lists.js';
 import {Problem} from '../problem.js';
 import {points as pointRecord} from '../records/points.js';
 import {mapping} from '../slices.js';
+import {pickFields} from '../sync/collections.js';
 import {createNameSettler} from './duplicates.js';
 import {relinked, withPlaces} from './links.js';
 
 /** The patch that makes a point into `version`, with nothing left over from what it was. */
-export const replacementPatch = (version) =>
-  Object.fromEntries(Object.keys(pointRecord.fields).map((name) => [name, version[name] ?? null]));
+export const replacementPatch = (version) => pickFields(version, Object.keys(pointRecord.fields));
 
 const finder = (records) => {
   let byId = null;
-  return (id) => (byId ??= new Map(records.map((record) => [record.id, record]))).get(id);
+  return (id) => (byId ??= indexById(records)).get(id);
 };
 
 const requirePlace = (frame, {name, observation}, position) => {

@@ -1,19 +1,17 @@
+import {segmentsOf} from '../lists.js';
+import {clamp} from '../numbers.js';
+import {leftOf, roughDistance, roughPlace} from '../plane.js';
+
 // The ground that a localization can vouch for: the convex hull of its control, and a margin.
 // Plain numbers, since this only raises a warning.
 
 const MIN_MARGIN_M = 10;
 const MARGIN_OF_SPAN = 0.15;
 
-/** Positive where `place` lies to the left of the line from `a` to `b`. */
-const leftOf = (a, b, place) => (b.e - a.e) * (place.n - a.n) - (b.n - a.n) * (place.e - a.e);
-
 const halfHull = (sorted) => {
   const chain = [];
   for (const place of sorted) {
-    while (
-      chain.length > 1 &&
-      leftOf(chain[chain.length - 2], chain[chain.length - 1], place) <= 0
-    ) {
+    while (chain.length > 1 && leftOf(chain.at(-2), chain.at(-1), place) <= 0) {
       chain.pop();
     }
     chain.push(place);
@@ -25,20 +23,18 @@ const distanceToEdge = ([a, b], place) => {
   const dN = b.n - a.n;
   const dE = b.e - a.e;
   const along = ((place.n - a.n) * dN + (place.e - a.e) * dE) / (dN ** 2 + dE ** 2 || 1);
-  const share = Math.max(0, Math.min(1, along));
+  const share = clamp(along, 0, 1);
   return Math.hypot(place.n - a.n - share * dN, place.e - a.e - share * dE);
 };
 
 /** `corners` run anticlockwise. Needs at least two places. */
 export const controlArea = (places) => {
-  const sorted = places
-    .map(({n, e}) => ({n: Number(n), e: Number(e)}))
-    .sort((a, b) => a.e - b.e || a.n - b.n);
+  const sorted = places.map(roughPlace).sort((a, b) => a.e - b.e || a.n - b.n);
   const corners = [...halfHull(sorted), ...halfHull([...sorted].reverse())];
-  const reach = (from) => Math.max(...corners.map(({n, e}) => Math.hypot(n - from.n, e - from.e)));
+  const reach = (from) => Math.max(...corners.map((to) => roughDistance(from, to)));
   return {
     corners,
-    edges: corners.map((corner, i) => [corner, corners[(i + 1) % corners.length]]),
+    edges: segmentsOf({vertices: corners, closed: true}),
     marginM: Math.max(MIN_MARGIN_M, MARGIN_OF_SPAN * Math.max(...corners.map(reach))),
   };
 };

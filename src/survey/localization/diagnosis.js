@@ -1,11 +1,13 @@
-import {toRadians} from '../plane.js';
+import {averageOf, totalOf} from '../numbers.js';
+import {roughDistance, swapAxes, toRadians} from '../plane.js';
+import {METRES_IN} from '../units.js';
 import {fitLocalization, pairsInHeight, pairsInPlan, RESIDUAL_LIMIT_M} from './fit.js';
 
 // What is wrong with a fit, and which pair is to blame. Plain numbers, since none is a result.
 
 // Projections and heights explain a few hundred ppm between one grid and another.
 const SCALE_SLACK = 0.001;
-const FEET_PER_METRE = 1 / 0.3048;
+const FEET_PER_METRE = 1 / METRES_IN.ft;
 // Grids that are both meant to point north differ by their meridian convergence at most.
 const SMALL_ROTATION_RAD = toRadians(3);
 
@@ -14,14 +16,12 @@ export const isOverLimit = (residualM) =>
 
 const indexOfLargest = (values) => values.indexOf(Math.max(...values));
 
-const distance = (a, b) => Math.hypot(a.n - b.n, a.e - b.e);
-
 const isTurned = ({params}) => params.rotationRad.abs().gt(SMALL_ROTATION_RAD);
 
 // Swapping the axes mirrors the control, which no rotation undoes. Two pairs, or pairs in a line,
 // fit their mirror image too, and then only the rotation gives it away.
 const looksSwapped = (pairs, fit, options) => {
-  const swap = (pair) => ({...pair, grid: {...pair.grid, n: pair.grid.e, e: pair.grid.n}});
+  const swap = (pair) => ({...pair, grid: swapAxes(pair.grid)});
   const swapped = fitLocalization(pairs.map(swap), options);
   if (isOverLimit(fit.maxResidualM)) return swapped.maxResidualM.times(10).lt(fit.maxResidualM);
   return !isOverLimit(swapped.maxResidualM) && isTurned(fit) && !isTurned(swapped);
@@ -37,7 +37,7 @@ const scaleFault = (scale, groundScale) => {
 const oddOneOfThree = (plan) => {
   const gaps = plan.map((_, i) => {
     const [a, b] = plan.filter((__, other) => other !== i);
-    return Math.abs(distance(a.grid, b.grid) - distance(a.measured, b.measured));
+    return Math.abs(roughDistance(a.grid, b.grid) - roughDistance(a.measured, b.measured));
   });
   const [least, next] = [...gaps].sort((a, b) => a - b);
   return 3 * least < next ? plan[gaps.indexOf(least)] : null;
@@ -47,11 +47,10 @@ const oddOneOfThree = (plan) => {
 // pulls the fit towards itself, so the largest residual is often an innocent neighbour's.
 const worstInPlan = (plan) => {
   if (plan.length < 4) return plan.length === 3 ? oddOneOfThree(plan) : null;
-  const mean = (axis) =>
-    plan.reduce((total, pair) => total + Number(pair.measured[axis]), 0) / plan.length;
+  const mean = (axis) => averageOf(plan, ({measured}) => Number(measured[axis]));
   const centre = {n: mean('n'), e: mean('e')};
-  const arms = plan.map((pair) => distance(pair.measured, centre) ** 2);
-  const spread = arms.reduce((total, arm) => total + arm);
+  const arms = plan.map((pair) => roughDistance(pair.measured, centre) ** 2);
+  const spread = totalOf(arms);
   const gains = fitLocalization(plan).residuals.map(
     ({horizontalM}, i) => horizontalM ** 2 / (1 - 1 / plan.length - arms[i] / spread),
   );

@@ -1,10 +1,11 @@
 import {dec, Decimal, difference, mean, sum} from '../decimal.js';
+import {roughDistance} from '../plane.js';
 
 // The least-squares similarity  E' = a·E − b·N + tE,  N' = b·E + a·N + tN,  in closed form about
 // the centroids, and a vertical shift dH that is the mean difference in elevation.
 // A pair is `{measured: {n, e, elev}, grid: {n, e, elev}, used, mode}`.
 
-export const MIN_PAIRS = 2;
+const MIN_PAIRS = 2;
 export const RESIDUAL_LIMIT_M = 0.05;
 export const PAIR_MODES = ['both', 'horizontal', 'vertical'];
 
@@ -25,7 +26,7 @@ export const pairsInPlan = (pairs) => pairs.filter((pair) => pair.used && hasPla
 export const pairsInHeight = (pairs) => pairs.filter((pair) => pair.used && heightGap(pair));
 
 const isSpread = (places) =>
-  places.some(({n, e}) => Math.hypot(n - places[0].n, e - places[0].e) >= MIN_SPREAD_M);
+  places.some((place) => roughDistance(places[0], place) >= MIN_SPREAD_M);
 
 /** Why these pairs cannot be fitted, as a key under `localization.cannot`; null if they can. */
 export const fitObstacle = (pairs) => {

@@ -1,6 +1,7 @@
 import {groundCrsId, unproject} from '../crs/index.js';
-import {storedMetres} from '../decimal.js';
 import {createDeriver, resolveFrame} from '../frame/index.js';
+import {isCheck} from '../observations.js';
+import {storedPlace} from '../plane.js';
 import {MAX_NAME} from '../records/points.js';
 
 export const MAX_PAIRS = 100;
@@ -12,7 +13,7 @@ export const canBeMeasuredSide = ({observation}) =>
   observation?.lat != null || observation?.crsId != null;
 
 /** What a pair keeps of its measured point. It is the same whatever the job's frame. */
-export const measuredSide = (point) => {
+const measuredSide = (point) => {
   const {observation} = point;
   const near = observation.lat == null ? unproject(observation.crsId, observation) : observation;
   const frame = resolveFrame({crsId: groundCrsId(near)});
@@ -20,16 +21,10 @@ export const measuredSide = (point) => {
   return {lat, lon, h, elev};
 };
 
-const knownSide = ({n, e, elev}) => ({
-  n: storedMetres(n),
-  e: storedMetres(e),
-  elev: storedMetres(elev),
-});
-
 export const makePair = (known, measured, mode = 'both') => ({
   name: known.name,
   gridPointId: known.id,
-  grid: knownSide(known),
+  grid: storedPlace(known),
   measuredName: measured.name,
   measuredPointId: measured.id,
   measured: measuredSide(measured),
@@ -51,7 +46,7 @@ export const pairByName = (points, pairs) => {
   const unpaired = new Map();
   for (const point of points) {
     const name = point.name.toLowerCase();
-    const isKnown = !isShot(point) && point.n != null && point.kind !== 'check';
+    const isKnown = !isShot(point) && point.n != null && !isCheck(point);
     if (isKnown && !unpaired.has(name)) unpaired.set(name, point);
   }
   pairs.forEach((pair) => unpaired.delete(pair.name.toLowerCase()));
@@ -82,7 +77,7 @@ const followPair = (pair, pointOf) => {
   const shot = pointOf(pair.measuredPointId);
   const known = pointOf(pair.gridPointId);
   const measured = shot && canBeMeasuredSide(shot) ? measuredSide(shot) : pair.measured;
-  const grid = known && isKeyedOnGrid(known) ? knownSide(known) : pair.grid;
+  const grid = known && isKeyedOnGrid(known) ? storedPlace(known) : pair.grid;
   return agrees(pair.measured, measured) && agrees(pair.grid, grid)
     ? pair
     : {...pair, measured, grid};

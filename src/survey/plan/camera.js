@@ -1,3 +1,4 @@
+import {clamp} from '../numbers.js';
 import {boundsAround, boundsOf, centreOf, isEmpty} from './bounds.js';
 
 // A camera is `{n, e, scale}`: the centre of the plan, and screen points per metre. A view is a
@@ -45,7 +46,7 @@ export const fitted = (bounds, {width, height}, padding = FIT_PADDING) => {
     Math.max(width - 2 * padding.x, width / 2) / (bounds.maxE - bounds.minE),
     Math.max(height - 2 * padding.y, height / 2) / (bounds.maxN - bounds.minN),
   );
-  const limited = Math.max(MIN_SCALE, Math.min(CLOSEST_FIT_SCALE, scale));
+  const limited = clamp(scale, MIN_SCALE, CLOSEST_FIT_SCALE);
   return {...centreOf(bounds), scale: scale === Infinity ? WALKING_SCALE : limited};
 };
 

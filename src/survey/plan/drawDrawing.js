@@ -1,4 +1,5 @@
 import {SHAPE, TEXT_LAYOUT_SIZE, TYPE, VERTEX_SIZE} from '../drawing/model.js';
+import {clamp} from '../numbers.js';
 import {boundsOfView} from './camera.js';
 import {chooseDetail} from './detail.js';
 import {createCells, createPen} from './pen.js';
@@ -48,7 +49,7 @@ const textWish = ({texts, textLayouts}, text, trueSize) => {
   const upsideDown = Math.cos(angleRad) < -0.01;
   return {
     text: texts[text],
-    size: Math.min(TEXT_SIZE.most, Math.max(TEXT_SIZE.least, Math.round(trueSize))),
+    size: clamp(Math.round(trueSize), TEXT_SIZE.least, TEXT_SIZE.most),
     ...(upsideDown
       ? {angleRad: angleRad + Math.PI, column: 2 - column, row: 2 - row}
       : {angleRad, column, row}),

@@ -1,4 +1,4 @@
-import {segmentsOf} from '../codes/lineShape.js';
+import {drawnSegments} from '../codes/lineShape.js';
 import {storedMetres} from '../decimal.js';
 import {arcBetween, arcExtremes, gapBetween, nearestOnSegment} from '../drawing/arcs.js';
 import {keyedCrsId} from '../frame/index.js';
@@ -14,7 +14,7 @@ const CROWDED_GRAIN = 3;
 const boxOf = (line) => {
   const box = boundsOf(line.vertices);
   if (!line.vertices.some(({bulge}) => bulge)) return box;
-  return segmentsOf(line)
+  return drawnSegments(line)
     .filter(([from]) => from.bulge)
     .flatMap(([from, to]) => arcExtremes(arcBetween(from, to)))
     .reduce((bounds, {x, y}) => extend(bounds, x, y), box);
@@ -60,7 +60,7 @@ export const createLineworkSource = (frame) => {
     return linesIn(boundsAround(probe, probe.reachM))
       .slice(0, MANY_LINES)
       .flatMap((line) =>
-        segmentsOf(line).map(([from, to]) => {
+        drawnSegments(line).map(([from, to]) => {
           const spot = nearestOnSegment(from, to, tap);
           const hit = () => hitOn(line, spot, keyedCrsId(frame));
           return {rank: RANK.entity, gapM: gapBetween(spot, tap), hit};

@@ -1,11 +1,7 @@
+import {entryOf} from '../lists.js';
 import {isPlaced} from './bounds.js';
 import {toScreen} from './camera.js';
 import {createPen} from './pen.js';
-
-const grouped = (groups, key, create) => {
-  if (!groups.has(key)) groups.set(key, create());
-  return groups.get(key);
-};
 
 /**
  * What one source draws in one view, in screen points and for any renderer:
@@ -21,7 +17,7 @@ export const createSketch = (view) => {
   const pen = createPen(view);
 
   const pathsFor = ({ink, weight = 1, dashed = false}) =>
-    grouped(strokes, `${ink} ${weight} ${dashed}`, () => ({ink, weight, dashed, paths: []})).paths;
+    entryOf(strokes, `${ink} ${weight} ${dashed}`, () => ({ink, weight, dashed, paths: []})).paths;
 
   /** A line through `{n, e, bulge}` positions. */
   const line = (positions, {closed, ...style}) => {
@@ -35,7 +31,7 @@ export const createSketch = (view) => {
   };
 
   const mark = (x, y, {ink, symbol}) =>
-    grouped(marks, `${ink} ${symbol}`, () => ({ink, symbol, spots: []})).spots.push(x, y);
+    entryOf(marks, `${ink} ${symbol}`, () => ({ink, symbol, spots: []})).spots.push(x, y);
 
   return {view, strokes, marks, labels, pathsFor, line, mark};
 };

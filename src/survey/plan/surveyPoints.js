@@ -1,5 +1,6 @@
 import {formatMetres} from '../../utils/format.js';
 import {keyedCrsId} from '../frame/index.js';
+import {isCheck} from '../observations.js';
 import {mapping} from '../slices.js';
 import {createPointSource} from './pointSource.js';
 
@@ -31,7 +32,7 @@ export const createJobPointSource = ({frame, uid, restyle}) => {
     key: 'points',
     labelKey: 'plan.jobPoints',
     layers: [MINE, TEAM],
-    omits: ({kind}) => kind === 'check',
+    omits: isCheck,
     layerOf: crewOf,
     styleOf: (point) => {
       const {ink, symbol} = crewOf(point);

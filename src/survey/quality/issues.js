@@ -1,5 +1,6 @@
 import {dec} from '../decimal.js';
 import {needsLocalization} from '../frame/index.js';
+import {groupBy} from '../lists.js';
 import {isCheck} from '../observations.js';
 import {reviewPoints} from '../rules/pointFindings.js';
 import {mapping} from '../slices.js';
@@ -91,17 +92,14 @@ const withConflicts = (issues, conflicts) => {
 /** The rules let any member store an acceptance, so it is here that only the owner's or a lead's counts. */
 const createAcceptanceFinder = ({acceptedFindings, members}) => {
   const leads = new Set(members.filter(({role}) => role === 'lead').map(({userId}) => userId));
-  const bySubject = new Map();
-  for (const record of [...acceptedFindings].sort(byAge)) {
-    bySubject.set(record.subjectId, [record, ...(bySubject.get(record.subjectId) ?? [])]);
-  }
+  const bySubject = groupBy([...acceptedFindings].sort(byAge), ({subjectId}) => subjectId);
   const isEntitled = ({createdBy}, {point, setup}) =>
     createdBy === (point ?? setup).createdBy || leads.has(createdBy);
   const covers = (record, issue) =>
     isAcceptable(issue) &&
     isEntitled(record, issue) &&
     issue.reasons.every((reason) => record.reasons.includes(keyOf(reason)));
-  return (issue) => bySubject.get(issue.id)?.find((record) => covers(record, issue)) ?? null;
+  return (issue) => bySubject.get(issue.id)?.findLast((record) => covers(record, issue)) ?? null;
 };
 
 /**

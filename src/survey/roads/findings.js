@@ -39,7 +39,7 @@ const overlapFindings = (road, vips) =>
 
 const coverFindings = ({profile, start, end}, vips) => {
   if (vips.length < 2 || (profile.covers(Number(start)) && profile.covers(Number(end)))) return [];
-  return [{kind: 'shortProfile', station: vips[0].station, to: vips[vips.length - 1].station}];
+  return [{kind: 'shortProfile', station: vips[0].station, to: vips.at(-1).station}];
 };
 
 /** What a surveyor should know before staking an alignment: `{kind, station, …}` along the road. */

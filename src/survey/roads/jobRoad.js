@@ -1,6 +1,6 @@
 import {designToJob, jobToDesign} from '../frame/index.js';
-import {azimuthBetween, pointAlong} from '../plane.js';
-import {aheadAndRight, roadOf} from './road.js';
+import {aheadAndRight, azimuthBetween, pointAlong} from '../plane.js';
+import {roadOf} from './road.js';
 
 const SIGHT_M = 100;
 

@@ -1,4 +1,5 @@
 import Flatbush from 'flatbush';
+import {roughPlace} from '../plane.js';
 import {ROUNDING_M} from './search.js';
 import {azimuthAt, curvatureAt, roughPoint, shapeOf, turnBound} from './shape.js';
 
@@ -11,7 +12,7 @@ const INDEX_NODE_SIZE = 4;
 
 const piecesOf = (element, index) => {
   const shape = shapeOf(element);
-  const start = {n: Number(element.start.n), e: Number(element.start.e)};
+  const start = roughPlace(element.start);
   const count = Math.max(1, Math.ceil(turnBound(shape) / PIECE_RAD));
   const lengthM = shape.lengthM / count;
   const bowM = (lengthM * turnBound(shape)) / count / 4;

@@ -1,3 +1,5 @@
+import {clamp, evenly} from '../numbers.js';
+import {roughPlace} from '../plane.js';
 import {roadOf} from './road.js';
 import {roughPoint, shapeOf, turnBound} from './shape.js';
 
@@ -16,14 +18,14 @@ const stepsFor = (element, shape, nearStation) => {
     distanceM < FINE_WITHIN_M
       ? Math.sqrt((shape.lengthM * turnBound(shape)) / (8 * FINE_SAG_M))
       : turnBound(shape) / COARSE_STEP_RAD;
-  return Math.min(MOST_STEPS, Math.max(1, Math.ceil(steps)));
+  return clamp(Math.ceil(steps), 1, MOST_STEPS);
 };
 
 /** The centreline as points; round `nearStation`, if given, within 5 mm of its curves. */
 export const outlineOf = ({elements}, nearStation) =>
   elements.flatMap((element, index) => {
     const shape = shapeOf(element);
-    const start = {n: Number(element.start.n), e: Number(element.start.e)};
+    const start = roughPlace(element.start);
     const steps = stepsFor(element, shape, nearStation);
     const length = index === elements.length - 1 ? steps + 1 : steps;
     return Array.from({length}, (_, i) => roughPoint(shape, start, (shape.lengthM * i) / steps));
@@ -34,14 +36,8 @@ export const profileOutline = (alignment) => {
   const road = roadOf(alignment);
   const [startM, endM] = [Number(road.start), Number(road.end)];
   const bends = alignment.profile.length > PROFILE_SAMPLES ? [] : alignment.profile;
-  return Array.from(
-    {length: PROFILE_SAMPLES},
-    (_, i) => startM + ((endM - startM) * i) / PROFILE_SAMPLES,
-  )
-    .concat(
-      endM,
-      bends.map(({station}) => Number(station)),
-    )
+  const samples = evenly(startM, endM, PROFILE_SAMPLES).slice(0, -1);
+  return [...samples, endM, ...bends.map(({station}) => Number(station))]
     .filter((x) => x >= startM && x <= endM)
     .sort((a, b) => a - b)
     .map((x) => ({x, y: road.elevationAt(x)?.toNumber()}))

@@ -1,4 +1,5 @@
 import {storedMetres} from '../decimal.js';
+import {entryOf} from '../lists.js';
 import {isKink} from './findings.js';
 import {byStation, indexAtStation, SAME_STATION_M} from './search.js';
 
@@ -36,10 +37,7 @@ const listKeyPoints = ({elements, start, end, stationing}) => {
 const keyPoints = new WeakMap();
 
 /** The ends, the tangent points, the corners and the equations of a road: `{station, kind}`. */
-export const keyPointsOf = (road) => {
-  if (!keyPoints.has(road)) keyPoints.set(road, listKeyPoints(road));
-  return keyPoints.get(road);
-};
+export const keyPointsOf = (road) => entryOf(keyPoints, road, listKeyPoints);
 
 export const keyPointAt = (road, station) => {
   const all = keyPointsOf(road);

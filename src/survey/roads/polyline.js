@@ -1,5 +1,5 @@
 import {dec, storedMetres} from '../decimal.js';
-import {deltas} from '../plane.js';
+import {deltas, roughDistance} from '../plane.js';
 import {MAX_DESIGN_NAME} from '../records/stakeout.js';
 import {aimedAt, chainElements, checkRowCount, endStationOf, newAlignment} from './elements.js';
 
@@ -21,8 +21,8 @@ const segmentBetween = (start, end) => {
 const withoutRepeats = (path) => {
   const kept = [];
   for (let i = path.length - 1; i >= 0; i -= 1) {
-    const next = kept[kept.length - 1];
-    const repeated = next && Math.hypot(next.n - path[i].n, next.e - path[i].e) < SAME_VERTEX_M;
+    const next = kept.at(-1);
+    const repeated = next && roughDistance(path[i], next) < SAME_VERTEX_M;
     if (!repeated) kept.push(path[i]);
   }
   return kept.reverse();

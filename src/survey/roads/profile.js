@@ -1,4 +1,5 @@
 import {dec, difference, storedMetres} from '../decimal.js';
+import {clamp} from '../numbers.js';
 import {indexAtStation, ROUNDING_M} from './search.js';
 
 // A profile is a list of vertical intersection points in station order. One with a null `elev`
@@ -68,13 +69,13 @@ export const createProfile = (vips) => {
   const covers = (stationM) =>
     vips.length > 1 &&
     vips[0].station - stationM <= ROUNDING_M &&
-    stationM - vips[vips.length - 1].station <= ROUNDING_M;
+    stationM - vips.at(-1).station <= ROUNDING_M;
 
   /** The centreline's elevation, or null where the profile does not reach. */
   const elevationAt = (station) => {
     const stationM = Number(station);
     if (!covers(stationM)) return null;
-    const i = Math.min(Math.max(indexAtStation(vips, stationM), 0), vips.length - 2);
+    const i = clamp(indexAtStation(vips, stationM), 0, vips.length - 2);
     const [behind, ahead] = [bendAt(i), bendAt(i + 1)];
     if (ahead.riseAt && vips[i + 1].station - stationM < ahead.beforeM) {
       return ahead.riseAt(difference(station, vips[i + 1].station)).plus(vips[i + 1].elev);

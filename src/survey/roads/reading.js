@@ -1,4 +1,5 @@
 import {dec, storedMetres} from '../decimal.js';
+import {swapAxes} from '../plane.js';
 import {chainElements} from './elements.js';
 
 const LENGTHS = new Set([
@@ -17,7 +18,6 @@ const scaled = (row, factor) =>
     }),
   );
 
-const swapAxes = (point) => ({...point, n: point.e, e: point.n});
 const opposite = (radius) => (radius == null ? null : dec(radius).neg());
 
 const mirrored = (element) => ({

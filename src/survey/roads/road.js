@@ -1,5 +1,7 @@
 import {dec, Decimal, difference} from '../decimal.js';
-import {pointAlong, wrapTurn} from '../plane.js';
+import {entryOf} from '../lists.js';
+import {clamp} from '../numbers.js';
+import {aheadAndRight, pointAlong, roughPlace, wrapTurn} from '../plane.js';
 import {crossFallRise} from './crossFall.js';
 import {endStationOf, pointOnElement} from './elements.js';
 import {createNearestFinder} from './nearest.js';
@@ -12,20 +14,13 @@ import {createStationing} from './stationing.js';
 const NEAR_WINDOW_M = 30;
 const NEAR_OFFSET_M = 60;
 
-/** How far `position` lies `ahead` of and to the `right` of `from`, which faces `azimuthRad`. */
-export const aheadAndRight = (from, position) => {
-  const [dN, dE] = [difference(position.n, from.n), difference(position.e, from.e)];
-  const [cos, sin] = [dec(Math.cos(from.azimuthRad)), dec(Math.sin(from.azimuthRad))];
-  return {ahead: dN.times(cos).plus(dE.times(sin)), right: dE.times(cos).minus(dN.times(sin))};
-};
-
 /** The angle between the end of one element and the start of the next; right is positive. */
 export const kinkBetween = (before, after) =>
   wrapTurn(after.azimuthRad - azimuthAt(shapeOf(before), Number(before.length)));
 
 const buildRoad = ({elements, profile: vips = [], crossFalls = [], equations = []}) => {
   const start = elements[0].startStation;
-  const end = endStationOf(elements[elements.length - 1]).toString();
+  const end = endStationOf(elements.at(-1)).toString();
   const starts = elements.map(({startStation}) => ({station: Number(startStation)}));
   const profile = createProfile(vips);
   let findNearest;
@@ -43,9 +38,9 @@ const buildRoad = ({elements, profile: vips = [], crossFalls = [], equations = [
 
   const nearestFoot = (position, near) => {
     findNearest ??= createNearestFinder(elements);
-    const rough = {n: Number(position.n), e: Number(position.e)};
+    const rough = roughPlace(position);
     if (near == null) return findNearest(rough);
-    const nearM = Math.min(Math.max(Number(near), Number(start)), Number(end));
+    const nearM = clamp(Number(near), Number(start), Number(end));
     const foot = findNearest(rough, {from: nearM - NEAR_WINDOW_M, to: nearM + NEAR_WINDOW_M});
     return foot.square && foot.cost < NEAR_OFFSET_M ? foot : findNearest(rough);
   };
@@ -88,7 +83,4 @@ const roads = new WeakMap();
  *   `start` or `end` and the figures follow that end's tangent. Outside a `corner` the offset is the
  *   distance to it. `near` is a station that picks the branch where a road loops or doubles back.
  */
-export const roadOf = (alignment) => {
-  if (!roads.has(alignment)) roads.set(alignment, buildRoad(alignment));
-  return roads.get(alignment);
-};
+export const roadOf = (alignment) => entryOf(roads, alignment, buildRoad);

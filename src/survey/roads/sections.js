@@ -1,4 +1,5 @@
 import {difference, storedMetres} from '../decimal.js';
+import {groupBy} from '../lists.js';
 import {roadInJob} from './jobRoad.js';
 import {listPegs} from './pegs.js';
 import {roadOf} from './road.js';
@@ -54,16 +55,11 @@ export const withCurrentStation = (frame, alignment, point) => {
 };
 
 /** The points of each section of an alignment, by `stationKey`. */
-export const sectionsByStation = (points, alignmentId) => {
-  const sections = new Map();
-  for (const point of points) {
-    if (point.section?.alignmentId !== alignmentId || point.n == null) continue;
-    const key = stationKey(point.section.station);
-    if (!sections.has(key)) sections.set(key, []);
-    sections.get(key).push(point);
-  }
-  return sections;
-};
+export const sectionsByStation = (points, alignmentId) =>
+  groupBy(
+    points.filter(({section, n}) => section?.alignmentId === alignmentId && n != null),
+    ({section}) => stationKey(section.station),
+  );
 
 /** One section's derived points as `{point, offset, elev, ahead, designElev, dH}`, left to right. */
 export const sectionRows = (frame, alignment, points) =>
@@ -121,6 +117,6 @@ export const skippedSections = (alignment, points) => {
   if (!intervalM) return [];
   const progress = sectionProgress(roadOf(alignment), {intervalM}, sections);
   const begun = progress.filter(({count}) => count > 0);
-  const [from, to] = [begun[0].station, begun[begun.length - 1].station];
+  const [from, to] = [begun[0].station, begun.at(-1).station];
   return progress.filter(({station, done}) => !done && station >= from && station <= to);
 };

@@ -66,7 +66,7 @@ export const readStation = (road, typed, style, {pastEnds} = {}) => {
   if (places.length === 0) {
     throw new Problem('road.noSuchStation', {from: label(road.start), to: label(road.end)});
   }
-  const [first, last] = [places[0].station, places[places.length - 1].station];
+  const [first, last] = [places[0].station, places.at(-1).station];
   if (last.minus(first).gt(0.001)) {
     throw new Problem('road.stationTwice', {first: label(first), second: label(last)});
   }

@@ -1,7 +1,5 @@
-import {azimuthBetween} from '../plane.js';
-import {aheadAndRight} from '../roads/road.js';
+import {aheadAndRight, azimuthBetween, roughDistance} from '../plane.js';
 import {stakeDeltas} from './stakes.js';
-import {roughDistance} from './targets.js';
 
 /** The bullseye opens at `CLOSE_M` and stays until `LEAVE_M`, so that it never flickers. */
 export const CLOSE_M = 1;

@@ -1,11 +1,10 @@
 import {storedMetres} from '../decimal.js';
 import {keyedCrsId} from '../frame/index.js';
-import {azimuthBetween, pointAlong} from '../plane.js';
+import {azimuthBetween, pointAlong, roughDistance} from '../plane.js';
 import {roadInJob} from '../roads/jobRoad.js';
 import {alignmentAlong} from '../roads/polyline.js';
 import {roadOf} from '../roads/road.js';
 import {ROUNDING_M} from '../roads/search.js';
-import {roughDistance} from './targets.js';
 
 export const areApart = (from, to) => roughDistance(from, to) > ROUNDING_M;
 

@@ -1,5 +1,5 @@
-import {storedMetres} from '../decimal.js';
-import {designToJob, keyedCrsId} from '../frame/index.js';
+import {designToJob, storedDesign} from '../frame/index.js';
+import {roughDistance, roughPlace} from '../plane.js';
 import {roadInJob} from '../roads/jobRoad.js';
 import {stationKey} from '../roads/sections.js';
 
@@ -19,12 +19,8 @@ export const isWithdrawn = (targetId, {getPoint, referenceSets}) =>
 
 /** The fields that a stake list entry and a stake record keep of their target. */
 export const storedTarget = (frame, target) => {
-  const {crsId, n, e} = target.design ?? {...target, crsId: keyedCrsId(frame)};
-  return {
-    targetId: target.id ?? placeId({n, e}),
-    targetName: target.name,
-    design: {crsId, n: storedMetres(n), e: storedMetres(e), elev: storedMetres(target.elev)},
-  };
+  const design = storedDesign(frame, target);
+  return {targetId: target.id ?? placeId(design), targetName: target.name, design};
 };
 
 /** The reverse of `storedTarget`, in today's frame. `getPoint(id)` gives a derived job point. */
@@ -57,10 +53,8 @@ export const designTargets = (frame, points, references) => {
     .filter(({id}) => !control.has(id));
 };
 
-export const roughDistance = (from, to) => Math.hypot(to.n - from.n, to.e - from.e);
-
 export const nearestTarget = (targets, position) => {
-  const from = {n: Number(position.n), e: Number(position.e)};
+  const from = roughPlace(position);
   let nearest = null;
   let shortestM = Infinity;
   for (const target of targets) {

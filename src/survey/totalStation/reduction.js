@@ -1,15 +1,18 @@
+import {EARTH_RADIUS_M} from '../crs/earth.js';
 import {dec, storedMetres} from '../decimal.js';
+import {changeOrZero} from '../numbers.js';
 import {toRadians, wrapAzimuth, wrapTurn} from '../plane.js';
 
 // A reading is `{hzDeg, zenithDeg, slopeM, targetHeightM, prismConstantM, appliedConstantM}`, with
 // `otherFace: {hzDeg, zenithDeg, slopeM}` where both faces were read. `slopeM` is what the
 // instrument showed, so it already holds `appliedConstantM`. It is null for angles alone.
 
-const EARTH_RADIUS_M = 6_371_000;
 const REFRACTION = 0.13;
 
 export const constantFromMillimetres = (millimetres) =>
   millimetres == null ? null : storedMetres(dec(millimetres).div(1000));
+
+export const faceOf = ({hzDeg, zenithDeg, slopeM}) => ({hzDeg, zenithDeg, slopeM});
 
 export const isFaceRight = ({zenithDeg}) => Number(zenithDeg) > 180;
 
@@ -22,16 +25,14 @@ const inFaceLeft = (face) => {
     : {hzRad, zenithRad, slopeM};
 };
 
-const gap = (from, to) => (from == null || to == null ? 0 : to - from);
-
 /** How far the other face is from the first, once both are turned to face left. */
 export const faceDifferences = (reading) => {
   const first = inFaceLeft(reading);
   const other = inFaceLeft(reading.otherFace);
   return {
     hzRad: wrapTurn(other.hzRad - first.hzRad),
-    zenithRad: gap(first.zenithRad, other.zenithRad),
-    slopeM: gap(first.slopeM, other.slopeM),
+    zenithRad: changeOrZero(first.zenithRad, other.zenithRad),
+    slopeM: changeOrZero(first.slopeM, other.slopeM),
   };
 };
 
@@ -44,7 +45,9 @@ export const meanReading = (reading) => {
     if (mean.zenithRad != null) mean.zenithRad += differences.zenithRad / 2;
     if (mean.slopeM != null) mean.slopeM += differences.slopeM / 2;
   }
-  if (mean.slopeM != null) mean.slopeM += gap(reading.appliedConstantM, reading.prismConstantM);
+  if (mean.slopeM != null) {
+    mean.slopeM += changeOrZero(reading.appliedConstantM, reading.prismConstantM);
+  }
   return mean;
 };
 

@@ -1,5 +1,7 @@
-import {toRadians, wrapTurn} from '../plane.js';
+import {averageOf, totalOf} from '../numbers.js';
+import {roughDistance, toRadians, wrapTurn} from '../plane.js';
 import {Problem} from '../problem.js';
+import {cross, dot} from '../vectors.js';
 
 // A ray is `{n, e, hzRad, lengthM}`: a known point in metres from a nearby origin, the circle
 // reading to it, and its grid distance or null.
@@ -11,19 +13,10 @@ const MAX_ORIENTATION_SIGMA_RAD = 0.002;
 const MAX_STEPS = 50;
 const SETTLED_M = 1e-8;
 
-const total = (items, valueOf) => items.reduce((sum, item) => sum + valueOf(item), 0);
-const average = (items, valueOf) => total(items, valueOf) / items.length;
-const dot = (a, b) => a[0] * b[0] + a[1] * b[1] + a[2] * b[2];
-const cross = (a, b) => [
-  a[1] * b[2] - a[2] * b[1],
-  a[2] * b[0] - a[0] * b[2],
-  a[0] * b[1] - a[1] * b[0],
-];
-
 /** Least squares for three unknowns, from rows `[a, b, c, value]` of unit weight. */
 const solveRows = (rows) => {
   const [a, b, c, right] = [0, 1, 2, 3].map((i) =>
-    [0, 1, 2].map((j) => total(rows, (row) => row[i] * row[j])),
+    [0, 1, 2].map((j) => totalOf(rows, (row) => row[i] * row[j])),
   );
   const determinant = dot(a, cross(b, c));
   const adjugate = [cross(b, c), cross(c, a), cross(a, b)];
@@ -36,17 +29,17 @@ const solveRows = (rows) => {
 
 /** Turns and shifts the measured figure onto the known points. */
 const guessFromDistances = (rays) => {
-  const centreN = average(rays, (ray) => ray.n);
-  const centreE = average(rays, (ray) => ray.e);
+  const centreN = averageOf(rays, (ray) => ray.n);
+  const centreE = averageOf(rays, (ray) => ray.e);
   const north = (ray, turn = 0) => ray.lengthM * Math.cos(ray.hzRad + turn);
   const east = (ray, turn = 0) => ray.lengthM * Math.sin(ray.hzRad + turn);
   const orientationRad = Math.atan2(
-    total(rays, (ray) => north(ray) * (ray.e - centreE) - east(ray) * (ray.n - centreN)),
-    total(rays, (ray) => north(ray) * (ray.n - centreN) + east(ray) * (ray.e - centreE)),
+    totalOf(rays, (ray) => north(ray) * (ray.e - centreE) - east(ray) * (ray.n - centreN)),
+    totalOf(rays, (ray) => north(ray) * (ray.n - centreN) + east(ray) * (ray.e - centreE)),
   );
   return {
-    n: average(rays, (ray) => ray.n - north(ray, orientationRad)),
-    e: average(rays, (ray) => ray.e - east(ray, orientationRad)),
+    n: averageOf(rays, (ray) => ray.n - north(ray, orientationRad)),
+    e: averageOf(rays, (ray) => ray.e - east(ray, orientationRad)),
     orientationRad,
   };
 };
@@ -68,11 +61,10 @@ const guessFromAngles = (rays) => {
   return {n, e, orientationRad: Math.atan2(rays[0].e - e, rays[0].n - n) - rays[0].hzRad};
 };
 
-const distanceTo = (ray, station) => Math.hypot(ray.n - station.n, ray.e - station.e);
 const sidewaysSigmaM = (distanceM) => Math.hypot(POINT_SIGMA_M, distanceM * DIRECTION_SIGMA_RAD);
 
 const weightedRows = (ray, station) => {
-  const distanceM = distanceTo(ray, station);
+  const distanceM = roughDistance(ray, station);
   const [cos, sin] = [(ray.n - station.n) / distanceM, (ray.e - station.e) / distanceM];
   const missRad = wrapTurn(ray.hzRad + station.orientationRad - Math.atan2(sin, cos));
   const sigmaM = sidewaysSigmaM(distanceM);
@@ -92,7 +84,7 @@ const firstGuess = (rays) => {
 
 const judged = (rays, station, variances) => {
   const sigmaM = Math.sqrt(variances[0] + variances[1]);
-  const dilution = sigmaM / average(rays, (ray) => sidewaysSigmaM(distanceTo(ray, station)));
+  const dilution = sigmaM / averageOf(rays, (ray) => sidewaysSigmaM(roughDistance(ray, station)));
   const isStrong = dilution <= MAX_DILUTION && Math.sqrt(variances[2]) <= MAX_ORIENTATION_SIGMA_RAD;
   if (!isStrong) throw new Problem('setupProblem.weakGeometry');
   return {...station, sigmaM};

@@ -60,7 +60,7 @@ export const createSetupSolver = ({getSetup, getPoint, locate, ...surroundings})
     if (solutions.has(setupId)) return solutions.get(setupId);
     const waiting = [setupId];
     while (waiting.length > 0) {
-      const id = waiting[waiting.length - 1];
+      const id = waiting.at(-1);
       solutions.set(id, CIRCULAR);
       const earlier = setupsUnder(id);
       const next = earlier.find((other) => !solutions.has(other));

@@ -6,7 +6,7 @@ import {meanReading, overCurvedEarth} from './reduction.js';
 import {resect} from './resection.js';
 import {aimAt, asMark, riseTo} from './station.js';
 
-const MIN_BACKSIGHT_M = 0.5;
+export const MIN_BACKSIGHT_M = 0.5;
 const AZIMUTH_BASE_M = 100;
 
 const placeOf = (place, locate) => {

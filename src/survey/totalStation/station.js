@@ -1,12 +1,10 @@
-import {dec, difference} from '../decimal.js';
+import {dec, difference, raised} from '../decimal.js';
 import {toDegrees, wrapAzimuth, wrapTurn} from '../plane.js';
 import {chordOf} from './localGrid.js';
 import {meanReading} from './reduction.js';
 
 // A station is a solved setup: its mark `{n, e, elev, h}` as decimals, `instrumentHeightM`,
 // `orientationRad` (the azimuth of the circle's zero), its local `grid` and its `earth`.
-
-const raised = (height, byM) => (height == null ? null : height.plus(byM));
 
 /** From the station's mark up to the foot of the pole. */
 const markRise = (station, reading, riseM) =>

@@ -1,3 +1,4 @@
+import {totalOf} from '../../../../src/survey/numbers.js';
 import {asCell, isFigure, textOf} from '../tables/cells.js';
 import {wrapText} from '../wrapText.js';
 import {MARGIN} from './flow.js';
@@ -10,7 +11,7 @@ const PADDING = 3;
 
 /** The x of each edge of columns that take these shares of the page's width. */
 export const edgesOf = (flow, shares) => {
-  const unit = flow.width() / shares.reduce((total, share) => total + share);
+  const unit = flow.width() / totalOf(shares);
   return shares.reduce((edges, share) => [...edges, edges.at(-1) + share * unit], [MARGIN.side]);
 };
 
@@ -58,7 +59,7 @@ export const strokeRules = ({doc}, {rule}, trace) => {
 
 /** Adds ruled rows that share their edges, and that fit the page. */
 export const addRows = (flow, rows, edges, look) => {
-  const total = rows.reduce((sum, {height}) => sum + height, 0);
+  const total = totalOf(rows, ({height}) => height);
   flow.add(total, (top) => {
     const levels = [top];
     for (const {cells, height} of rows) {

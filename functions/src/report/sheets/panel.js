@@ -1,7 +1,7 @@
 import {roundLength} from '../../../../src/survey/plan/camera.js';
 import {widthOf} from '../../../../src/survey/plan/labels.js';
 import {wrapText} from '../wrapText.js';
-import {cornersOf, fieldOf, INKS, panelOf} from './paper.js';
+import {across, cornersOf, fieldOf, INKS, panelOf} from './paper.js';
 
 const INSET_MM = 3;
 const LEGEND_ROW_MM = 5;
@@ -11,11 +11,7 @@ const LONGEST_BAR_MM = 50;
 const fitted = (text, size, widthMm, mostLines) =>
   wrapText(text, (tried) => widthOf(tried) * size <= widthMm, mostLines);
 
-const rule = (pen, {x, width}, y) =>
-  pen.path(INKS.sheet, [
-    {x, y},
-    {x: x + width, y},
-  ]);
+const rule = (pen, {x, width}, y) => pen.path(INKS.sheet, across(x, y, width));
 
 /** Draws `[label, value, size]` rows up from the foot of the panel, and returns their top. */
 const drawTitleBlock = (pen, panel, rows) => {
@@ -75,12 +71,7 @@ const drawLegend = (pen, t, {x: left, width, top, foot}, entries) => {
   shown.forEach(({label, ink, symbol, isLine}, i) => {
     const y = rowAt(i);
     const sample = {...ink, layer: `LEGEND-${ink.layer}`};
-    if (isLine) {
-      pen.path(sample, [
-        {x, y},
-        {x: x + SAMPLE_MM, y},
-      ]);
-    }
+    if (isLine) pen.path(sample, across(x, y, SAMPLE_MM));
     if (symbol) pen.symbol(sample, {x: x + SAMPLE_MM / 2, y}, symbol);
     const [line] = fitted(label, 2.5, width - SAMPLE_MM - 3 * INSET_MM, 1);
     pen.text(INKS.sheet, {x: x + SAMPLE_MM + INSET_MM, y}, line, {size: 2.5});

@@ -43,6 +43,16 @@ export const panelOf = (paper) => ({
   width: PANEL_MM,
 });
 
+export const across = (x, y, length) => [
+  {x, y},
+  {x: x + length, y},
+];
+
+export const upward = (x, y, length) => [
+  {x, y},
+  {x, y: y + length},
+];
+
 export const cornersOf = ({x, y, width, height}) => [
   {x, y},
   {x: x + width, y},

@@ -1,36 +1,34 @@
 import {tracedVertices} from '../../../../src/survey/codes/lineShape.js';
+import {grouped} from '../../../../src/survey/lists.js';
+import {evenly} from '../../../../src/survey/numbers.js';
 import {isPlaced} from '../../../../src/survey/plan/bounds.js';
 import {roadInJob} from '../../../../src/survey/roads/jobRoad.js';
 import {formatMetres} from '../../../../src/utils/format.js';
-import {grouped} from '../grouped.js';
 import {oneLine} from '../wrapText.js';
 import {fieldOf, INKS, PAPERS} from './paper.js';
 import {LABEL_LINE_MM, LABEL_SIZE_MM, placeLabels} from './planLabels.js';
 import {createStyles} from './planStyles.js';
 import {drawGrid, gridPaths, siteOf, viewOn} from './planView.js';
-import {evenly} from './plot.js';
 
 const LABEL_AREA_MM2 = 60;
 const HIDDEN_SHARE = 0.02;
 const ARC_TOLERANCE_MM = 0.03;
 const CENTRELINE_STEP_M = 2;
+const MOST_CENTRELINE_STEPS = 2000;
 
-/** Each road's centreline, from its first cross-section to its last. */
+/** A road's centreline, from the first of its cross-sections to the last. */
+const centrelineThrough = (frame, sections) => {
+  const [from, to] = [sections[0], sections.at(-1)].map(({station}) => Number(station));
+  const steps = Math.min(MOST_CENTRELINE_STEPS, Math.ceil((to - from) / CENTRELINE_STEP_M));
+  if (steps === 0) return [];
+  const {place} = roadInJob(frame, sections[0].alignment);
+  return evenly(from, to, steps).flatMap((station) => place(station) ?? []);
+};
+
 const centrelinesOf = ({frame, sections}) =>
-  grouped(
-    sections.filter(({alignment}) => alignment),
-    ({alignment}) => alignment,
-  )
-    .map((ofRoad) => {
-      const [from, to] = [ofRoad[0], ofRoad.at(-1)].map(({station}) => Number(station));
-      const {place} = roadInJob(frame, ofRoad[0].alignment);
-      const steps = Math.min(2000, Math.ceil((to - from) / CENTRELINE_STEP_M));
-      return steps > 0
-        ? evenly(from, to, steps)
-            .map((station) => place(station))
-            .filter(Boolean)
-        : [];
-    })
+  grouped(sections, ({alignment}) => alignment)
+    .filter(([{alignment}]) => alignment)
+    .map((ofRoad) => centrelineThrough(frame, ofRoad))
     .filter((places) => places.length > 1);
 
 const traceOn = ({scale, toPaper}, line) =>

@@ -1,6 +1,8 @@
+import {medianOf} from '../../../../src/survey/numbers.js';
 import {boundsOf, centreOf} from '../../../../src/survey/plan/bounds.js';
 import {roundLength} from '../../../../src/survey/plan/camera.js';
-import {fieldOf, INKS, scaleToFit} from './paper.js';
+import {roughDistance} from '../../../../src/survey/plane.js';
+import {across, fieldOf, INKS, scaleToFit, upward} from './paper.js';
 
 const CLEARANCE_MM = 22;
 const DISTANT_M = 2000;
@@ -8,12 +10,10 @@ const DISTANT_RATIO = 10;
 const WIDEST_GRID_MM = 100;
 const TICK_MM = 2;
 
-const medianOf = (values) => Float64Array.from(values).sort()[values.length >> 1];
-
 /** Returns `isOnSite(place)`. One mistyped coordinate must not shrink the whole site to a speck. */
 export const siteOf = (places) => {
   const centre = {n: medianOf(places.map(({n}) => n)), e: medianOf(places.map(({e}) => e))};
-  const distanceOf = ({n, e}) => Math.hypot(n - centre.n, e - centre.e);
+  const distanceOf = (place) => roughDistance(centre, place);
   const distances = Float64Array.from(places, distanceOf).sort();
   const firstDistant = distances.find(
     (metres, i) =>
@@ -65,14 +65,6 @@ const ticksOf = ({field, scale, origin}) => ({
 export const gridPaths = (view) => {
   const {eastings, northings} = ticksOf(view);
   const {x: left, y: foot, width, height} = view.field;
-  const across = (x, y, length) => [
-    {x, y},
-    {x: x + length, y},
-  ];
-  const upward = (x, y, length) => [
-    {x, y},
-    {x, y: y + length},
-  ];
   return [
     ...eastings.flatMap(({mm: x}) => [
       upward(x, foot, TICK_MM),

@@ -1,11 +1,12 @@
 // A plot is `{title, ground, design, bands, columns}`. The two lines are `{x, y}` in metres. Under them
 // runs a band for each of the titles in `bands`, and a column `{x, y, values}` has a value for each.
+import {evenly, totalOf} from '../../../../src/survey/numbers.js';
 import {roundLength} from '../../../../src/survey/plan/camera.js';
 import {widthOf} from '../../../../src/survey/plan/labels.js';
 import {cutOrFill} from '../../../../src/survey/stakeout/stakes.js';
 import {formatSize} from '../../../../src/utils/describeStake.js';
 import {formatMetres} from '../../../../src/utils/format.js';
-import {cornersOf, INKS, scaleToFit} from './paper.js';
+import {across, cornersOf, INKS, scaleToFit} from './paper.js';
 
 const FIGURE_MM = 2.2;
 const COLUMN_MM = 2.8;
@@ -14,9 +15,6 @@ const HEAD_MM = 14;
 const MARGIN_MM = 5;
 const LEADER_MM = 4;
 const LEVEL_MM = 20;
-
-export const evenly = (from, to, steps) =>
-  Array.from({length: steps + 1}, (_, i) => from + ((to - from) * i) / steps);
 
 export const plotLegend = (t) => [
   {label: t('paper.ground'), ink: INKS.ground, symbol: 'dot', isLine: true},
@@ -54,15 +52,13 @@ const measure = ({ground, design, bands, columns}) => ({
     .map((row) => ({...row, height: row.ems * FIGURE_MM + 1})),
 });
 
-const totalHeight = (rows) => rows.reduce((total, {height}) => total + height, 0);
-
 /** The scales and common base at which every plot fits a box, with heights up to `stretch` times taller. */
 export const scalesToFit = (plots, {width, height}, stretch) => {
   const measured = plots.map(measure);
   const scale = Math.max(
     ...measured.map(({along}) => scaleToFit(along.span, width - TITLES_MM - 4 * MARGIN_MM)),
   );
-  const bandsMm = Math.max(...measured.map(({rows}) => totalHeight(rows)));
+  const bandsMm = Math.max(...measured.map(({rows}) => totalOf(rows, (row) => row.height)));
   const roomMm = height - bandsMm - HEAD_MM - MARGIN_MM - LEADER_MM - LEVEL_MM;
   const vertical = measured.map(({up}) => scaleToFit(up.span, roomMm));
   const verticalScale = Math.max(scaleToFit(scale / stretch, 1000), ...vertical);
@@ -73,10 +69,11 @@ export const scalesToFit = (plots, {width, height}, stretch) => {
 /** Gives each column a `slot` near its `x` where its figures touch no others, thinning them if it must. */
 const spreadOut = (columns, left, right) => {
   const every = Math.ceil(columns.length / Math.floor((right - left) / COLUMN_MM));
-  const kept = columns.filter((_, i) => i % every === 0).map((each) => ({...each}));
-  kept.reduce((least, each) => (each.slot = Math.max(each.x, least)) + COLUMN_MM, left);
-  kept.reduceRight((most, each) => (each.slot = Math.min(each.slot, most)) - COLUMN_MM, right);
-  return kept;
+  const kept = columns.filter((_, i) => i % every === 0);
+  const slots = [];
+  kept.forEach(({x}, i) => slots.push(Math.max(x, i > 0 ? slots[i - 1] + COLUMN_MM : left)));
+  const furthest = (i) => right - (kept.length - 1 - i) * COLUMN_MM;
+  return kept.map((column, i) => ({...column, slot: Math.min(slots[i], furthest(i))}));
 };
 
 const drawBands = (pen, {left, right, top}, rows, columns) =>
@@ -105,10 +102,7 @@ const drawLevels = (pen, {left, right}, levels) => {
     {x: right, y: base},
   ]);
   for (const {value, y} of levels) {
-    pen.path(INKS.sheet, [
-      {x: left - 1, y},
-      {x: left, y},
-    ]);
+    pen.path(INKS.sheet, across(left - 1, y, 1));
     pen.text(INKS.sheet, {x: left - 2, y}, value.toFixed(1), {size: FIGURE_MM, align: 'right'});
   }
 };

@@ -1,11 +1,12 @@
 import {dec, difference} from '../../../../src/survey/decimal.js';
+import {evenly} from '../../../../src/survey/numbers.js';
 import {roundLength} from '../../../../src/survey/plan/camera.js';
 import {listPegs} from '../../../../src/survey/roads/pegs.js';
 import {roadOf} from '../../../../src/survey/roads/road.js';
 import {stationKey} from '../../../../src/survey/roads/sections.js';
 import {joinParts} from '../../../../src/utils/format.js';
 import {fieldOf, PAPERS} from './paper.js';
-import {drawPlot, evenly, heightBands, heightValues, plotLegend, scalesToFit} from './plot.js';
+import {drawPlot, heightBands, heightValues, plotLegend, scalesToFit} from './plot.js';
 import {levelledRows} from './sections.js';
 
 const [PAPER] = PAPERS;

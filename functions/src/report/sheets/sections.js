@@ -1,8 +1,8 @@
+import {grouped} from '../../../../src/survey/lists.js';
 import {FEWEST_SECTION_POINTS} from '../../../../src/survey/roads/sections.js';
 import {roadOf} from '../../../../src/survey/roads/road.js';
 import {batches} from '../../../../src/survey/sync/batches.js';
 import {formatMetres, joinParts} from '../../../../src/utils/format.js';
-import {grouped} from '../grouped.js';
 import {fieldOf, PAPERS} from './paper.js';
 import {drawPlot, heightBands, heightValues, plotLegend, scalesToFit} from './plot.js';
 

@@ -1,9 +1,8 @@
-import {visitsOf} from '../../../../src/survey/checks/brackets.js';
 import {dec} from '../../../../src/survey/decimal.js';
 import {rodHeightOf} from '../../../../src/survey/frame/heights.js';
-import {isCheck, observationsOf} from '../../../../src/survey/observations.js';
+import {grouped} from '../../../../src/survey/lists.js';
+import {isCheck, observationsOf, visitsOf} from '../../../../src/survey/observations.js';
 import {formatMetres, joinParts} from '../../../../src/utils/format.js';
-import {grouped} from '../grouped.js';
 import {column, count, figure, metres, under} from './cells.js';
 
 export const isPublicSurvey = ({job}) => job.ruleProfile === 'krPublic';

@@ -1,11 +1,11 @@
 import {crsById} from '../../../../src/survey/crs/index.js';
+import {grouped} from '../../../../src/survey/lists.js';
 import {isOverLimit} from '../../../../src/survey/localization/diagnosis.js';
 import {toDegrees} from '../../../../src/survey/plane.js';
 import {rulesOf} from '../../../../src/survey/rules/profiles.js';
 import {crsLabel} from '../../../../src/utils/crsLabel.js';
 import {formatDms, joinParts} from '../../../../src/utils/format.js';
 import {geoidLabel} from '../../../../src/utils/geoidLabel.js';
-import {grouped} from '../grouped.js';
 import {column, factTable, figure, flagged, metres} from './cells.js';
 
 /** What a frame's coordinates are in. A site's own are never given a national system's name. */

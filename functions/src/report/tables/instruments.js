@@ -1,4 +1,5 @@
-import {visitsOf} from '../../../../src/survey/checks/brackets.js';
+import {grouped} from '../../../../src/survey/lists.js';
+import {visitsOf} from '../../../../src/survey/observations.js';
 import {toDegrees} from '../../../../src/survey/plane.js';
 import {
   checkDifferences,
@@ -6,7 +7,6 @@ import {
   isWithinTolerance,
 } from '../../../../src/survey/totalStation/checks.js';
 import {DASH, formatDms, joinParts} from '../../../../src/utils/format.js';
-import {grouped} from '../grouped.js';
 import {column, count, figure, metres, verdictColumn} from './cells.js';
 import {placeColumns} from './points.js';
 

@@ -1,7 +1,7 @@
-import {visitsOf} from '../../../../src/survey/checks/brackets.js';
+import {groupBy} from '../../../../src/survey/lists.js';
+import {visitsOf} from '../../../../src/survey/observations.js';
 import {isOpen} from '../../../../src/survey/quality/issues.js';
 import {geoidLabel} from '../../../../src/utils/geoidLabel.js';
-import {grouped} from '../grouped.js';
 import {column, count, factTable} from './cells.js';
 import {systemOf} from './frame.js';
 
@@ -51,9 +51,7 @@ const jobTable = ({t, surveys}) => ({
 
 /** The project's leads, and everyone who stored a point of these jobs. */
 const crewTable = ({t, members, nameOf}, points) => {
-  const stored = new Map(
-    grouped(points, ({createdBy}) => createdBy).map((own) => [own[0].createdBy, own.length]),
-  );
+  const stored = groupBy(points, ({createdBy}) => createdBy);
   const isLead = ({active, role}) => active && role === 'lead';
   return {
     key: 'crew',
@@ -64,7 +62,7 @@ const crewTable = ({t, members, nameOf}, points) => {
     columns: [
       column(t('common.name'), 54, ({userId}) => nameOf(userId)),
       column(t('members.role'), 21, ({role}) => t(`members.roles.${role}`)),
-      column(t('paper.points'), 9, ({userId}) => count(stored.get(userId) ?? 0)),
+      column(t('paper.points'), 9, ({userId}) => count(stored.get(userId)?.length ?? 0)),
     ],
   };
 };

@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 import {observationMessage} from '../../../../dev/simulators/rtcm.js';
-import {baselineM} from '../../../../src/instruments/gnss/distance.js';
 import {createReplyReader} from '../../../../src/instruments/ntrip/reply.js';
 import {buildRequest} from '../../../../src/instruments/ntrip/request.js';
 import {byDistance, readSourceTable} from '../../../../src/instruments/ntrip/sourceTable.js';
@@ -10,6 +9,7 @@ import {
   createFramer,
   frameType,
 } from '../../../../src/instruments/rtcm/frames.js';
+import {baselineM} from '../../../../src/survey/crs/earth.js';
 import {bytesOf, packetsOf, textOf} from '../../support/instruments.js';
 
 // The example of message 1005 in the RTCM standard.

@@ -1,8 +1,7 @@
 import {useMemo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import ChoiceRow from './ChoiceRow.jsx';
-import EmptyState from './EmptyState.jsx';
 import List from './List.jsx';
+import NoMatches from './NoMatches.jsx';
 import SearchBar from './SearchBar.jsx';
 import SheetModal from './SheetModal.jsx';
 import Toolbar from './Toolbar.jsx';
@@ -21,7 +20,6 @@ const matching = (options, query) => {
 
 /** Chooses one of `options: [{value, label, detail, icon}]`. A long list gets a search box. */
 const OptionsModal = ({title, options, value, onChange, onClose, footer}) => {
-  const {t} = useTranslation();
   const [query, setQuery] = useState('');
   const shown = useMemo(() => matching(options, query), [options, query]);
   const searchable = options.length > MOST_WITHOUT_SEARCH;
@@ -48,12 +46,7 @@ const OptionsModal = ({title, options, value, onChange, onClose, footer}) => {
           <Toolbar>
             <SearchBar value={query} onChangeText={setQuery} />
           </Toolbar>
-          <List
-            items={shown}
-            keyOf={keyOf}
-            renderRow={renderOption}
-            empty={<EmptyState icon="search" tone="muted" title={t('common.noMatches')} />}
-          />
+          <List items={shown} keyOf={keyOf} renderRow={renderOption} empty={<NoMatches />} />
         </>
       ) : (
         options.map(renderOption)

@@ -5,10 +5,3 @@ const STARTERS = new Set(STARTER_CODES.map(({code}) => code));
 /** A starter code that nobody has described is described in the reader's language. */
 export const describeCode = (t, {code, description}) =>
   description || (STARTERS.has(code) ? t(`starterCodes.${code}`) : '');
-
-export const matchingCodes = (t, codes, query) => {
-  const text = query.trim().toLowerCase();
-  return codes.filter((entry) =>
-    `${entry.code} ${describeCode(t, entry)} ${entry.layer}`.toLowerCase().includes(text),
-  );
-};

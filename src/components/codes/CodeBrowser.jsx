@@ -1,9 +1,9 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFavourites} from '../../hooks/codes/useCodes.js';
-import {describeCode, matchingCodes} from '../../utils/describeCode.js';
+import {useSearch} from '../../hooks/useSearch.js';
+import {describeCode} from '../../utils/describeCode.js';
 import {joinParts} from '../../utils/format.js';
-import {EmptyState, IconButton, List, ListRow, SearchBar, Toolbar} from '../index.js';
+import {IconButton, List, ListRow, NoMatches, SearchBar, Toolbar} from '../index.js';
 import CodeSwatch from './CodeSwatch.jsx';
 
 const keyOf = ({code}) => code;
@@ -12,7 +12,10 @@ const keyOf = ({code}) => code;
 const CodeBrowser = ({codes, loading, notice, onPress}) => {
   const {t} = useTranslation();
   const {favourites, toggle} = useFavourites();
-  const [query, setQuery] = useState('');
+  const {found, searchBar} = useSearch(
+    codes,
+    (entry) => `${entry.code} ${describeCode(t, entry)} ${entry.layer}`,
+  );
 
   const renderRow = (entry) => {
     const starred = favourites.includes(entry.code);
@@ -39,15 +42,15 @@ const CodeBrowser = ({codes, loading, notice, onPress}) => {
   return (
     <>
       <Toolbar>
-        <SearchBar value={query} onChangeText={setQuery} />
+        <SearchBar {...searchBar} />
         {notice}
       </Toolbar>
       <List
-        items={loading ? [] : matchingCodes(t, codes, query)}
+        items={loading ? [] : found}
         loading={loading}
         keyOf={keyOf}
         renderRow={renderRow}
-        empty={<EmptyState icon="pricetags" tone="muted" title={t('common.noMatches')} />}
+        empty={<NoMatches />}
       />
     </>
   );

@@ -1,29 +1,26 @@
-import {useDeferredValue, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSetPoints} from '../../hooks/exchange/useReferenceSet.js';
+import {useSearch} from '../../hooks/useSearch.js';
 import {describeError} from '../../utils/describeError.js';
-import {EmptyState, List, SearchBar, SheetModal, Toolbar} from '../index.js';
+import {EmptyState, List, NoMatches, SearchBar, SheetModal, Toolbar} from '../index.js';
 import FilePointRow from './FilePointRow.jsx';
 
+const NONE = [];
+const nameAndCode = ({name, code}) => `${name} ${code}`;
 const keyOf = (_point, index) => String(index);
 
 const ReferencePointsModal = ({set, onClose}) => {
   const {t} = useTranslation();
   const {result: points, error, busy} = useSetPoints(set);
-  const [query, setQuery] = useState('');
-  const sought = useDeferredValue(query.trim().toLowerCase());
-  const shown = useMemo(
-    () => (points ?? []).filter(({name, code}) => `${name} ${code}`.toLowerCase().includes(sought)),
-    [points, sought],
-  );
+  const {found, searchBar} = useSearch(points ?? NONE, nameAndCode);
 
   return (
     <SheetModal tall title={set.name} onClose={onClose}>
       <Toolbar>
-        <SearchBar value={query} onChangeText={setQuery} />
+        <SearchBar {...searchBar} />
       </Toolbar>
       <List
-        items={shown}
+        items={found}
         keyOf={keyOf}
         loading={busy}
         renderRow={(point) => <FilePointRow point={point} />}
@@ -36,7 +33,7 @@ const ReferencePointsModal = ({set, onClose}) => {
               message={describeError(t, error)}
             />
           ) : (
-            <EmptyState icon="search" tone="muted" title={t('common.noMatches')} />
+            <NoMatches />
           )
         }
       />

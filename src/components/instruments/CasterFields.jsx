@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {joinParts} from '../../utils/format.js';
 import {
@@ -6,8 +5,8 @@ import {
   Card,
   ChipGroup,
   Field,
-  IconButton,
   OptionsModal,
+  PasswordField,
   SwitchRow,
   TextField,
 } from '../index.js';
@@ -30,37 +29,22 @@ const optionOf = (t, {name, identifier, format, network, distanceM}) => ({
 const CasterFields = ({caster}) => {
   const {t} = useTranslation();
   const {form, mountpoints, fetching, fetchMountpoints, closeMountpoints} = caster;
-  const [revealed, setRevealed] = useState(false);
+
   return (
     <>
       <AddressFields />
       <TextField
         name="username"
         label={t('corrections.username')}
-        icon="person"
+        icon="person-outline"
         autoCapitalize="none"
         autoComplete="off"
       />
-      <TextField
-        name="password"
-        label={t('corrections.password')}
-        icon="lock-closed"
-        autoCapitalize="none"
-        autoComplete="off"
-        secureTextEntry={!revealed}
-        trailing={
-          <IconButton
-            icon={revealed ? 'eye-off' : 'eye'}
-            tone="muted"
-            label={t(revealed ? 'corrections.hide' : 'corrections.reveal')}
-            onPress={() => setRevealed(!revealed)}
-          />
-        }
-      />
+      <PasswordField submits={false} autoComplete="off" />
       <TextField
         name="mountpoint"
         label={t('corrections.mountpoint')}
-        icon="radio"
+        icon="radio-outline"
         autoCapitalize="none"
       />
       <Button

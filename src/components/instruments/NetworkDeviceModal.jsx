@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {networkDeviceSchema} from '../../hooks/instruments/schemas.js';
 import {useForm} from '../../hooks/useForm.js';
 import {usePreference} from '../../hooks/usePreference.js';
+import {networkDeviceSchema} from '../../utils/instrumentInputs.js';
 import {FormModal, Hint} from '../index.js';
 import AddressFields from './AddressFields.jsx';
 

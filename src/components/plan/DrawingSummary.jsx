@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {centreOf} from '../../survey/plan/bounds.js';
-import {counted, skippedTotal, skippedTypes} from '../../utils/drawingText.js';
+import {counted, skippedTotal, skippedTypes} from '../../utils/describeDrawing.js';
 import {formatFixed, formatMetres, joinParts} from '../../utils/format.js';
 import {Banner, Card, DetailRow, Text} from '../index.js';
 import Plot from './Plot.jsx';

@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {useSize} from '../../hooks/plan/useSize.js';
+import {useSize} from '../../hooks/useSize.js';
 import SizedPlan from './SizedPlan.jsx';
 
 /**

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {makeStyles, useTheme} from '../../context/ThemeContext.jsx';
 import {RADIUS, SPACE} from '../../css/theme.js';
-import {useSize} from '../../hooks/plan/useSize.js';
+import {useSize} from '../../hooks/useSize.js';
 import {unionOf} from '../../survey/plan/bounds.js';
 import {fitted, HOME, panned} from '../../survey/plan/camera.js';
 import {overlayBounds, sketchGrid, sketchOverlays} from '../../survey/plan/overlays.js';

@@ -2,7 +2,7 @@ import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Circle, G, Line, Polyline} from 'react-native-svg';
 import {useTheme} from '../../context/ThemeContext.jsx';
-import {useSize} from '../../hooks/plan/useSize.js';
+import {useSize} from '../../hooks/useSize.js';
 import {chartScale} from '../../utils/chartScale.js';
 import {Text} from '../index.js';
 

@@ -4,7 +4,7 @@ import {useForm} from '../../hooks/useForm.js';
 import {SIDES} from '../../survey/offsetShot.js';
 import {optionsOf} from '../../utils/options.js';
 import {typedAngle, typedNumber} from '../../utils/validation.js';
-import {ChipGroup, Field, FormModal, NumberField, Row, Text, TextField} from '../index.js';
+import {AngleField, ChipGroup, Field, FormModal, NumberField, Row, Text} from '../index.js';
 
 const SCHEMA = object({
   side: string(),
@@ -43,9 +43,7 @@ const OffsetModal = ({previous, onSet, onClose}) => {
         hint={!byAzimuth && t('offsetShot.travel', {name: previous.name})}
         options={optionsOf(t, 'offsetShot.sides', sides)}
       />
-      {byAzimuth ? (
-        <TextField name="azimuthDeg" label={t('offsetShot.azimuth')} placeholder="123 45 30" />
-      ) : null}
+      {byAzimuth ? <AngleField name="azimuthDeg" label={t('offsetShot.azimuth')} /> : null}
       <Row equal>
         <NumberField name="distanceM" label={t('coordinate.distance')} unit="m" />
         <NumberField name="dH" label={t('offsetShot.up')} unit="m" placeholder="0" />

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {useRenamePoint} from '../../hooks/sync/useRenamePoint.js';
+import {useRenamePoint} from '../../hooks/points/useRenamePoint.js';
 import {useAccess} from '../../hooks/useAccess.js';
 import {useMemberName} from '../../hooks/useMembers.js';
 import {formatDateTime} from '../../utils/dates.js';

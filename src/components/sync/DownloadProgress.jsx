@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {useSyncState} from '../../hooks/sync/useSyncState.js';
 import {useProject} from '../../hooks/useProjects.js';
 import {formatCount, joinParts} from '../../utils/format.js';
-import {ProgressBar, Stack, Text} from '../index.js';
+import {Hint, ProgressBar, Stack} from '../index.js';
 
 /** How far the download of a project, or of one of its files, has come. Nothing if none runs. */
 const DownloadProgress = ({style}) => {
@@ -18,9 +18,7 @@ const DownloadProgress = ({style}) => {
     t('sync.downloadCount', {done: formatCount(records.done), total: formatCount(records.total)});
   return (
     <Stack gap="xs" style={style}>
-      <Text variant="small" tone="muted">
-        {joinParts(label, count)}
-      </Text>
+      <Hint>{joinParts(label, count)}</Hint>
       <ProgressBar
         label={label}
         progress={records ? records.done / records.total : file.progress}

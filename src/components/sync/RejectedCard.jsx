@@ -16,14 +16,14 @@ const RejectedCard = ({row, jobName, onRetry}) => {
   const jobId = jobOf(row.collection, row.record);
 
   const [handleDiscard] = useAction(async () => {
-    const sure = await confirm({
+    const agreed = await confirm({
       icon: 'arrow-undo',
       tone: 'danger',
       title: t('syncWork.discardTitle'),
       message: t('syncWork.discardMessage'),
       confirmLabel: t('form.discard'),
     });
-    if (sure) await sync.discard([row]);
+    if (agreed) await sync.discard([row]);
   });
 
   return (

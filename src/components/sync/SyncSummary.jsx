@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {useLanguage} from '../../context/LanguageContext.jsx';
 import {useConnection} from '../../hooks/sync/useConnection.js';
 import {useSyncState} from '../../hooks/sync/useSyncState.js';
 import {useProjects} from '../../hooks/useProjects.js';
@@ -8,7 +9,8 @@ import {formatCount} from '../../utils/format.js';
 import {Card, ListRow} from '../index.js';
 
 const SyncSummary = () => {
-  const {t, i18n} = useTranslation();
+  const {t} = useTranslation();
+  const language = useLanguage();
   const connection = useConnection();
   const {projects} = useProjects();
   const {unsent, conflicts, rejected, clashes, connected, failure} = useSyncState();
@@ -29,9 +31,7 @@ const SyncSummary = () => {
     if (connection !== 'online') return t(`sync.${connection}`);
     if (!connected) return t('syncWork.paused');
     if (failure) return describeError(t, failure);
-    return lastSyncedAt
-      ? t('projects.syncedAgo', {ago: formatAgo(lastSyncedAt, i18n.language)})
-      : null;
+    return lastSyncedAt ? t('projects.syncedAgo', {ago: formatAgo(lastSyncedAt, language)}) : null;
   };
 
   return (

@@ -1,10 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {object} from 'yup';
 import {useForm} from '../../hooks/useForm.js';
-import {typedNumber} from '../../utils/validation.js';
-import {FormModal, NumberField} from '../index.js';
-import AngleField from './AngleField.jsx';
 import {CIRCLE} from '../../utils/setupInputs.js';
+import {typedNumber} from '../../utils/validation.js';
+import {AngleField, FormModal, NumberField} from '../index.js';
 
 const KeyedReadingModal = ({anglesOnly, isSecond, answer, cancel}) => {
   const {t} = useTranslation();

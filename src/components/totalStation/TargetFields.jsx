@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {useFormField} from '../../hooks/useFormField.js';
-import {ChipGroup, Field} from '../index.js';
-import AngleField from './AngleField.jsx';
+import {AngleField, ChipGroup, Field} from '../index.js';
 import PlacePicker from './PlacePicker.jsx';
 
 /** What a sight is aimed at. From a known station, that may be an azimuth instead of a point. */

@@ -3,9 +3,9 @@ import {calculate, CALCULATIONS} from '../../survey/calculations/index.js';
 import {MAX_CORNERS} from '../../survey/calculations/polygon.js';
 import {designToJob, groundToGridScale} from '../../survey/frame/index.js';
 import {Problem} from '../../survey/problem.js';
+import {readInputs} from '../../utils/calculationInputs.js';
 import {useAction} from '../useAction.js';
 import {useJob} from '../useJob.js';
-import {readInputs} from './readInputs.js';
 
 const isEnough = (count, points) =>
   count

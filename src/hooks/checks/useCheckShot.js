@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {useServices} from '../../context/ServicesContext.jsx';
 import {checkAgainst} from '../../survey/checks/evaluateCheck.js';
+import {useShot} from '../survey/useShot.js';
 import {useJob} from '../useJob.js';
-import {useShot} from '../useShot.js';
 import {useChecks} from './useChecks.js';
 
 /** A check on a known point. It starts on the one last checked, since a day closes where it opened. */

@@ -4,10 +4,10 @@ import {useServices} from '../../context/ServicesContext.jsx';
 import {controlFindings} from '../../survey/checks/control.js';
 import {observationsOf} from '../../survey/observations.js';
 import {rulesOf} from '../../survey/rules/profiles.js';
+import {useShot} from '../survey/useShot.js';
 import {useAction} from '../useAction.js';
 import {useJob, useJobPoint} from '../useJob.js';
 import {useJobMemory, usePreference} from '../usePreference.js';
-import {useShot} from '../useShot.js';
 
 /** Observes the named control point session by session. `onComplete` hears of its last one. */
 export const useControlSurvey = ({startWith, onComplete}) => {

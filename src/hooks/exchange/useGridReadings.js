@@ -9,7 +9,7 @@ import {
   readingKey,
   sampleOf,
 } from '../../survey/gridFinder.js';
-import {useWork} from './useWork.js';
+import {useWork} from '../useWork.js';
 
 /** Where the job has no place yet, the file's own latitudes and longitudes may give one. */
 const searchFor = (positions, {frame, anchors}) => {

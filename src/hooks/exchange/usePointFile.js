@@ -2,7 +2,7 @@ import {useCallback, useEffect, useMemo, useState} from 'react';
 import {useServices} from '../../context/ServicesContext.jsx';
 import {listPoints, openPointFile} from '../../formats/import/index.js';
 import {runInSlices} from '../../survey/slices.js';
-import {useWork} from './useWork.js';
+import {useWork} from '../useWork.js';
 
 /**
  * The picked file as the preview shows it: its `listing` under the current `settings`, which

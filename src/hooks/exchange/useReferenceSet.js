@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useDialogs} from '../../context/DialogContext.jsx';
 import {useServices} from '../../context/ServicesContext.jsx';
 import {useAction} from '../useAction.js';
-import {useWork} from './useWork.js';
+import {useWork} from '../useWork.js';
 
 /** A set's points in its own coordinates, as `useWork` gives them. */
 export const useSetPoints = ({projectId, fileId}) => {

@@ -4,12 +4,12 @@ import {useDialogs} from '../../context/DialogContext.jsx';
 import {useServices} from '../../context/ServicesContext.jsx';
 import {hasDatumShift} from '../../survey/crs/index.js';
 import {crsLabel} from '../../utils/crsLabel.js';
+import {geoidChoice} from '../../utils/geoidInputs.js';
 import {REQUIRED} from '../../utils/validation.js';
 import {useForm} from '../useForm.js';
 import {useIsSilent} from '../useIsSilent.js';
 import {useProject} from '../useProjects.js';
 import {useRecords} from '../useRecords.js';
-import {geoidChoice} from './geoidChoice.js';
 
 const schema = object({
   crsId: string().required(REQUIRED),

@@ -3,9 +3,9 @@ import {useId, useState} from 'react';
 import {useServices} from '../../context/ServicesContext.jsx';
 import {USUAL_PORT} from '../../instruments/ntrip/presets.js';
 import {Problem} from '../../survey/problem.js';
+import {casterSchema} from '../../utils/instrumentInputs.js';
 import {useAction} from '../useAction.js';
 import {useForm} from '../useForm.js';
-import {casterSchema} from './schemas.js';
 
 const BLANK = {
   host: '',

@@ -1,7 +1,7 @@
 import {useServices} from '../../context/ServicesContext.jsx';
 import {COMMAND_SETS} from '../../instruments/gnss/commandSets.js';
+import {receiverProfileSchema} from '../../utils/instrumentInputs.js';
 import {useForm} from '../useForm.js';
-import {receiverProfileSchema} from './schemas.js';
 
 export const useReceiverProfileForm = (profile, onSaved) => {
   const {receiver} = useServices();

@@ -6,12 +6,12 @@ import {useServices} from '../../context/ServicesContext.jsx';
 import {SITE_CRS_ID} from '../../survey/crs/index.js';
 import {DRAWING_UNITS, likelyUnits} from '../../survey/drawing/units.js';
 import {keyedCrsId} from '../../survey/frame/index.js';
-import {counted, skippedTotal} from '../../utils/drawingText.js';
+import {counted, skippedTotal} from '../../utils/describeDrawing.js';
 import {joinParts} from '../../utils/format.js';
-import {useWork} from '../exchange/useWork.js';
 import {useAction} from '../useAction.js';
 import {useJob} from '../useJob.js';
 import {useProject} from '../useProjects.js';
+import {useWork} from '../useWork.js';
 
 const asTag = (crsId) => (crsId === SITE_CRS_ID ? null : (crsId ?? null));
 

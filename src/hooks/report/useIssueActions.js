@@ -5,7 +5,7 @@ import {useServices} from '../../context/ServicesContext.jsx';
 import {isCheck} from '../../survey/observations.js';
 import {hasReason, isAcceptable, isOfProfile} from '../../survey/quality/issues.js';
 import {MAX_ACCEPTANCE_NOTE} from '../../survey/records/report.js';
-import {useRenamePoint} from '../sync/useRenamePoint.js';
+import {useRenamePoint} from '../points/useRenamePoint.js';
 import {useAccess} from '../useAccess.js';
 import {useAction} from '../useAction.js';
 

@@ -1,7 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useServices} from '../../context/ServicesContext.jsx';
 import {isOpen} from '../../survey/quality/issues.js';
-import {useStoreQuery} from '../sync/useStoreQuery.js';
+import {useStoreQuery} from '../useStoreQuery.js';
 
 /** `{open, accepted, pointCount, jobNames}` of a job, or of a whole project. Undefined until known. */
 export const useQualityCheck = ({projectId, jobId}) => {

@@ -4,10 +4,10 @@ import {useDialogs} from '../../context/DialogContext.jsx';
 import {useLanguage} from '../../context/LanguageContext.jsx';
 import {useServices} from '../../context/ServicesContext.jsx';
 import {reportSizeProblem} from '../../survey/quality/reportSize.js';
-import {useStoreQuery} from '../sync/useStoreQuery.js';
 import {useAction} from '../useAction.js';
 import {usePreference} from '../usePreference.js';
 import {useRecords} from '../useRecords.js';
+import {useStoreQuery} from '../useStoreQuery.js';
 
 /** The project's jobs, and those that the next report is of: all with points until the user picks. */
 const useChosenJobs = (projectId, initialIds) => {

@@ -8,9 +8,9 @@ import {NAMED_SYSTEMS} from '../../survey/crs/index.js';
 import {keyedCrsId} from '../../survey/frame/index.js';
 import {withReading} from '../../survey/roads/reading.js';
 import {runInSlices} from '../../survey/slices.js';
-import {useWork} from '../exchange/useWork.js';
 import {useAction} from '../useAction.js';
 import {useJob} from '../useJob.js';
+import {useWork} from '../useWork.js';
 import {useStationStyle} from './useStationStyle.js';
 
 /** LandXML often carries a terrain model, which is passed over unread. */

@@ -12,10 +12,10 @@ import {
 } from '../../survey/roads/sections.js';
 import {formatSize} from '../../utils/describeStake.js';
 import {usePointName} from '../survey/usePointName.js';
+import {useShot} from '../survey/useShot.js';
 import {useAction} from '../useAction.js';
 import {useJob, useJobPoints} from '../useJob.js';
 import {usePreference} from '../usePreference.js';
-import {useShot} from '../useShot.js';
 import {usePeg} from './usePeg.js';
 
 const DEFAULTS = {withKeyPoints: false};

@@ -4,9 +4,9 @@ import {useStore} from 'zustand';
 import {useServices} from '../../context/ServicesContext.jsx';
 import {currentStake} from '../../survey/stakeout/stakes.js';
 import {spokenHeight} from '../../utils/describeStake.js';
+import {useShot} from '../survey/useShot.js';
 import {useAction} from '../useAction.js';
 import {useJob} from '../useJob.js';
-import {useShot} from '../useShot.js';
 import {useGuide} from './useGuide.js';
 import {useSpeech} from './useSpeech.js';
 

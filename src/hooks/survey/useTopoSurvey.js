@@ -7,8 +7,8 @@ import {useCoding} from '../codes/useCoding.js';
 import {useAction} from '../useAction.js';
 import {useJob, useJobPoint} from '../useJob.js';
 import {useJobMemory} from '../usePreference.js';
-import {useShot} from '../useShot.js';
 import {usePointName} from './usePointName.js';
+import {useShot} from './useShot.js';
 
 const UNDO_DEPTH = 20;
 const NONE = [];

@@ -5,8 +5,8 @@ import {useServices} from '../../context/ServicesContext.jsx';
 import {Problem} from '../../survey/problem.js';
 import {useAccess} from '../useAccess.js';
 import {useAction} from '../useAction.js';
+import {useStoreQuery} from '../useStoreQuery.js';
 import {useDeriver} from './useDeriver.js';
-import {useStoreQuery} from './useStoreQuery.js';
 
 /** Both versions of a record in conflict; a point's are derived in the job's present frame. */
 export const useConflict = (collection, id) => {

@@ -6,8 +6,8 @@ import {earlierVersions, restoring} from '../../survey/sync/history.js';
 import {useAccess} from '../useAccess.js';
 import {useAction} from '../useAction.js';
 import {useRecord} from '../useRecords.js';
+import {useStoreQuery} from '../useStoreQuery.js';
 import {useDeriver} from './useDeriver.js';
-import {useStoreQuery} from './useStoreQuery.js';
 
 /** A point's `current` version and its `earlier` ones, all derived in the job's present frame. */
 export const usePointHistory = (pointId) => {

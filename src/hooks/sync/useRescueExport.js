@@ -7,17 +7,16 @@ import {useAction} from '../useAction.js';
 export const useRescueExport = () => {
   const {t} = useTranslation();
   const {exports, documents} = useServices();
-  const {choose, withProgress} = useDialogs();
+  const {chooseOrCancel, withProgress} = useDialogs();
 
   const [exportJob] = useAction(async (jobId) => {
-    const format = await choose({
+    const format = await chooseOrCancel({
       icon: 'share-outline',
       title: t('syncWork.exportTitle'),
       message: t('syncWork.exportMessage'),
       choices: [
         {value: 'tribrach', label: t('syncWork.exportWhole')},
         {value: 'csv', label: t('syncWork.exportCsv'), variant: 'tinted'},
-        {value: null, label: t('common.cancel'), variant: 'secondary'},
       ],
     });
     if (!format) return;

@@ -1,7 +1,7 @@
 import {useServices} from '../../context/ServicesContext.jsx';
 import {jobOf} from '../../survey/sync/collections.js';
 import {useProjects} from '../useProjects.js';
-import {useStoreQuery} from './useStoreQuery.js';
+import {useStoreQuery} from '../useStoreQuery.js';
 import {useSyncState} from './useSyncState.js';
 
 const UNSENT_NAMED = 60;

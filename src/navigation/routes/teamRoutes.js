@@ -3,7 +3,7 @@ import DeleteAccountScreen from '../../screens/account/DeleteAccountScreen.jsx';
 import ResetPasswordScreen from '../../screens/account/ResetPasswordScreen.jsx';
 import SignUpScreen from '../../screens/account/SignUpScreen.jsx';
 import WelcomeScreen from '../../screens/account/WelcomeScreen.jsx';
-import LocalJobsScreen from '../../screens/projects/LocalJobsScreen.jsx';
+import LocalJobsScreen from '../../screens/job/LocalJobsScreen.jsx';
 import ProjectScreen from '../../screens/projects/ProjectScreen.jsx';
 import ProjectsScreen from '../../screens/projects/ProjectsScreen.jsx';
 import AboutScreen from '../../screens/settings/AboutScreen.jsx';

@@ -1,21 +1,20 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import PersonRow from '../../components/account/PersonRow.jsx';
 import {
-  Banner,
   Button,
   ChipGroup,
   EmptyState,
+  ErrorBanner,
   List,
+  NoMatches,
   Pill,
   Screen,
   SearchBar,
   Toolbar,
 } from '../../components/index.js';
-import NoMatches from '../../components/team/NoMatches.jsx';
-import PersonRow from '../../components/team/PersonRow.jsx';
-import {useAccounts} from '../../hooks/team/useAccounts.js';
-import {useSearch} from '../../hooks/team/useSearch.js';
-import {describeError} from '../../utils/describeError.js';
+import {useAccounts} from '../../hooks/account/useAccounts.js';
+import {useSearch} from '../../hooks/useSearch.js';
 
 const uidOf = ({uid}) => uid;
 
@@ -78,14 +77,7 @@ const AdminScreen = () => {
           onChange={setStatus}
         />
         <SearchBar {...searchBar} />
-        {error ? (
-          <Banner
-            tone="danger"
-            title={t('admin.loadFailed')}
-            message={describeError(t, error)}
-            action={{label: t('common.retry'), onPress: refetch}}
-          />
-        ) : null}
+        <ErrorBanner title={t('admin.loadFailed')} error={error} onRetry={refetch} />
       </Toolbar>
       <List
         items={found}

@@ -1,12 +1,11 @@
 import {FormikProvider} from 'formik';
 import {useTranslation} from 'react-i18next';
 import {object} from 'yup';
-import {Banner, Button, Card, ListRow, Screen} from '../../components/index.js';
-import PasswordField from '../../components/team/PasswordField.jsx';
+import {Banner, Button, Card, ListRow, PasswordField, Screen} from '../../components/index.js';
 import {useUser} from '../../context/AccountContext.jsx';
 import {useDialogs} from '../../context/DialogContext.jsx';
 import {useServices} from '../../context/ServicesContext.jsx';
-import {useUnsentCount} from '../../hooks/team/useUnsentCount.js';
+import {useUnsentCount} from '../../hooks/sync/useUnsentCount.js';
 import {useForm} from '../../hooks/useForm.js';
 import {useRecords} from '../../hooks/useRecords.js';
 import {passwordInput} from '../../utils/teamInputs.js';
@@ -16,7 +15,7 @@ const SCHEMA = object({password: passwordInput});
 const DeleteAccountScreen = () => {
   const {t} = useTranslation();
   const {team} = useServices();
-  const {confirm} = useDialogs();
+  const {confirmDelete} = useDialogs();
   const {email} = useUser();
   const unsent = useUnsentCount();
   const localJobs = useRecords('jobs', null).records.length;
@@ -25,9 +24,7 @@ const DeleteAccountScreen = () => {
     schema: SCHEMA,
     initialValues: {password: ''},
     onSubmit: async ({password}) => {
-      const agreed = await confirm({
-        tone: 'danger',
-        icon: 'trash',
+      const agreed = await confirmDelete({
         title: t('account.deleteTitle'),
         message: t('account.deleteMessage', {email}),
         confirmLabel: t('account.deleteConfirm'),

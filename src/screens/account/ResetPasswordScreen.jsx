@@ -1,12 +1,17 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {object} from 'yup';
-import {EmptyState, FormScreen, Screen, Text} from '../../components/index.js';
-import EmailField from '../../components/team/EmailField.jsx';
-import FormRefusal from '../../components/team/FormRefusal.jsx';
+import {
+  EmailField,
+  EmptyState,
+  FormRefusal,
+  FormScreen,
+  Screen,
+  Text,
+} from '../../components/index.js';
 import {useLanguage} from '../../context/LanguageContext.jsx';
 import {useServices} from '../../context/ServicesContext.jsx';
-import {useCloudForm} from '../../hooks/team/useCloudForm.js';
+import {useCloudForm} from '../../hooks/useCloudForm.js';
 import {emailInput} from '../../utils/teamInputs.js';
 
 const SCHEMA = object({email: emailInput});

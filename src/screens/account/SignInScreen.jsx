@@ -1,13 +1,19 @@
 import {FormikProvider} from 'formik';
 import {useTranslation} from 'react-i18next';
 import {object} from 'yup';
-import {Button, Card, Stack, Text} from '../../components/index.js';
-import EmailField from '../../components/team/EmailField.jsx';
-import FormRefusal from '../../components/team/FormRefusal.jsx';
-import HeroScreen from '../../components/team/HeroScreen.jsx';
-import PasswordField from '../../components/team/PasswordField.jsx';
+import {
+  Button,
+  Card,
+  EmailField,
+  FormRefusal,
+  HeroScreen,
+  Hint,
+  PasswordField,
+  Stack,
+  Subheading,
+} from '../../components/index.js';
 import {useServices} from '../../context/ServicesContext.jsx';
-import {useCloudForm} from '../../hooks/team/useCloudForm.js';
+import {useCloudForm} from '../../hooks/useCloudForm.js';
 import {emailInput, passwordInput} from '../../utils/teamInputs.js';
 
 const SCHEMA = object({email: emailInput, password: passwordInput});
@@ -24,9 +30,7 @@ const SignInScreen = ({navigation}) => {
   const card = (
     <Card>
       <Stack>
-        <Text role="heading" aria-level={2} variant="subtitle">
-          {t('account.welcome')}
-        </Text>
+        <Subheading variant="subtitle">{t('account.welcome')}</Subheading>
         <EmailField />
         <PasswordField />
         <FormRefusal />
@@ -44,9 +48,7 @@ const SignInScreen = ({navigation}) => {
     <FormikProvider value={form}>
       <HeroScreen title={t('about.appName')} subtitle={t('about.tagline')} card={card}>
         <Stack gap="sm">
-          <Text variant="small" tone="muted" align="center">
-            {t('account.newHere')}
-          </Text>
+          <Hint align="center">{t('account.newHere')}</Hint>
           <Button
             variant="tinted"
             title={t('account.signUp')}

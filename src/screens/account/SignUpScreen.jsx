@@ -1,12 +1,16 @@
 import {useTranslation} from 'react-i18next';
 import {object} from 'yup';
-import {Banner, FormScreen, TextField} from '../../components/index.js';
-import EmailField from '../../components/team/EmailField.jsx';
-import FormRefusal from '../../components/team/FormRefusal.jsx';
-import PasswordField from '../../components/team/PasswordField.jsx';
+import {
+  Banner,
+  EmailField,
+  FormRefusal,
+  FormScreen,
+  PasswordField,
+  TextField,
+} from '../../components/index.js';
 import {useLanguage} from '../../context/LanguageContext.jsx';
 import {useServices} from '../../context/ServicesContext.jsx';
-import {useCloudForm} from '../../hooks/team/useCloudForm.js';
+import {useCloudForm} from '../../hooks/useCloudForm.js';
 import {
   displayNameInput,
   emailInput,

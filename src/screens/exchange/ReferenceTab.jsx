@@ -1,22 +1,19 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {object} from 'yup';
 import ReferencePointsModal from '../../components/exchange/ReferencePointsModal.jsx';
 import {
   Button,
   EmptyState,
-  FormModal,
   IconButton,
   List,
   ListRow,
   MenuModal,
   Page,
-  TextField,
+  SingleFieldModal,
 } from '../../components/index.js';
 import {useOpenFile} from '../../hooks/exchange/useOpenFile.js';
 import {useSetActions} from '../../hooks/exchange/useReferenceSet.js';
 import {useAccess} from '../../hooks/useAccess.js';
-import {useForm} from '../../hooks/useForm.js';
 import {useMemberName} from '../../hooks/useMembers.js';
 import {useRecords} from '../../hooks/useRecords.js';
 import {MAX_SET_NAME} from '../../survey/records/exchange.js';
@@ -24,29 +21,14 @@ import {crsLabel} from '../../utils/crsLabel.js';
 import {joinParts} from '../../utils/format.js';
 import {requiredText} from '../../utils/validation.js';
 
-const NAME_SCHEMA = object({name: requiredText(MAX_SET_NAME)});
-
-const RenameModal = ({set, onClose}) => {
-  const {t} = useTranslation();
-  const {rename} = useSetActions();
-  const form = useForm({
-    schema: NAME_SCHEMA,
-    initialValues: {name: set.name},
-    onSubmit: ({name}) => rename(set.id, name).then(onClose),
-  });
-  return (
-    <FormModal form={form} title={t('reference.rename')} onClose={onClose}>
-      <TextField autoFocus name="name" label={t('common.name')} />
-    </FormModal>
-  );
-};
+const NAME_INPUT = requiredText(MAX_SET_NAME);
 
 const ReferenceTab = ({projectId}) => {
   const {t} = useTranslation();
   const {records, loaded} = useRecords('referenceSets', projectId);
   const {canAdd, canEdit} = useAccess(projectId);
   const nameOf = useMemberName(projectId);
-  const {remove} = useSetActions();
+  const {remove, rename} = useSetActions();
   const [onPress, busy] = useOpenFile(projectId, {asReference: true});
   const [{sheet, set: chosen}, setOpen] = useState({});
   const handleClose = () => setOpen({});
@@ -65,6 +47,7 @@ const ReferenceTab = ({projectId}) => {
           canEdit(set) ? (
             <IconButton
               icon="ellipsis-vertical"
+              tone="muted"
               label={t('reference.menu', {name: set.name})}
               onPress={() => setOpen({sheet: 'menu', set})}
             />
@@ -92,7 +75,16 @@ const ReferenceTab = ({projectId}) => {
         }
       />
       {sheet === 'points' ? <ReferencePointsModal set={chosen} onClose={handleClose} /> : null}
-      {sheet === 'rename' ? <RenameModal set={chosen} onClose={handleClose} /> : null}
+      {sheet === 'rename' ? (
+        <SingleFieldModal
+          title={t('reference.rename')}
+          label={t('common.name')}
+          value={chosen.name}
+          input={NAME_INPUT}
+          onSave={(name) => rename(chosen.id, name)}
+          onClose={handleClose}
+        />
+      ) : null}
       {sheet === 'menu' ? (
         <MenuModal
           title={chosen.name}

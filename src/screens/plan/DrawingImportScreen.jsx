@@ -13,8 +13,8 @@ import {
 } from '../../components/index.js';
 import DrawingImportForm from '../../components/plan/DrawingImportForm.jsx';
 import {useServices} from '../../context/ServicesContext.jsx';
-import {useWork} from '../../hooks/exchange/useWork.js';
 import {usePickDrawing} from '../../hooks/plan/usePickDrawing.js';
+import {useWork} from '../../hooks/useWork.js';
 import {describeError} from '../../utils/describeError.js';
 
 const Reading = ({progress, onCancel}) => {

@@ -6,7 +6,7 @@ import {useAccess} from '../../hooks/useAccess.js';
 import {useJob} from '../../hooks/useJob.js';
 import {useRecords} from '../../hooks/useRecords.js';
 import {crsLabel} from '../../utils/crsLabel.js';
-import {counted} from '../../utils/drawingText.js';
+import {counted} from '../../utils/describeDrawing.js';
 import {joinParts} from '../../utils/format.js';
 
 /** The job's own drawings, and those that its project shares, which are managed there. */

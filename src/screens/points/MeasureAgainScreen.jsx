@@ -5,8 +5,8 @@ import LiveDifferences from '../../components/checks/LiveDifferences.jsx';
 import MeasureButton from '../../components/survey/MeasureButton.jsx';
 import PoleHeightInput from '../../components/survey/PoleHeightInput.jsx';
 import SurveyLayout from '../../components/survey/SurveyLayout.jsx';
+import {useShot} from '../../hooks/survey/useShot.js';
 import {useJob, useJobPoint} from '../../hooks/useJob.js';
-import {useShot} from '../../hooks/useShot.js';
 import {turnedShift} from '../../survey/offsetShot.js';
 
 /** Leads back to where the pole stood for a point, and replaces what was observed there. */

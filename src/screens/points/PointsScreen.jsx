@@ -1,6 +1,14 @@
 import {useDeferredValue, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EmptyState, List, MenuModal, Screen, SearchBar, Toolbar} from '../../components/index.js';
+import {
+  EmptyState,
+  List,
+  MenuModal,
+  NoMatches,
+  Screen,
+  SearchBar,
+  Toolbar,
+} from '../../components/index.js';
 import KeyedPointModal from '../../components/points/KeyedPointModal.jsx';
 import PointRow from '../../components/points/PointRow.jsx';
 import {usePointFindings} from '../../hooks/points/usePointFindings.js';
@@ -52,7 +60,7 @@ const PointsScreen = ({navigation}) => {
         )}
         empty={
           points.length > 0 ? (
-            <EmptyState icon="search" tone="muted" title={t('common.noMatches')} />
+            <NoMatches />
           ) : (
             <EmptyState
               icon="location"

@@ -1,11 +1,11 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Card, EmptyState, Page, Section, Text} from '../../components/index.js';
-import InviteModal from '../../components/team/InviteModal.jsx';
-import MemberRow from '../../components/team/MemberRow.jsx';
-import PendingInvites from '../../components/team/PendingInvites.jsx';
-import {useInvites} from '../../hooks/team/useInvites.js';
-import {useMemberActions} from '../../hooks/team/useMemberActions.js';
+import {Button, Card, EmptyState, Hint, Page, Section} from '../../components/index.js';
+import InviteModal from '../../components/projects/InviteModal.jsx';
+import MemberRow from '../../components/projects/MemberRow.jsx';
+import PendingInvites from '../../components/projects/PendingInvites.jsx';
+import {useInvites} from '../../hooks/projects/useInvites.js';
+import {useMemberActions} from '../../hooks/projects/useMemberActions.js';
 import {useAccess} from '../../hooks/useAccess.js';
 
 const leads = ({role}) => role === 'lead';
@@ -59,9 +59,7 @@ const MembersTab = ({project, members}) => {
         {isLead ? (
           <PendingInvites {...invites} />
         ) : (
-          <Text variant="small" tone="muted" align="center">
-            {t('members.onlyLeads')}
-          </Text>
+          <Hint align="center">{t('members.onlyLeads')}</Hint>
         )}
       </Page>
       {inviting ? <InviteModal onInvite={invites.send} onClose={() => setInviting(false)} /> : null}

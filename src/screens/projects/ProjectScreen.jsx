@@ -1,11 +1,10 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner, EmptyState, Screen, ScreenFrame} from '../../components/index.js';
-import CloudBanners from '../../components/team/CloudBanners.jsx';
-import JobList from '../../components/team/JobList.jsx';
-import ProjectHeader from '../../components/team/ProjectHeader.jsx';
-import TabBar from '../../components/team/TabBar.jsx';
+import {Banner, EmptyState, Screen, ScreenFrame, TabBar} from '../../components/index.js';
+import JobList from '../../components/job/JobList.jsx';
+import ProjectHeader from '../../components/projects/ProjectHeader.jsx';
+import CloudBanners from '../../components/sync/CloudBanners.jsx';
 import {useServices} from '../../context/ServicesContext.jsx';
 import {useAccess} from '../../hooks/useAccess.js';
 import {useMembers} from '../../hooks/useMembers.js';

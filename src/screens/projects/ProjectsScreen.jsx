@@ -1,16 +1,16 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import CloudBanners from '../../components/team/CloudBanners.jsx';
-import ContinueCard from '../../components/team/ContinueCard.jsx';
-import HeroScreen from '../../components/team/HeroScreen.jsx';
-import LocalJobsCard from '../../components/team/LocalJobsCard.jsx';
-import NewProjectModal from '../../components/team/NewProjectModal.jsx';
-import PendingCard from '../../components/team/PendingCard.jsx';
-import ProjectList from '../../components/team/ProjectList.jsx';
-import VerifyEmailCard from '../../components/team/VerifyEmailCard.jsx';
+import PendingCard from '../../components/account/PendingCard.jsx';
+import VerifyEmailCard from '../../components/account/VerifyEmailCard.jsx';
+import {HeroScreen} from '../../components/index.js';
+import ContinueCard from '../../components/job/ContinueCard.jsx';
+import LocalJobsCard from '../../components/job/LocalJobsCard.jsx';
+import NewProjectModal from '../../components/projects/NewProjectModal.jsx';
+import ProjectList from '../../components/projects/ProjectList.jsx';
+import CloudBanners from '../../components/sync/CloudBanners.jsx';
 import {useUser} from '../../context/AccountContext.jsx';
 import {useServices} from '../../context/ServicesContext.jsx';
-import {useLastJob} from '../../hooks/team/useLastJob.js';
+import {useLastJob} from '../../hooks/job/useLastJob.js';
 
 const ProjectsScreen = ({navigation}) => {
   const {t} = useTranslation();

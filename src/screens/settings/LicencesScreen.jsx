@@ -3,15 +3,15 @@ import {useTranslation} from 'react-i18next';
 import {
   List,
   ListRow,
+  NoMatches,
   Screen,
   SearchBar,
   SheetModal,
   Text,
   Toolbar,
 } from '../../components/index.js';
-import NoMatches from '../../components/team/NoMatches.jsx';
 import release from '../../config/release.json';
-import {useSearch} from '../../hooks/team/useSearch.js';
+import {useSearch} from '../../hooks/useSearch.js';
 
 const nameOf = ({name}) => name;
 

@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {Card, ListRow, Screen, Section} from '../../components/index.js';
-import AppearanceSettings from '../../components/team/AppearanceSettings.jsx';
-import FieldSettings from '../../components/team/FieldSettings.jsx';
-import ProfileCard from '../../components/team/ProfileCard.jsx';
+import AppearanceSettings from '../../components/settings/AppearanceSettings.jsx';
+import FieldSettings from '../../components/settings/FieldSettings.jsx';
+import ProfileCard from '../../components/settings/ProfileCard.jsx';
 import {useUser} from '../../context/AccountContext.jsx';
-import {useSignOut} from '../../hooks/team/useAccountActions.js';
+import {useSignOut} from '../../hooks/account/useAccountActions.js';
 
 const SettingsScreen = ({navigation}) => {
   const {t} = useTranslation();

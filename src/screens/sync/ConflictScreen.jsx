@@ -4,11 +4,11 @@ import {
   Button,
   Card,
   EmptyState,
+  Hint,
   Row,
   Screen,
   Skeleton,
   Table,
-  Text,
 } from '../../components/index.js';
 import {useConflict} from '../../hooks/sync/useConflict.js';
 import {useMemberName} from '../../hooks/useMembers.js';
@@ -64,9 +64,7 @@ const ConflictScreen = ({route}) => {
       title={t('conflict.title')}
       subtitle={describeRecord(t, {collection, record: mine})}
       footer={footer}>
-      <Text variant="small" tone="muted">
-        {t(`conflict.about.${collection}`)}
-      </Text>
+      <Hint>{t(`conflict.about.${collection}`)}</Hint>
       {canKeepMine ? null : <Banner icon="lock-closed" message={t('store.notYours')} />}
       <Card>
         <Table label={t('conflict.title')} columns={columns} rows={rows} />

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Screen, Skeleton, Text} from '../../components/index.js';
+import {Hint, Screen, Skeleton} from '../../components/index.js';
 import VersionCard from '../../components/sync/VersionCard.jsx';
 import {usePointHistory} from '../../hooks/sync/usePointHistory.js';
 
@@ -23,9 +23,7 @@ const Versions = ({current, earlier, restore}) => {
           onRestore={restore}
         />
       ))}
-      <Text variant="small" tone="muted" align="center">
-        {t(earlier.length > 0 ? restoreHint : 'pointHistory.none')}
-      </Text>
+      <Hint align="center">{t(earlier.length > 0 ? restoreHint : 'pointHistory.none')}</Hint>
     </>
   );
 };

@@ -19,6 +19,7 @@ export const common = {
   next: 'Next',
   noMatches: 'Nothing matches',
   ok: 'OK',
+  optionsFor: 'Options for {{name}}',
   remove: 'Remove',
   retry: 'Retry',
   save: 'Save',

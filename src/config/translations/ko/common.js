@@ -19,6 +19,7 @@ export const common = {
   next: '다음',
   noMatches: '일치하는 항목이 없습니다',
   ok: '확인',
+  optionsFor: '{{name}} 메뉴',
   remove: '제거',
   retry: '다시 시도',
   save: '저장',

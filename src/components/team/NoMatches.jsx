@@ -1,9 +1,0 @@
-import {useTranslation} from 'react-i18next';
-import {EmptyState} from '../index.js';
-
-const NoMatches = () => {
-  const {t} = useTranslation();
-  return <EmptyState icon="search" tone="muted" title={t('common.noMatches')} />;
-};
-
-export default NoMatches;

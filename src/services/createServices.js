@@ -1,11 +1,11 @@
 import {createCloudService} from './cloudService.js';
 import {codeServices} from './codes/index.js';
-import {drawingServices} from './drawings/index.js';
 import {exchangeServices} from './exchange/index.js';
 import {frameServices} from './frames/index.js';
 import {instrumentServices} from './instruments/index.js';
 import {measureServices} from './measure/index.js';
 import {createNetworkService} from './networkService.js';
+import {planServices} from './plan/index.js';
 import {pointServices} from './points/index.js';
 import {loadPreferences} from './preferencesService.js';
 import {reportServices} from './reports/index.js';
@@ -53,8 +53,8 @@ export const createUserServices = (deviceServices, uid) =>
       ...totalStationServices,
       ...measureServices,
       ...codeServices,
-      ...drawingServices,
       ...exchangeServices,
+      ...planServices,
       ...stakeoutServices,
       ...reportServices,
     },

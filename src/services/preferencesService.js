@@ -1,4 +1,5 @@
 import {createStore} from 'zustand/vanilla';
+import {createQueue} from './queue.js';
 
 /** Small choices kept in one row of `storage`. `state` changes at once; `set` resolves when saved. */
 export const loadPreferences = async (storage, row = 'preferences') => {
@@ -6,14 +7,13 @@ export const loadPreferences = async (storage, row = 'preferences') => {
   const state = createStore(() => saved);
   const save = () => storage.setItem(row, JSON.stringify(state.getState()));
   // Android runs writes on several threads, so an older one could land last.
-  let saving = Promise.resolve();
+  const inTurn = createQueue();
   return {
     state,
     get: (key) => state.getState()[key],
     set: (values) => {
       state.setState(values);
-      saving = saving.then(save, save);
-      return saving;
+      return inTurn(save);
     },
   };
 };

@@ -17,3 +17,7 @@ const CANCELLED = 'common.cancelled';
 export const cancellation = () => new Problem(CANCELLED);
 
 export const isCancellation = (error) => error?.key === CANCELLED;
+
+export const throwIfCancelled = (signal) => {
+  if (signal?.aborted) throw cancellation();
+};

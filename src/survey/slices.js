@@ -1,4 +1,4 @@
-import {cancellation} from './problem.js';
+import {throwIfCancelled} from './problem.js';
 
 // Long work is written once, as a generator that yields its progress from 0 to 1 every few
 // hundred items and returns its result. The phone runs it in slices; the server runs it through.
@@ -11,13 +11,15 @@ export const runToEnd = (work) => {
   return step.value;
 };
 
+export const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
+
 /** Lets touches, drawing and the instrument's bytes through. */
-export const nextTurn = () => new Promise((resolve) => setTimeout(resolve, 0));
+export const nextTurn = () => pause(0);
 
 export const runInSlices = async (work, {onProgress, signal} = {}) => {
   let pauseAt = Date.now() + SLICE_MS;
   for (let step = work.next(); ; step = work.next()) {
-    if (signal?.aborted) throw cancellation();
+    throwIfCancelled(signal);
     if (step.done) return step.value;
     if (Date.now() >= pauseAt) {
       onProgress?.(step.value);
@@ -36,3 +38,16 @@ export function* mapping(items, transform) {
   }
   return results;
 }
+
+/** Reports the progress of `work` as the stretch from `start` to `end`. */
+export function* stage(work, start, end) {
+  let step = work.next();
+  for (; !step.done; step = work.next()) yield start + (end - start) * step.value;
+  return step.value;
+}
+
+/** The same for a task, `{onProgress, signal}`, that is handed to one part of the work. */
+export const partOf = (task, start, end) => ({
+  signal: task?.signal,
+  onProgress: (done) => task?.onProgress?.(start + (end - start) * done),
+});

@@ -1,5 +1,5 @@
 import {FOREGROUND, SHAPE, SHAPE_SIZE, TYPE} from '../../survey/drawing/model.js';
-import {mapping} from '../../survey/slices.js';
+import {mapping, stage} from '../../survey/slices.js';
 import {latin1ToBytes} from '../bytes.js';
 import {decodeText, detectEncoding} from '../text.js';
 import {copyBuilder} from './builder.js';
@@ -12,13 +12,6 @@ import {plainLine, plainParagraph} from './plainText.js';
 const NOT_ASCII = /[\x80-\xff]/;
 const SAMPLE_STRINGS = 200;
 const ROWS_PER_SLICE = 256;
-
-/** Reports the progress of `work` as the stretch from `start` to `end`. */
-export function* stage(work, start, end) {
-  let step = work.next();
-  for (; !step.done; step = work.next()) yield start + (end - start) * step.value;
-  return step.value;
-}
 
 function* placeWaiting({waiting, layers}, builder, tolerance) {
   const {weights, total} = weighItems(waiting);

@@ -1,12 +1,13 @@
 import {createStore} from 'zustand/vanilla';
 import {codeListId, codesOf, createCodeLookup} from '../../survey/codes/codeList.js';
+import {stopAll} from '../subscriptions.js';
 
 const stateFor = (codes) => ({codes, featureOf: createCodeLookup(codes)});
 
 /** Code lists. `state` holds that of the open job's project. */
 export const createCodeService = ({store, session}) => {
   const state = createStore(() => stateFor(codesOf(null)));
-  let stopFollowing = () => {};
+  let stops = [];
 
   const follow = (projectId) => {
     const view = store.view('codeLists', projectId);
@@ -14,9 +15,8 @@ export const createCodeService = ({store, session}) => {
       const codes = codesOf(view.records.get(codeListId(projectId)));
       if (codes !== state.getState().codes) state.setState(stateFor(codes));
     };
-    const unsubscribe = view.subscribe(update);
-    stopFollowing();
-    stopFollowing = () => [unsubscribe, view.release].forEach((stop) => stop());
+    stopAll(stops);
+    stops = [view.subscribe(update), view.release];
     update();
   };
 
@@ -36,6 +36,6 @@ export const createCodeService = ({store, session}) => {
     state,
     save,
     load: async (projectId) => codesOf(await store.get('codeLists', codeListId(projectId))),
-    dispose: () => [unsubscribe, stopFollowing].forEach((stop) => stop()),
+    dispose: () => stopAll([unsubscribe, ...stops]),
   };
 };

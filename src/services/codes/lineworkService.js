@@ -2,7 +2,7 @@ import {createStore} from 'zustand/vanilla';
 import {drawsLines} from '../../survey/codes/codeList.js';
 import {createLinework} from '../../survey/codes/linework.js';
 import {runInSlices} from '../../survey/slices.js';
-import {createEmitter} from '../emitter.js';
+import {createEmitter, stopAll} from '../subscriptions.js';
 
 /** The open job's lines. `state.openLines` are those that this user can still add to. */
 export const createLineworkService = ({uid, store, session, points, codes}) => {
@@ -76,6 +76,6 @@ export const createLineworkService = ({uid, store, session, points, codes}) => {
     lines: () => [...announced],
     subscribe: changes.subscribe,
     whenSettled: () => settled,
-    dispose: () => stops.forEach((stop) => stop()),
+    dispose: () => stopAll(stops),
   };
 };

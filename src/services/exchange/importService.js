@@ -3,19 +3,14 @@ import {resolveFrame} from '../../survey/frame/index.js';
 import {byName, findDuplicates} from '../../survey/importing/duplicates.js';
 import {importChanges} from '../../survey/importing/importChanges.js';
 import {Problem} from '../../survey/problem.js';
-import {runInSlices} from '../../survey/slices.js';
-import {createEmitter} from '../emitter.js';
+import {partOf, runInSlices} from '../../survey/slices.js';
+import {createEmitter} from '../subscriptions.js';
 import {undoChanges} from './importUndo.js';
 
 const REMEMBERED = 20;
 
 /** Making the records takes about this share of an import's time, and storing them the rest. */
 const PREPARING = 0.3;
-
-const partOf = (task, from, to) => ({
-  signal: task?.signal,
-  onProgress: (done) => task?.onProgress?.(from + (to - from) * done),
-});
 
 /** Our raw export holds whole records, and someone may have edited them into nonsense. */
 const blameArchive = (error) => {

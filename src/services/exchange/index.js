@@ -1,4 +1,5 @@
 import {createDocumentsService} from './documentsService.js';
+import {createDrawingService} from './drawingService.js';
 import {createExportService} from './exportService.js';
 import {createImportService} from './importService.js';
 import {createReferenceService} from './referenceService.js';
@@ -8,6 +9,7 @@ export const exchangeServices = {
   documents: createDocumentsService,
   imports: createImportService,
   exports: createExportService,
+  drawings: createDrawingService,
   references: createReferenceService,
   whereabouts: createWhereaboutsService,
 };

@@ -1,6 +1,7 @@
 import {createStore} from 'zustand/vanilla';
 import {unpackGrid} from '../../formats/geoid/packed.js';
 import {resolveFrame} from '../../survey/frame/index.js';
+import {stopAll} from '../subscriptions.js';
 
 export const createFrameService = ({store, sharedFiles, geoids}) => {
   /** `version` rises when a job's frame may resolve differently: a geoid has come or gone. */
@@ -31,5 +32,5 @@ export const createFrameService = ({store, sharedFiles, geoids}) => {
     return resolveFrame(job, file && (await loadGeoid(file)));
   };
 
-  return {state, resolve, dispose: () => stops.forEach((stop) => stop())};
+  return {state, resolve, dispose: () => stopAll(stops)};
 };

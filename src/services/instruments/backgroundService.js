@@ -1,6 +1,8 @@
 import {createStore} from 'zustand/vanilla';
 import {createI18n} from '../../config/i18n.js';
-import {createCountdown} from './countdown.js';
+import {createQueue} from '../queue.js';
+import {stopAll} from '../subscriptions.js';
+import {createCountdown} from '../timers.js';
 
 /** An instrument that stays away this long has been packed up, and the phone may sleep. */
 const GIVE_UP_MS = 15 * 60_000;
@@ -9,8 +11,8 @@ const GIVE_UP_MS = 15 * 60_000;
 export const createBackgroundService = ({platform, settings, instruments}) => {
   const state = createStore(() => ({refused: false}));
   const links = [instruments.gnss, instruments.ts];
+  const inTurn = createQueue();
   let held = false;
-  let changing = Promise.resolve();
 
   const start = () => {
     const {t} = createI18n(settings.get('language') ?? platform.locale);
@@ -22,7 +24,7 @@ export const createBackgroundService = ({platform, settings, instruments}) => {
     giveUp.stop();
     if (wanted === held) return;
     held = wanted;
-    changing = changing.then(wanted ? start : () => platform.foregroundService.stop()).then(
+    inTurn(wanted ? start : () => platform.foregroundService.stop()).then(
       () => state.setState({refused: false}),
       () => state.setState({refused: wanted}),
     );
@@ -37,11 +39,11 @@ export const createBackgroundService = ({platform, settings, instruments}) => {
     else hold(false);
   };
 
-  const subscriptions = links.map((link) => link.state.subscribe(follow));
+  const stops = links.map((link) => link.state.subscribe(follow));
   follow();
 
   const dispose = () => {
-    subscriptions.forEach((unsubscribe) => unsubscribe());
+    stopAll(stops);
     hold(false);
   };
 

@@ -3,7 +3,7 @@ import {createReplyReader} from '../../instruments/ntrip/reply.js';
 import {buildRequest} from '../../instruments/ntrip/request.js';
 import {END_OF_TABLE, readSourceTable} from '../../instruments/ntrip/sourceTable.js';
 import {Problem} from '../../survey/problem.js';
-import {createCountdown} from './countdown.js';
+import {createCountdown} from '../timers.js';
 
 const SILENCE_MS = 20_000;
 const GGA_PERIOD_MS = 10_000;

@@ -1,6 +1,6 @@
 import {joinBytes} from '../../formats/bytes.js';
 import {basePosition, createFramer} from '../../instruments/rtcm/frames.js';
-import {pause} from './countdown.js';
+import {pause} from '../../survey/slices.js';
 
 const STALE_MS = 2000;
 const MAX_QUEUED_BYTES = 32_768;

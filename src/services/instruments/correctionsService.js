@@ -1,12 +1,13 @@
 import {v4 as uuid} from 'uuid';
 import {createStore} from 'zustand/vanilla';
 import {hasPosition} from '../../instruments/nmea/epoch.js';
+import {stopAll} from '../subscriptions.js';
+import {createBackoff, createCountdown} from '../timers.js';
 import {openStream} from './casterConnection.js';
 import {createCorrectionRelay} from './correctionRelay.js';
-import {createCountdown} from './countdown.js';
 import {createRateMeter} from './rateMeter.js';
 
-const RETRY_DELAYS_S = [5, 10, 30];
+const RETRY_DELAYS_MS = [5000, 10_000, 30_000];
 /** A stream must last this long before the delays start again from the shortest. */
 const STEADY_MS = 10_000;
 const PUT_AWAY_MS = 120_000;
@@ -45,9 +46,9 @@ export const createCorrectionsService = ({
   const state = createStore(() => IDLE);
   const link = instruments.gnss;
   const meter = createRateMeter((bytesPerSecond) => state.setState({bytesPerSecond}));
+  const backoff = createBackoff(RETRY_DELAYS_MS);
   let wanted = null;
   let stream = null;
-  let retryTimer;
 
   const currentGga = () => {
     const {epoch} = gnss.state.getState();
@@ -59,7 +60,7 @@ export const createCorrectionsService = ({
     link.state.getState().status === 'connected' && receiver.state.getState().setup !== 'sending';
 
   const halt = () => {
-    clearTimeout(retryTimer);
+    backoff.cancel();
     meter.stop();
     stream?.close();
     stream = null;
@@ -73,10 +74,8 @@ export const createCorrectionsService = ({
       prefs.set({activeCasterId: null}).catch((error) => state.setState({problem: error}));
       return;
     }
-    if (startedAt !== null && Date.now() - startedAt >= STEADY_MS) wanted.failures = 0;
-    const delayMs = RETRY_DELAYS_S[Math.min(wanted.failures, RETRY_DELAYS_S.length - 1)] * 1000;
-    wanted.failures += 1;
-    retryTimer = setTimeout(dial, delayMs);
+    if (startedAt !== null && Date.now() - startedAt >= STEADY_MS) backoff.reset();
+    const delayMs = backoff.schedule(dial);
     state.setState({status: 'retrying', problem, retryAt: Date.now() + delayMs});
   };
 
@@ -103,7 +102,8 @@ export const createCorrectionsService = ({
   const connect = async (caster) => {
     const profile = await casters.save(caster);
     await prefs.set({activeCasterId: profile.id});
-    wanted = {caster, failures: 0, hasWorked: false};
+    wanted = {caster, hasWorked: false};
+    backoff.reset();
     state.setState({...IDLE, status: 'connecting', profile});
     dial();
   };
@@ -134,11 +134,11 @@ export const createCorrectionsService = ({
     state.setState({status: 'waiting', profile});
     const password = await casters.passwordOf(profile.id);
     if (state.getState().profile !== profile) return;
-    wanted = {caster: {...profile, password}, failures: 0, hasWorked: true};
+    wanted = {caster: {...profile, password}, hasWorked: true};
     followLink(link.state.getState());
   };
 
-  const subscriptions = [
+  const stops = [
     link.state.subscribe(followLink),
     gnss.state.subscribe(() => stream?.offerPosition()),
     network.state.subscribe(({online}, before) => {
@@ -150,7 +150,7 @@ export const createCorrectionsService = ({
   if (last) resume(last).catch((problem) => state.setState({status: 'failed', problem}));
 
   const dispose = () => {
-    subscriptions.forEach((unsubscribe) => unsubscribe());
+    stopAll(stops);
     absence.stop();
     halt();
     state.setState(IDLE);

@@ -1,7 +1,7 @@
 import {createStore} from 'zustand/vanilla';
 import {createNmeaReader} from '../../instruments/nmea/reader.js';
-import {createEmitter} from '../emitter.js';
-import {createCountdown} from './countdown.js';
+import {createEmitter, stopAll} from '../subscriptions.js';
+import {createCountdown} from '../timers.js';
 
 /** A pause this long ends an epoch, so that a 1 Hz receiver is not followed a second late. */
 const END_OF_BURST_MS = 250;
@@ -48,11 +48,7 @@ export const createEpochFeed = (link) => {
     state.setState({epoch: null});
   });
 
-  const dispose = () => {
-    stopReading();
-    stopWatching();
-    stopCountdowns();
-  };
+  const dispose = () => stopAll([stopReading, stopWatching, stopCountdowns]);
 
   return {state, subscribe: complete.subscribe, sky: () => reader.sky(), dispose};
 };

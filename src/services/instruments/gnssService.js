@@ -2,6 +2,7 @@ import {createOccupation} from '../../instruments/gnss/occupation.js';
 import {observationFromEpochs, readingFromEpochs} from '../../instruments/gnss/reading.js';
 import {hasPosition} from '../../instruments/nmea/epoch.js';
 import {cancellation, Problem} from '../../survey/problem.js';
+import {onAbort, stopAll} from '../subscriptions.js';
 import {createEpochFeed} from './epochFeed.js';
 
 export const createGnssService = (services) => {
@@ -48,7 +49,7 @@ export const createGnssService = (services) => {
     return epoch;
   };
 
-  const gather = ({poleHeightM, onProgress, signal, ...length}, cleanUps) =>
+  const gather = ({poleHeightM, onProgress, signal, ...length}, stops) =>
     new Promise((resolve, reject) => {
       // The epoch on screen was observed before the press, when the pole may not have been plumb.
       const before = requirePosition().sources.gga;
@@ -71,16 +72,13 @@ export const createGnssService = (services) => {
       const cancel = () => reject(cancellation());
 
       if (signal?.aborted) cancel();
-      signal?.addEventListener('abort', cancel);
-      cleanUps.push(feed.subscribe(take), state.subscribe(stopIfLost), () =>
-        signal?.removeEventListener('abort', cancel),
-      );
+      stops.push(feed.subscribe(take), state.subscribe(stopIfLost), onAbort(signal, cancel));
     });
 
   /** Averages the next `epochs`, over `minSeconds` at least. Any break in them is a `Problem`. */
   const observe = (options) => {
-    const cleanUps = [];
-    return gather(options, cleanUps).finally(() => cleanUps.forEach((cleanUp) => cleanUp()));
+    const stops = [];
+    return gather(options, stops).finally(() => stopAll(stops));
   };
 
   return {state, liveObservation, observe, sky: feed.sky, dispose: feed.dispose};

@@ -1,4 +1,5 @@
 import {createStore} from 'zustand/vanilla';
+import {stopAll} from '../subscriptions.js';
 import {createLinkController} from './linkController.js';
 
 /** A receiver and a total station may both be connected. The active one measures. */
@@ -12,10 +13,5 @@ export const createInstrumentsService = ({platform, prefs}) => {
     return prefs.set({activeInstrument: active});
   };
 
-  const dispose = () => {
-    gnss.dispose();
-    ts.dispose();
-  };
-
-  return {state, setActive, gnss, ts, dispose};
+  return {state, setActive, gnss, ts, dispose: () => stopAll([gnss.dispose, ts.dispose])};
 };

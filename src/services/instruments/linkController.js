@@ -1,6 +1,7 @@
 import {createStore} from 'zustand/vanilla';
 import {cancellation, Problem} from '../../survey/problem.js';
-import {createEmitter} from '../emitter.js';
+import {createEmitter} from '../subscriptions.js';
+import {createBackoff} from '../timers.js';
 
 const RETRY_DELAYS_MS = [1000, 2000, 5000];
 
@@ -13,13 +14,13 @@ const RETRY_DELAYS_MS = [1000, 2000, 5000];
 export const createLinkController = ({links, prefs, preference}) => {
   const state = createStore(() => ({status: 'idle', device: null}));
   const data = createEmitter();
+  const backoff = createBackoff(RETRY_DELAYS_MS);
   const dialling = new Map();
   // Whatever an earlier attempt reports late is ignored.
   let attempt = null;
-  let retryTimer;
 
   const release = () => {
-    clearTimeout(retryTimer);
+    backoff.cancel();
     const {link, abandonWrite} = attempt ?? {};
     attempt = null;
     link?.close();
@@ -55,20 +56,16 @@ export const createLinkController = ({links, prefs, preference}) => {
     return outcome;
   };
 
-  const keepTrying = async (device, failures) => {
-    if ((await open(device)) === 'failed') retryLater(device, failures + 1);
-  };
-
-  const retryLater = (device, failures) => {
-    const delay = RETRY_DELAYS_MS[Math.min(failures, RETRY_DELAYS_MS.length - 1)];
-    retryTimer = setTimeout(() => keepTrying(device, failures), delay);
+  const keepTrying = async () => {
+    if ((await open(state.getState().device)) === 'failed') backoff.schedule(keepTrying);
   };
 
   /** Drops a link that is lost, or seems so, and opens it again. */
   const reconnect = () => {
     release();
     state.setState({status: 'reconnecting'});
-    retryLater(state.getState().device, 0);
+    backoff.reset();
+    backoff.schedule(keepTrying);
   };
 
   const disconnect = () => {
@@ -110,7 +107,7 @@ export const createLinkController = ({links, prefs, preference}) => {
   const lastDevice = prefs.get(preference);
   if (lastDevice) {
     state.setState({status: 'reconnecting', device: lastDevice});
-    keepTrying(lastDevice, 0);
+    keepTrying();
   }
 
   return {state, connect, disconnect, reconnect, write, onData: data.subscribe, dispose: release};

@@ -1,7 +1,7 @@
 import {createStore} from 'zustand/vanilla';
 import {bytesToLatin1} from '../../formats/bytes.js';
 import {COMMAND_SETS, judgeReplies} from '../../instruments/gnss/commandSets.js';
-import {pause} from './countdown.js';
+import {pause} from '../../survey/slices.js';
 
 const COMMAND_GAP_MS = 150;
 const LAST_REPLY_MS = 1000;

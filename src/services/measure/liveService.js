@@ -3,6 +3,7 @@ import {needsLocalization} from '../../survey/frame/index.js';
 import {heightMemory, parseHeight} from '../../survey/heights.js';
 import {rulesOf} from '../../survey/rules/profiles.js';
 import {unmetRules} from '../../survey/rules/unmetRules.js';
+import {stopAll} from '../subscriptions.js';
 
 const NOWHERE = {position: null, unmet: []};
 
@@ -64,11 +65,11 @@ export const createLiveService = ({session, instruments, receiver, gnss, totalSt
     if (now.deriver !== before.deriver || now.job !== before.job) update();
   };
 
-  const unsubscribers = [
+  const stops = [
     session.state.subscribe(handleSession),
     ...[instruments, receiver, gnss, totalStation].map((source) => source.state.subscribe(update)),
     () => forgetMemory?.(),
   ];
 
-  return {state, poleHeight, dispose: () => unsubscribers.forEach((unsubscribe) => unsubscribe())};
+  return {state, poleHeight, dispose: () => stopAll(stops)};
 };

@@ -1,8 +1,8 @@
 import {createStore} from 'zustand/vanilla';
 import {createDeriver} from '../../survey/frame/index.js';
 import {Problem} from '../../survey/problem.js';
-import {createEmitter} from '../emitter.js';
 import {loadPreferences} from '../preferencesService.js';
+import {createEmitter, stopAll, until} from '../subscriptions.js';
 import {createDerivedPoints} from './derivedPoints.js';
 
 const CLOSED = {job: null, frame: null, deriver: null, memory: null, loaded: false, error: null};
@@ -16,7 +16,7 @@ export const createSessionService = ({store, frames, projects, prefs, storage}) 
   const changes = createEmitter();
   const lastDerived = new WeakMap();
   let views = null;
-  let unsubscribers = [];
+  let stops = [];
   let consulted = new Set();
 
   const advance = (fields) => state.setState(({version}) => ({...fields, version: version + 1}));
@@ -88,9 +88,9 @@ export const createSessionService = ({store, frames, projects, prefs, storage}) 
 
   const release = () => {
     latestResolve += 1;
-    unsubscribers.forEach((unsubscribe) => unsubscribe());
+    stopAll(stops);
     Object.values(views ?? {}).forEach((view) => view.release());
-    [views, unsubscribers] = [null, []];
+    [views, stops] = [null, []];
   };
 
   const close = () => {
@@ -119,7 +119,7 @@ export const createSessionService = ({store, frames, projects, prefs, storage}) 
     state.setState({job, frame, memory, loaded: false, error: null});
     forgetPoints();
     deriveAll();
-    unsubscribers = [
+    stops = [
       views.points.subscribe(handlePoints),
       views.setups.subscribe(() => deriveAll()),
       views.jobs.subscribe(() => followJob().catch(fail)),
@@ -130,15 +130,10 @@ export const createSessionService = ({store, frames, projects, prefs, storage}) 
   };
 
   const whenLoaded = () =>
-    new Promise((resolve, reject) => {
-      const settle = ({loaded, error}) => {
-        if (!loaded && !error) return;
-        unsubscribe();
-        if (error) reject(error);
-        else resolve();
-      };
-      const unsubscribe = state.subscribe(settle);
-      settle(state.getState());
+    until([state], () => {
+      const {loaded, error} = state.getState();
+      if (error) throw error;
+      return loaded;
     });
 
   const {points} = derived;

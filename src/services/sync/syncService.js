@@ -1,12 +1,14 @@
 import {createStore} from 'zustand/vanilla';
-import {cancellation, Problem} from '../../survey/problem.js';
+import {totalOf} from '../../survey/numbers.js';
+import {Problem} from '../../survey/problem.js';
+import {until} from '../subscriptions.js';
 import {createConnection} from './cloud/connection.js';
 import {createAttention} from './store/attention.js';
 import {moveJob} from './store/moveJob.js';
 import {watchClashes} from './store/watchClashes.js';
 
 const totalsOf = ({tally, writes}) => {
-  const total = (name) => tally.reduce((sum, entry) => sum + entry[name], 0);
+  const total = (name) => totalOf(tally, (entry) => entry[name]);
   return {
     writes,
     tally,
@@ -14,24 +16,6 @@ const totalsOf = ({tally, writes}) => {
     conflicts: total('conflicts'),
     rejected: total('rejected'),
   };
-};
-
-/** Resolves once `isDone()` holds, and rejects with what it throws. Asks at each change of `stores`. */
-const until = (stores, isDone, signal) => {
-  let stops;
-  return new Promise((resolve, reject) => {
-    const check = () => {
-      try {
-        if (signal?.aborted) throw cancellation();
-        if (isDone()) resolve();
-      } catch (error) {
-        reject(error);
-      }
-    };
-    stops = stores.map((store) => store.subscribe(check));
-    signal?.addEventListener('abort', check);
-    check();
-  }).finally(() => stops.forEach((stop) => stop()));
 };
 
 /**

@@ -9,6 +9,8 @@ import {
 import {shallow} from 'zustand/vanilla/shallow';
 import {createStore} from 'zustand/vanilla';
 import {Problem} from '../../survey/problem.js';
+import {stopAll} from '../subscriptions.js';
+import {createCountdown} from '../timers.js';
 import {SESSION_LOST, withAuthProblems} from './authProblems.js';
 
 const RETRY_MS = 30_000;
@@ -101,29 +103,27 @@ export const createAccountService = ({platform, settings, network}) => {
   // A failure is already in `state`, where the banners read it.
   const refreshQuietly = () => savedUid() && refresh().catch(() => {});
 
-  const stopWatchingSession = onAuthStateChanged(auth, (session) => {
+  const followSession = (session) => {
     if (savedUid() && session?.uid !== savedUid()) {
       state.setState({sessionLost: true, unreachable: false});
     }
-  });
-  const stopWatchingNetwork = network.state.subscribe(({online}, before) => {
-    if (online && !before.online) refreshQuietly();
-  });
-  let retry;
-  const stopRetrying = state.subscribe(({unreachable}) => {
-    clearTimeout(retry);
-    if (unreachable && network.state.getState().online) {
-      retry = setTimeout(refreshQuietly, RETRY_MS);
-    }
-  });
+  };
+
+  const retry = createCountdown(RETRY_MS, refreshQuietly);
+  const retryWhileUnreachable = ({unreachable}) => {
+    if (unreachable && network.state.getState().online) retry.restart();
+    else retry.stop();
+  };
+
+  const stops = [
+    onAuthStateChanged(auth, followSession),
+    network.state.subscribe(({online}, before) => online && !before.online && refreshQuietly()),
+    state.subscribe(retryWhileUnreachable),
+    retry.stop,
+  ];
   refreshQuietly();
 
-  const dispose = () => {
-    stopWatchingSession();
-    stopWatchingNetwork();
-    stopRetrying();
-    clearTimeout(retry);
-  };
+  const dispose = () => stopAll(stops);
 
   return {state, refresh, signIn, signUp, signOut, sendVerification, sendPasswordReset, dispose};
 };

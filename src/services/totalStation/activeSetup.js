@@ -1,5 +1,6 @@
 import {Problem} from '../../survey/problem.js';
 import {setupAgrees} from '../../survey/totalStation/checks.js';
+import {stopAll} from '../subscriptions.js';
 
 const LONG_BREAK_MS = 4 * 3600_000;
 const NOTE_USE_EVERY_MS = 60_000;
@@ -72,6 +73,6 @@ export const createActiveSetup = ({session, link, prefs, state}) => {
       if (isUnusedFor(NOTE_USE_EVERY_MS)) await choose(setup);
     },
 
-    dispose: () => stops.forEach((stop) => stop()),
+    dispose: () => stopAll(stops),
   };
 };

@@ -1,6 +1,8 @@
 import {createConversation} from '../../instruments/totalStation/conversation.js';
 import {KEYED, PROTOCOLS} from '../../instruments/totalStation/protocols.js';
-import {cancellation, Problem} from '../../survey/problem.js';
+import {cancellation, Problem, throwIfCancelled} from '../../survey/problem.js';
+import {createQueue} from '../queue.js';
+import {onAbort, stopAll} from '../subscriptions.js';
 
 const DEFAULT_PROTOCOL = 'geocom';
 
@@ -10,9 +12,9 @@ const DEFAULT_PROTOCOL = 'geocom';
  */
 export const createConnection = ({link, prefs, state, prompts}) => {
   const conversation = createConversation((bytes) => link.write(bytes));
+  const inTurn = createQueue();
   let driver = null;
   let discovered = false;
-  let queue = Promise.resolve();
 
   const interrupt = (error) => {
     conversation.interrupt(error);
@@ -26,26 +28,21 @@ export const createConnection = ({link, prefs, state, prompts}) => {
   };
 
   const run = async (work, signal) => {
-    if (signal?.aborted) throw cancellation();
+    throwIfCancelled(signal);
     if (!state.getState().online) throw new Problem('tsFault.notConnected');
-    const handleAbort = () => interrupt(cancellation());
-    signal?.addEventListener('abort', handleAbort);
+    const stopListening = onAbort(signal, () => interrupt(cancellation()));
     try {
       if (driver?.discover && !discovered) await discover();
       const result = await work(driver);
-      if (signal?.aborted) throw cancellation();
+      throwIfCancelled(signal);
       return result;
     } finally {
-      signal?.removeEventListener('abort', handleAbort);
+      stopListening();
     }
   };
 
   /** Runs `work(driver)` in its turn. With keyed readings there is no driver. */
-  const withDriver = (work, signal) => {
-    const result = queue.then(() => run(work, signal));
-    queue = Promise.allSettled([result]);
-    return result;
-  };
+  const withDriver = (work, signal) => inTurn(() => run(work, signal));
 
   const follow = () => {
     const protocol = prefs.get('tsProtocol') ?? DEFAULT_PROTOCOL;
@@ -72,7 +69,7 @@ export const createConnection = ({link, prefs, state, prompts}) => {
   return {
     withDriver,
     dispose: () => {
-      stops.forEach((stop) => stop());
+      stopAll(stops);
       state.setState({online: false});
       interrupt(cancellation());
     },

@@ -1,3 +1,6 @@
+import {stopAll} from '../subscriptions.js';
+import {createCountdown} from '../timers.js';
+
 const LIFE_MS = 60_000;
 
 /**
@@ -5,14 +8,11 @@ const LIFE_MS = 60_000;
  * it for where the pole is. Returns the function that stops this.
  */
 export const expireReadings = (state) => {
-  let timer = null;
+  const life = createCountdown(LIFE_MS, () => state.setState({lastObservation: null}));
   const unsubscribe = state.subscribe(({lastObservation}, before) => {
     if (lastObservation === before.lastObservation) return;
-    clearTimeout(timer);
-    if (lastObservation) timer = setTimeout(() => state.setState({lastObservation: null}), LIFE_MS);
+    if (lastObservation) life.restart();
+    else life.stop();
   });
-  return () => {
-    unsubscribe();
-    clearTimeout(timer);
-  };
+  return () => stopAll([unsubscribe, life.stop]);
 };

@@ -2,7 +2,7 @@ import {dec, raised} from '../decimal.js';
 import {azimuthBetween, pointAlong, toRadians} from '../plane.js';
 import {createSetupSolver} from '../totalStation/setupSolver.js';
 import {designToJobScale} from './designs.js';
-import {fromPlane, gnssPosition, keyedPosition, meanPosition} from './observations.js';
+import {fromPlane, gnssPosition, keyedPosition, meanPosition} from './observedPositions.js';
 import {groundToGridScale, toJobPosition} from './positions.js';
 
 /** The fields of a point that are a cached result. */

@@ -1,3 +1,4 @@
+import {pause} from '../../../survey/slices.js';
 import {MAX_WRITES} from '../../../survey/sync/batches.js';
 import {outboxKey} from '../store/keys.js';
 import {readOutbox, settleOutbox} from '../store/outbox.js';
@@ -34,7 +35,7 @@ export const pushRecords = async (services, projectId) => {
   const batch = await readOutbox(services.ledger, outboxKey(projectId, 'records'), MAX_WRITES);
   if (batch.keys.length === 0) return false;
   const isBulk = batch.rows.length === MAX_WRITES;
-  const pace = isBulk && new Promise((resolve) => setTimeout(resolve, MAX_WRITES * MS_PER_WRITE));
+  const pace = isBulk && pause(MAX_WRITES * MS_PER_WRITE);
   await sendBatch(services, projectId, batch);
   await pace;
   return true;

@@ -2,7 +2,7 @@ import {createStore} from 'zustand/vanilla';
 import {requireShareableSize} from '../../../formats/chunks.js';
 import {Problem} from '../../../survey/problem.js';
 import {MAX_SHARED_FILE_NAME} from '../../../survey/records/sync.js';
-import {createEmitter} from '../../emitter.js';
+import {createEmitter} from '../../subscriptions.js';
 import {asProblem} from '../cloud/remote.js';
 import {failToStore} from '../store/table.js';
 import {download} from './download.js';

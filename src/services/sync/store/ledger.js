@@ -1,7 +1,7 @@
 import {createStore} from 'zustand/vanilla';
 import {Problem} from '../../../survey/problem.js';
 import {FORMAT, isSame} from '../../../survey/sync/envelope.js';
-import {createEmitter} from '../../emitter.js';
+import {createEmitter} from '../../subscriptions.js';
 import {updateIndexes} from './indexes.js';
 import {CLASH_COUNT_KEY, FORMAT_KEY, rowKey, TALLY_KEY} from './keys.js';
 import {openTable} from './table.js';

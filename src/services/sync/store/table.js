@@ -1,6 +1,7 @@
 import {Buffer} from 'buffer';
-import {cancellation, Problem} from '../../../survey/problem.js';
+import {Problem, throwIfCancelled} from '../../../survey/problem.js';
 import {batches} from '../../../survey/sync/batches.js';
+import {createQueue} from '../../queue.js';
 import {openJournal} from './journal.js';
 
 const KEYS_PER_CALL = 900;
@@ -30,7 +31,7 @@ function* serialized(rows) {
 /** JSON rows in AsyncStorage, with transactions of any size that run one after another. */
 export const openTable = async (storage) => {
   const journal = await openJournal(storage);
-  let queue = Promise.resolve();
+  const inTurn = createQueue();
   let closed = false;
 
   /** The values of `keys`, in order, with null for a row that is not there. */
@@ -51,7 +52,7 @@ export const openTable = async (storage) => {
         await journal.stage(page);
         staged += page.length;
         onProgress?.(staged / rows.size / 2);
-        if (signal?.aborted) throw cancellation();
+        throwIfCancelled(signal);
       }
       await journal.commit();
     } finally {
@@ -103,15 +104,13 @@ export const openTable = async (storage) => {
    */
   const transact = async (work, options = {}) => {
     if (closed) throw new Problem('store.closed');
-    const outcome = queue.then(() => run(work, options));
-    queue = Promise.allSettled([outcome]).then(() => {});
-    return outcome;
+    return inTurn(() => run(work, options));
   };
 
   /** Takes no new transaction, and resolves when those under way have ended. */
   const close = () => {
     closed = true;
-    return queue;
+    return inTurn(() => {});
   };
 
   return {read, transact, close};

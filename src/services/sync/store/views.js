@@ -1,7 +1,7 @@
 import {createStore} from 'zustand/vanilla';
 import {batches} from '../../../survey/sync/batches.js';
 import {scopeOf} from '../../../survey/sync/collections.js';
-import {createEmitter} from '../../emitter.js';
+import {createEmitter} from '../../subscriptions.js';
 import {listKey} from './keys.js';
 import {readList} from './pagedList.js';
 

@@ -1,6 +1,15 @@
 import {createStore} from 'zustand/vanilla';
-import {FEEDS} from './feeds.js';
+import {stopAll} from '../subscriptions.js';
+import {feedDrawings, feedReferenceData} from './fileFeeds.js';
+import {feedJobPoints} from './jobPointsFeed.js';
+import {feedLinework} from './lineworkFeed.js';
 import {createLiveScene, EMPTY_SCENE} from './liveScene.js';
+
+/**
+ * A feed keeps sources of the plan current: `(services, {job, frame, scene}) => stop`. It starts
+ * afresh when the job or its frame changes. src/survey/plan/scene.js says what a source is.
+ */
+const FEEDS = [feedJobPoints, feedLinework, feedDrawings, feedReferenceData];
 
 /**
  * The open job's scene. It is built when a plan first shows and kept for as long as the job stays
@@ -14,7 +23,7 @@ export const createPlanService = (services) => {
   const identity = ({job, frame}) => job && [job.id, job.projectId, frame.tag].join();
 
   const stop = () => {
-    running?.stops.forEach((stopFeed) => stopFeed());
+    stopAll(running?.stops ?? []);
     running = null;
     state.setState(EMPTY_SCENE);
   };
@@ -31,10 +40,5 @@ export const createPlanService = (services) => {
     if (running && running.identity !== identity(open)) stop();
   });
 
-  const dispose = () => {
-    unsubscribe();
-    stop();
-  };
-
-  return {state, start, dispose};
+  return {state, start, dispose: () => stopAll([unsubscribe, stop])};
 };

@@ -1,15 +1,15 @@
 import {packDrawing, unpackDrawing} from '../../formats/drawingFile.js';
 import {parseDxf} from '../../formats/dxf/parse.js';
-import {completeDxf, stage} from '../../formats/dxf/reader.js';
+import {completeDxf} from '../../formats/dxf/reader.js';
 import {SITE_CRS_ID} from '../../survey/crs/index.js';
 import {samplePositions} from '../../survey/drawing/extent.js';
 import {entityCount} from '../../survey/drawing/model.js';
 import {DRAWING_UNITS, inMetres} from '../../survey/drawing/units.js';
 import {resolveFrame} from '../../survey/frame/index.js';
 import {buildDrawingSource} from '../../survey/plan/drawingSource.js';
-import {cancellation, Problem} from '../../survey/problem.js';
+import {Problem, throwIfCancelled} from '../../survey/problem.js';
 import {MAX_SET_NAME} from '../../survey/records/exchange.js';
-import {runInSlices} from '../../survey/slices.js';
+import {runInSlices, stage} from '../../survey/slices.js';
 
 /** How far a stored ellipse or spline may lie from the true one. Arcs are exact. */
 const CURVE_TOLERANCE_M = 0.001;
@@ -41,7 +41,7 @@ export const createDrawingService = ({store, sharedFiles}) => {
     const {drawing, count} = await runInSlices(prepare(parsed, reading), task);
     if (count === 0) throw new Problem('dxf.nothingToDraw');
     const fileId = await sharedFiles.put({projectId, name, bytes: packDrawing(drawing)});
-    if (task?.signal?.aborted) throw cancellation();
+    throwIfCancelled(task?.signal);
     const collection = jobId ? 'drawings' : 'referenceSets';
     const home = jobId ? {jobId} : {projectId, kind: 'drawing'};
     const [{id}] = await store.commit([

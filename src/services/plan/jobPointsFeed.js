@@ -1,6 +1,7 @@
 import {createJobPointSource} from '../../survey/plan/surveyPoints.js';
 import {isCancellation} from '../../survey/problem.js';
 import {mapping, runInSlices} from '../../survey/slices.js';
+import {stopAll} from '../subscriptions.js';
 import {DEPTH} from './liveScene.js';
 
 export const feedJobPoints = ({session, codes, uid}, {frame, scene}) => {
@@ -28,7 +29,7 @@ export const feedJobPoints = ({session, codes, uid}, {frame, scene}) => {
   scene.show(source, DEPTH.jobPoints);
 
   return () => {
-    stops.forEach((stop) => stop());
+    stopAll(stops);
     loading.abort();
   };
 };

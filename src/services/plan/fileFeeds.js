@@ -2,6 +2,7 @@ import {isEmpty} from '../../survey/plan/bounds.js';
 import {buildDrawingSource} from '../../survey/plan/drawingSource.js';
 import {buildReferenceSource} from '../../survey/plan/surveyPoints.js';
 import {runInSlices} from '../../survey/slices.js';
+import {stopAll} from '../subscriptions.js';
 import {DEPTH} from './liveScene.js';
 
 const buildSource = async ({drawings, references}, record, frame, task) => {
@@ -58,7 +59,7 @@ const feedFiles = (services, view, {frame, scene}) => {
   follow({changed: [...view.records.values()]});
   const stops = [view.subscribe(follow), services.sharedFiles.state.subscribe(retry), view.release];
   return () => {
-    stops.forEach((stop) => stop());
+    stopAll(stops);
     loads.forEach(({controller}) => controller.abort());
   };
 };

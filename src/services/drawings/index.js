@@ -1,4 +1,0 @@
-import {createDrawingService} from './drawingService.js';
-import {createPlanService} from './planService.js';
-
-export const drawingServices = {drawings: createDrawingService, plan: createPlanService};

@@ -1,0 +1,3 @@
+import {createPlanService} from './planService.js';
+
+export const planServices = {plan: createPlanService};

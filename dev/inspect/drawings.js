@@ -1,8 +1,8 @@
-import {readDxf} from '../../src/formats/dxf/reader.js';
 import {traceSegment} from '../../src/survey/drawing/arcs.js';
-import {shapeAt, shapeCount} from '../../src/survey/drawing/model.js';
+import {shapeAt} from '../../src/survey/drawing/model.js';
 import {segmentsOf} from '../../src/survey/lists.js';
 import {runToEnd} from '../../src/survey/slices.js';
+import {readDxf, shapeCount} from '../../test/unit/support/readDxf.js';
 
 const TOLERANCE = 0.002;
 

@@ -2,13 +2,11 @@ import {HttpsError, onCall} from 'firebase-functions/https';
 import {object, string, ValidationError} from 'yup';
 import {CLOUD_REGION} from '../../src/config/constants.js';
 import {Problem} from '../../src/survey/problem.js';
+import {ID} from '../../src/survey/sync/shape.js';
 import {projectRef} from './admin.js';
 
 /** An argument that names a document. It can hold no `/`, so it cannot reach another path. */
-export const idArgument = () =>
-  string()
-    .required()
-    .matches(/^[A-Za-z0-9][\w-]{0,127}$/);
+export const idArgument = () => string().required().matches(ID);
 
 /**
  * A callable for signed-in users. `args` holds a yup schema for each argument, and the other

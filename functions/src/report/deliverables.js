@@ -32,10 +32,8 @@ export const makeDeliverables = async (request, {fonts, onProgress = () => {}}) 
   const add = (kind, bytes, ...parts) =>
     files.push({kind, name: fileName(report, kind, ...parts), bytes});
 
-  add(
-    'pdf',
-    await writePdf(report, drawings, {fonts, onProgress: (share) => onProgress(0.6 * share)}),
-  );
+  const onPages = (share) => onProgress(0.6 * share);
+  add('pdf', await writePdf(report, drawings, {fonts, onProgress: onPages}));
   for (const [i, sheets] of drawings.entries()) {
     add('dxf', writeDxf(sheets), ...(frames.length > 1 ? [i + 1, frames[i][0].job.name] : []));
     onProgress(0.6 + (0.2 * (i + 1)) / drawings.length);

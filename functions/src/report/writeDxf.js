@@ -11,16 +11,13 @@ const SWITCHED_OFF = -8;
 
 const blockOf = (symbol) => `SYMBOL-${symbol.toUpperCase()}`;
 
+const asPlace = ({x, y}) => ({n: y, e: x});
+
 const defineSymbols = (writer) => {
   for (const symbol of CODE_SYMBOLS) {
     const {paths, radii} = symbolShape(symbol);
     writer.block(blockOf(symbol), (pen) => {
-      paths.forEach((spots) =>
-        pen.polyline(
-          '0',
-          spots.map(({x, y}) => ({n: y, e: x})),
-        ),
-      );
+      paths.forEach((spots) => pen.polyline('0', spots.map(asPlace)));
       radii.forEach((radius) => pen.circle('0', {n: 0, e: 0}, radius));
     });
   }

@@ -7,7 +7,7 @@ import {
   requireShareableSize,
   unpackChunk,
 } from '../../../src/formats/chunks.js';
-import {sha256Hex} from '../../../src/formats/hash.js';
+import {sha256Hex} from '../../../src/survey/hash.js';
 import {Problem} from '../../../src/survey/problem.js';
 import {projectRef} from '../admin.js';
 import {newRecord} from './envelope.js';

@@ -1,6 +1,6 @@
 import {Problem} from '../../survey/problem.js';
 import {parseStation} from '../../survey/roads/stationText.js';
-import {findHeader} from '../csv/table.js';
+import {findHeader} from '../csv/header.js';
 
 /** What tables print where a value does not apply, or a radius is infinite. */
 const BLANK = /^([-–—∞]*|inf(inity)?|n\/?a|null|none|무한대?)$/i;

@@ -4,7 +4,8 @@ import {Problem} from '../../survey/problem.js';
 import {MAX_CODES} from '../../survey/records/codes.js';
 import {hexOfColourIndex} from '../dxf/colours.js';
 import {decodeText} from '../text.js';
-import {findHeader, headerKey, readTable} from './table.js';
+import {findHeader, headerKey} from './header.js';
+import {readTable} from './table.js';
 import {csvBytes, csvText, unguardedText} from './writeCsv.js';
 
 const HEADERS = {

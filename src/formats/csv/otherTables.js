@@ -1,5 +1,5 @@
+import {headerKey} from './header.js';
 import {findPointHeader, hasPair} from './pointHeaders.js';
-import {headerKey} from './table.js';
 
 // Any text with two numbers in a row could be taken for a list of points. These are the tables
 // that must not be.

@@ -1,4 +1,4 @@
-import {findHeader, headerKey} from './table.js';
+import {findHeader, headerKey} from './header.js';
 
 const words = (text) => text.trim().split(/\s+/);
 

@@ -8,16 +8,6 @@ import {findPointHeader, hasPair, unitIn} from './pointHeaders.js';
 const SAMPLE_ROWS = 100;
 const MAX_COLUMNS = 256;
 
-const ROLE_LETTERS = {P: 'name', N: 'n', E: 'e', Z: 'elev', D: 'code', C: 'code'};
-
-/** An order of columns as CAD programs spell it, such as `PENZD`. Other letters skip a column. */
-export const columnsFromLetters = (letters) =>
-  Object.fromEntries(
-    Array.from(letters.toUpperCase(), (letter, column) => [ROLE_LETTERS[letter], column]).filter(
-      ([role]) => role,
-    ),
-  );
-
 /** Columns called X and Y, or nothing at all, may hold degrees. */
 const withDegreesFound = (columns, profile, hasHeader) => {
   const {n, e, ...others} = columns;

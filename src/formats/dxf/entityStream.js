@@ -1,6 +1,7 @@
 import {colourOf} from './colours.js';
-import {ENTITY_READERS, readAttribute} from './entities.js';
+import {ENTITY_READERS} from './entities.js';
 import {startPolyline} from './polylines.js';
+import {readAttribute} from './textEntities.js';
 
 // The flags of an ATTRIB or ATTDEF.
 const HIDDEN = 1;

@@ -1,5 +1,6 @@
 import {TYPE, VERTEX_SIZE} from '../../survey/drawing/model.js';
-import {bulgeOf, heightOf, path, systemOf} from './entities.js';
+import {heightOf, systemOf} from './coordinates.js';
+import {bulgeOf, path} from './entities.js';
 
 // The flags of a POLYLINE.
 const CLOSED = 1;

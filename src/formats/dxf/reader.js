@@ -5,7 +5,6 @@ import {decodeText, detectEncoding} from '../text.js';
 import {copyBuilder} from './builder.js';
 import {BY_BLOCK, BY_LAYER} from './colours.js';
 import {declaredEncoding, declaredUnits, isUnicode} from './header.js';
-import {parseDxf} from './parse.js';
 import {placeItem, weighItems} from './placement.js';
 import {plainLine, plainParagraph} from './plainText.js';
 
@@ -80,10 +79,4 @@ export function* completeDxf(parsed, {tolerance, encoding}) {
     units: declaredUnits(parsed),
     codePageSample: sample.join(', ') || null,
   };
-}
-
-/** Reads a text or binary DXF, R12 to R2018, in its own units, as sliceable work. */
-export function* readDxf(bytes, {tolerance = 0.001, encoding} = {}) {
-  const parsed = yield* stage(parseDxf(bytes), 0, 0.8);
-  return yield* stage(completeDxf(parsed, {tolerance, encoding}), 0.8, 1);
 }

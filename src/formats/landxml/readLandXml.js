@@ -63,10 +63,8 @@ export function* readLandXml(text) {
   for (const node of nodesNamed(text, 'Alignment')) {
     const number = designs.length + refused.length + 1;
     if (number > MAX_ALIGNMENTS) throw new Problem('landXml.tooMany', {max: MAX_ALIGNMENTS});
-    const name = (node.attributes.name || node.attributes.desc || `${number}`).slice(
-      0,
-      MAX_DESIGN_NAME,
-    );
+    const title = node.attributes.name || node.attributes.desc || String(number);
+    const name = title.slice(0, MAX_DESIGN_NAME);
     try {
       designs.push(readAlignment(node, name, context));
     } catch (problem) {

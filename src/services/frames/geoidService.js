@@ -1,8 +1,8 @@
 import {packGrid} from '../../formats/geoid/packed.js';
-import {sha256Hex} from '../../formats/hash.js';
 import {storedDegrees} from '../../survey/decimal.js';
 import {awaitsNationalModel, findGeoidFile, nationalModels} from '../../survey/geoid/choice.js';
 import {gridBounds} from '../../survey/geoid/grid.js';
+import {sha256Hex} from '../../survey/hash.js';
 import {geoidFiles} from '../../survey/records/frames.js';
 import {pickFields} from '../../survey/sync/collections.js';
 

@@ -1,4 +1,4 @@
-import {dec, Decimal} from '../decimal.js';
+import {dec, Decimal, raised} from '../decimal.js';
 import {azimuthBetween, deltas, pointAlong, toDegrees, toRadians} from '../plane.js';
 import {Problem} from '../problem.js';
 import {
@@ -38,7 +38,7 @@ const area = (corners, _, scale) => {
 };
 
 const polar = ([from], {azimuth, distance, dH}) => {
-  const elev = from.elev == null || dH == null ? null : dec(from.elev).plus(dH);
+  const elev = dH == null ? null : raised(from.elev, dH);
   return {places: [{...pointAlong(from, toRadians(azimuth), distance), elev}]};
 };
 

@@ -73,7 +73,8 @@ export const createLinework = (codes) => {
         members.set(id, point);
         touch(point).arrivals.push(point);
       }
-      if ((count += 1) % 512 === 0) yield count / changes.size;
+      count += 1;
+      if (count % 512 === 0) yield count / changes.size;
     }
     return touched;
   }
@@ -89,8 +90,10 @@ export const createLinework = (codes) => {
       stale.forEach((line) => removed.push(line));
       const kept = stale.flatMap(({points}) => points).filter(({id}) => !changes.has(id));
       for (const points of cut(kept.concat(arrivals).sort(inOrderShot))) {
-        lines.push(lineThrough(points));
-        if (added.push(lines.at(-1)) % 128 === 0) yield 1;
+        const line = lineThrough(points);
+        lines.push(line);
+        added.push(line);
+        if (added.length % 128 === 0) yield 1;
       }
     }
     return {added, removed};

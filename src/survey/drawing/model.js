@@ -39,8 +39,6 @@ export const FOREGROUND = -1;
 /** Where a text's anchor lies: column 0–2 from the left, and row 0–2 from the baseline up. */
 export const alignment = (column, row) => row * 3 + column;
 
-export const shapeCount = (drawing) => drawing.shapes.length / SHAPE_SIZE;
-
 /** How many model-space entities a drawing holds. An insert counts once, whatever is in it. */
 export const entityCount = ({shapes}) => {
   let count = 0;

@@ -47,13 +47,11 @@ export const heightRuns = (points) => {
   for (const point of points) {
     const heightM = rodHeightOf(point.observation);
     if (heightM == null) continue;
-    const {
-      createdBy,
-      observation: {source},
-    } = point;
+    const {createdBy, observation} = point;
+    const {source} = observation;
     const key = `${source} ${createdBy}`;
     const run = open.get(key);
-    if (!run || poleOf(run.points[0].observation) !== poleOf(point.observation)) {
+    if (!run || poleOf(run.points[0].observation) !== poleOf(observation)) {
       open.set(key, {source, heightM, createdBy, points: []});
       runs.push(open.get(key));
     }

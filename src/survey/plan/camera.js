@@ -75,5 +75,6 @@ export const following = (view, position, targets, arriving = false) => {
 /** The largest of 1, 2, 5, 10, 20… that is no more than `length`. */
 export const roundLength = (length) => {
   const power = 10 ** Math.floor(Math.log10(length));
-  return Number((([5, 2].find((step) => step * power <= length) ?? 1) * power).toPrecision(1));
+  const step = [5, 2].find((each) => each * power <= length) ?? 1;
+  return Number((step * power).toPrecision(1));
 };

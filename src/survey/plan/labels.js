@@ -1,4 +1,5 @@
-const CELL = 4;
+import {createSpace, widthOf} from './labelSpace.js';
+
 const MAX_LABELS = 200;
 const MAX_MARKS_TO_AVOID = 1000;
 const MARK_REACH = 3;
@@ -6,15 +7,6 @@ const MAX_LINES = 8;
 const MAX_LINE_LENGTH = 60;
 
 export const LINE_HEIGHT = 1.2;
-
-/** A generous guess in ems, since nothing here can measure a font. */
-const emsOf = (character) => {
-  if (character > '\u10ff' || 'MWmw@%'.includes(character)) return 1;
-  return character >= 'A' && character <= 'Z' ? 0.76 : 0.66;
-};
-
-export const widthOf = (line) =>
-  Array.from(line).reduce((ems, character) => ems + emsOf(character), 0);
 
 const shortened = (line) =>
   line.length > MAX_LINE_LENGTH ? `${line.slice(0, MAX_LINE_LENGTH)}…` : line;
@@ -34,28 +26,6 @@ export const boxesOf = ({x, y, angleRad, column, top, width, height}) => {
     const midY = y - along * sin + down * cos;
     return [midX - reachX, midY - reachY, midX + reachX, midY + reachY];
   });
-};
-
-export const createSpace = ({width, height}) => {
-  const columns = Math.ceil(width / CELL);
-  const rows = Math.ceil(height / CELL);
-  const taken = new Uint8Array(columns * rows);
-  const cellOf = (value, count) => Math.min(count - 1, Math.max(0, Math.floor(value / CELL)));
-
-  /** Calls `visit(from, to)` for each row of cells under a box, for as long as it returns true. */
-  const everyRow = (box, visit) => {
-    const first = cellOf(box[0], columns);
-    const last = cellOf(box[2], columns);
-    for (let row = cellOf(box[1], rows), end = cellOf(box[3], rows); row <= end; row += 1) {
-      if (!visit(row * columns + first, row * columns + last + 1)) return false;
-    }
-    return true;
-  };
-
-  return {
-    isFree: (box) => everyRow(box, (from, to) => !taken.subarray(from, to).includes(1)),
-    take: (box) => everyRow(box, (from, to) => taken.fill(1, from, to)),
-  };
 };
 
 const takeMarks = (space, sketches) => {

@@ -7,16 +7,13 @@ const LENGTHS = new Set([
   ...['radius', 'startRadius', 'endRadius', 'aIn', 'aOut'],
 ]);
 
-const scaled = (row, factor) =>
-  Object.fromEntries(
-    Object.entries(row).map(([key, value]) => {
-      if (key === 'start') return [key, scaled(value, factor)];
-      return [
-        key,
-        LENGTHS.has(key) && value != null ? storedMetres(dec(value).times(factor)) : value,
-      ];
-    }),
-  );
+const scaled = (row, factor) => {
+  const scale = (key, value) => {
+    if (key === 'start') return scaled(value, factor);
+    return LENGTHS.has(key) && value != null ? storedMetres(dec(value).times(factor)) : value;
+  };
+  return Object.fromEntries(Object.entries(row).map(([key, value]) => [key, scale(key, value)]));
+};
 
 const opposite = (radius) => (radius == null ? null : dec(radius).neg());
 

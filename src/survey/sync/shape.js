@@ -6,7 +6,7 @@ import {ENVELOPE} from './envelope.js';
 export const ID_PATTERN = '[A-Za-z0-9][A-Za-z0-9_-]{0,127}';
 export const DECIMAL_PATTERN = '-?[0-9]{1,32}([.][0-9]{1,64})?';
 
-const ID = new RegExp(`^${ID_PATTERN}$`);
+export const ID = new RegExp(`^${ID_PATTERN}$`);
 const DECIMAL = new RegExp(`^${DECIMAL_PATTERN}$`);
 
 // Within Firestore's 1 MiB and 20 levels, with room for the copy that history keeps.

@@ -1,5 +1,5 @@
-import {sha256} from '@noble/hashes/sha2.js';
-import {bytesToHex, utf8ToBytes} from '@noble/hashes/utils.js';
+import {utf8ToBytes} from '@noble/hashes/utils.js';
+import {sha256Hex} from '../hash.js';
 import {Problem} from '../problem.js';
 import {solveSetup} from './solveSetup.js';
 import {shotPosition, sightAzimuth} from './station.js';
@@ -11,7 +11,7 @@ const CIRCULAR = unsolved(new Problem('setupProblem.circular'));
 const tagOf = ({n, e, elev, h, instrumentHeightM, orientationRad, grid}) => {
   const lengths = [n, e, elev, h, instrumentHeightM].map((value) => value?.toFixed(6));
   const summary = [...lengths, orientationRad.toFixed(10), grid.scale.toFixed(10)].join();
-  return bytesToHex(sha256(utf8ToBytes(summary))).slice(0, 12);
+  return sha256Hex(utf8ToBytes(summary)).slice(0, 12);
 };
 
 /** The ids of the job's points on which a setup's solution rests. */

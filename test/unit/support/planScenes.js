@@ -1,9 +1,9 @@
-import {readDxf} from '../../../src/formats/dxf/reader.js';
 import {resolveFrame} from '../../../src/survey/frame/index.js';
 import {buildDrawingSource} from '../../../src/survey/plan/drawingSource.js';
 import {createSketcher, switchReader} from '../../../src/survey/plan/scene.js';
 import {runToEnd} from '../../../src/survey/slices.js';
 import {dxfText} from './dxfText.js';
+import {readDxf} from './readDxf.js';
 
 export const CENTRAL = resolveFrame({crsId: 'KR-TM-CENTRAL'});
 

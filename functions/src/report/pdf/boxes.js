@@ -18,8 +18,8 @@ export const edgesOf = (flow, shares) => {
 /** Fits a cell between two edges. Words wrap; a figure, which must stay whole, shrinks. */
 export const layCell = ({type}, given, [left, right], {size}) => {
   const cell = asCell(given);
-  const {font = isFigure(cell) ? 'figures' : 'regular', align = isFigure(cell) ? 'right' : 'left'} =
-    cell;
+  const font = cell.font ?? (isFigure(cell) ? 'figures' : 'regular');
+  const align = cell.align ?? (isFigure(cell) ? 'right' : 'left');
   const style = {font, size, align, colour: cell.alert ? COLOURS.alert : null};
   const room = right - left - 2 * PADDING;
   const text = textOf(cell);
@@ -43,13 +43,9 @@ export const layRow = (flow, cells, edges, look) => {
   return {cells: laid, height: Math.max(look.rowHeight, ...laid.map(({height}) => height))};
 };
 
-export const tintBox = ({doc}, box, {tint}) =>
-  tint &&
-  doc
-    .save()
-    .rect(...box)
-    .fill(tint)
-    .restore();
+export const tintBox = ({doc}, [x, y, width, height], {tint}) => {
+  if (tint) doc.save().rect(x, y, width, height).fill(tint).restore();
+};
 
 export const strokeRules = ({doc}, {rule}, trace) => {
   doc.save().lineWidth(0.4).strokeColor(rule);
@@ -79,16 +75,10 @@ export const addRows = (flow, rows, edges, look) => {
 
 /** Adds one row of a form, from `[share of the width, cell]` pairs. */
 export const addFormRow = (flow, pairs, look) => {
-  const edges = edgesOf(
-    flow,
-    pairs.map(([share]) => share),
-  );
-  const row = layRow(
-    flow,
-    pairs.map(([, cell]) => cell),
-    edges,
-    look,
-  );
+  const shares = pairs.map(([share]) => share);
+  const cells = pairs.map(([, cell]) => cell);
+  const edges = edgesOf(flow, shares);
+  const row = layRow(flow, cells, edges, look);
   flow.need(row.height);
   addRows(flow, [row], edges, look);
 };

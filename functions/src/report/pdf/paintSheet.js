@@ -25,12 +25,8 @@ export const paintSheet = ({doc, type}, sheet) => {
 
   const symbol = (ink, at, name) => {
     const {paths, radii} = symbolShape(name);
-    paths.forEach((spots) =>
-      path(
-        ink,
-        spots.map(({x, y}) => ({x: at.x + x, y: at.y + y})),
-      ),
-    );
+    const moved = ({x, y}) => ({x: at.x + x, y: at.y + y});
+    paths.forEach((spots) => path(ink, spots.map(moved)));
     doc.lineWidth(USUAL_WEIGHT_MM * POINTS_PER_MM).strokeColor(ink.colour);
     radii.forEach((radius) => doc.circle(...place(at), radius * POINTS_PER_MM).stroke());
   };

@@ -1,5 +1,5 @@
 import {roundLength} from '../../../../src/survey/plan/camera.js';
-import {widthOf} from '../../../../src/survey/plan/labels.js';
+import {widthOf} from '../../../../src/survey/plan/labelSpace.js';
 import {wrapText} from '../wrapText.js';
 import {across, cornersOf, fieldOf, INKS, panelOf} from './paper.js';
 

@@ -1,4 +1,4 @@
-import {createSpace, widthOf} from '../../../../src/survey/plan/labels.js';
+import {createSpace, widthOf} from '../../../../src/survey/plan/labelSpace.js';
 
 export const LABEL_SIZE_MM = 2.1;
 export const LABEL_LINE_MM = 2.2;

@@ -2,7 +2,7 @@
 // runs a band for each of the titles in `bands`, and a column `{x, y, values}` has a value for each.
 import {evenly, totalOf} from '../../../../src/survey/numbers.js';
 import {roundLength} from '../../../../src/survey/plan/camera.js';
-import {widthOf} from '../../../../src/survey/plan/labels.js';
+import {widthOf} from '../../../../src/survey/plan/labelSpace.js';
 import {cutOrFill} from '../../../../src/survey/stakeout/stakes.js';
 import {formatSize} from '../../../../src/utils/describeStake.js';
 import {formatMetres} from '../../../../src/utils/format.js';

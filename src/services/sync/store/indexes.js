@@ -1,3 +1,4 @@
+import {isCheck} from '../../../survey/observations.js';
 import {jobOf, scopeOf} from '../../../survey/sync/collections.js';
 import {
   CLASH_COUNT_KEY,
@@ -44,7 +45,7 @@ const counts = {
 const lookups = {
   keyOf: ({collection, record}) => {
     if (collection === 'pointHistory') return historyKey(record.pointId);
-    const named = collection === 'points' && !record.deleted && record.kind !== 'check';
+    const named = collection === 'points' && !record.deleted && !isCheck(record);
     return named && nameKey(record.jobId, record.name);
   },
   enter: (tx, key, {collection, record}) => {

@@ -11,7 +11,10 @@ const FILE_FIELDS = ['fileId', 'storagePath'];
 const SLICE = {count: 200};
 
 // What points are derived from goes before them, and what refers to them goes after.
-const rank = ([name, {fields}]) => (name === 'points' ? 1 : 2 * Number('pointId' in fields));
+const rank = ([name, {fields}]) => {
+  if (name === 'points') return 1;
+  return 'pointId' in fields ? 2 : 0;
+};
 
 const JOB_COLLECTIONS = [...COLLECTIONS]
   .filter(([, {scope}]) => scope === 'job')

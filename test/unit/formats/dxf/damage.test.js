@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 import {packDrawing, unpackDrawing} from '../../../../src/formats/drawingFile.js';
-import {readDxf} from '../../../../src/formats/dxf/reader.js';
 import {fitted, HOME} from '../../../../src/survey/plan/camera.js';
 import {buildDrawingSource} from '../../../../src/survey/plan/drawingSource.js';
 import {placeLabels} from '../../../../src/survey/plan/labels.js';
@@ -20,6 +19,7 @@ import {
   text,
   xyz,
 } from '../../support/dxfText.js';
+import {readDxf} from '../../support/readDxf.js';
 
 const read = (source) => runToEnd(readDxf(Buffer.from(source)));
 

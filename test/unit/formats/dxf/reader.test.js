@@ -1,5 +1,4 @@
 import iconv from 'iconv-lite';
-import {readDxf} from '../../../../src/formats/dxf/reader.js';
 import {arcBetween, pointOnArc} from '../../../../src/survey/drawing/arcs.js';
 import {
   entityCount,
@@ -7,7 +6,6 @@ import {
   SHAPE,
   SHAPE_SIZE,
   shapeAt,
-  shapeCount,
 } from '../../../../src/survey/drawing/model.js';
 import {runToEnd} from '../../../../src/survey/slices.js';
 import {
@@ -24,6 +22,7 @@ import {
   text,
   xyz,
 } from '../../support/dxfText.js';
+import {readDxf, shapeCount} from '../../support/readDxf.js';
 
 const read = (source, {savedAs = 'utf8', ...options} = {}) => {
   const result = runToEnd(readDxf(iconv.encode(source, savedAs), options));

@@ -1,11 +1,11 @@
 import {readFileSync} from 'node:fs';
 import {join} from 'node:path';
-import {readDxf} from '../../../../src/formats/dxf/reader.js';
 import {traceSegment} from '../../../../src/survey/drawing/arcs.js';
-import {shapeAt, shapeCount} from '../../../../src/survey/drawing/model.js';
+import {shapeAt} from '../../../../src/survey/drawing/model.js';
 import {segmentsOf} from '../../../../src/survey/lists.js';
 import {runToEnd} from '../../../../src/survey/slices.js';
 import {inScratchFolder, runWithEzdxf} from '../../support/cadTools.js';
+import {readDxf, shapeCount} from '../../support/readDxf.js';
 
 const ROUNDS = 2;
 const PROBES = 12;

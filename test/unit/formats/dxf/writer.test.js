@@ -1,9 +1,9 @@
 import fc from 'fast-check';
-import {readDxf} from '../../../../src/formats/dxf/reader.js';
 import {createDxfWriter} from '../../../../src/formats/dxf/writer.js';
-import {shapeAt, shapeCount} from '../../../../src/survey/drawing/model.js';
+import {shapeAt} from '../../../../src/survey/drawing/model.js';
 import {runToEnd} from '../../../../src/survey/slices.js';
 import {auditDxf, readWithGdal} from '../../support/cadTools.js';
+import {readDxf, shapeCount} from '../../support/readDxf.js';
 
 const A = {name: '기준점 똠1', n: '551234.123456', e: '201234.654321', elev: '12.3'};
 const B = {name: 'B', n: '551240', e: '201250', elev: null};

@@ -6,7 +6,3 @@ const whole = (position) => position;
 /** The pole tip in the job's frame, or null. It changes at up to 20 Hz, so call it in a leaf. */
 export const useLivePosition = (select = whole) =>
   useStore(useServices().live.state, ({position}) => select(position));
-
-/** `gnss` or `ts`. */
-export const useActiveInstrument = () =>
-  useStore(useServices().instruments.state, ({active}) => active);

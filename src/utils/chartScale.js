@@ -1,3 +1,4 @@
+import {clamp} from '../survey/numbers.js';
 import {roundLength} from '../survey/plan/camera.js';
 
 const PADDING_SHARE = 0.08;
@@ -15,7 +16,7 @@ const axis = (values, {from, to, leastSpan, widestTick}) => {
     to,
     places: Math.max(0, -Math.floor(Math.log10(step))),
     ticks: Array.from({length}, (_, i) => (first + i) * step),
-    place: (value) => from + (to - from) * Math.min(1, Math.max(0, (value - low) / span)),
+    place: (value) => from + (to - from) * clamp((value - low) / span, 0, 1),
   };
 };
 

@@ -1,8 +1,5 @@
 import {formatCount} from './format.js';
 
-/** The blanks of a string that shows a count with its thousands marked. */
-export const counted = (count) => ({count, amount: formatCount(count)});
-
 export const skippedTotal = (skipped) => [...skipped.values()].reduce((sum, n) => sum + n, 0);
 
 const MAX_TYPES = 12;

@@ -9,7 +9,7 @@ export const describeJobs = (t, jobIds, jobs) =>
 export const describeReport = (t, {jobIds, language, pointCount, issueCount}, jobs) =>
   joinParts(
     describeJobs(t, jobIds, jobs),
-    pointCount > 0 && t('reports.pointCount', {count: pointCount}),
+    pointCount > 0 && t('point.count', {count: pointCount}),
     issueCount > 0 && t('quality.issues', {count: issueCount}),
     LANGUAGES[language],
   );

@@ -1,9 +1,6 @@
-import {dec} from '../survey/decimal.js';
 import {spokenAmount} from '../survey/stakeout/cues.js';
 import {cutOrFill} from '../survey/stakeout/stakes.js';
-import {formatMetres} from './format.js';
-
-export const formatSize = (metres) => formatMetres(metres == null ? null : dec(metres).abs());
+import {formatSize} from './format.js';
 
 /** `L 3.500`, `R 3.500`, or `0.000` on the line. */
 export const formatOffset = (t, offset) => {

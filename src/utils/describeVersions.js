@@ -41,7 +41,7 @@ const LINES = {
   ],
   jobs: (t) => [
     words(t('conflict.crs'), (job) => crsLabel(t, job.crsId), true),
-    words(t('conflict.geoid'), (job) => t(`conflict.geoidKind.${job.geoidKind}`), true),
+    words(t('conflict.geoid'), (job) => t(`geoids.kind.${job.geoidKind}`), true),
     words(t('conflict.pairs'), usedPairs, true),
   ],
 };

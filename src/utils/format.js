@@ -36,6 +36,18 @@ export const formatDms = (degrees, secondPlaces = 0) => {
   return `${total.lt(0) ? '-' : ''}${size.divToInt(3600)}°${minutes}′${padded}″`;
 };
 
+/** Metres with their unit. */
+export const formatLength = (metres) => (metres == null ? DASH : `${formatMetres(metres)} m`);
+
+/** Metres without their sign. */
+export const formatSize = (metres) => formatMetres(metres == null ? null : dec(metres).abs());
+
+/** How far away something is, in whole metres or in kilometres. */
+export const formatDistance = (metres) => {
+  if (metres == null) return null;
+  return metres < 1000 ? `${formatFixed(metres, 0)} m` : `${formatFixed(metres / 1000, 1)} km`;
+};
+
 export const formatCount = (count) => String(count).replace(/\B(?=(\d{3})+$)/g, ',');
 
 export const formatBytes = (bytes) =>

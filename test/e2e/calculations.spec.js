@@ -44,7 +44,7 @@ test('inverse, area and intersection; a result is stored and staked', async ({ph
   await phone.seeFigures({Distance: '5.000'});
   await phone.back();
 
-  await phone.choose('Calculation', 'Point by bearing and distance');
+  await phone.choose('Calculation', 'Point by azimuth and distance');
   await phone.fill({Azimuth: '90-0-0', 'Distance (m)': '12,5', 'ΔH (m)': -1});
   await phone.inspect('calculate-polar');
   await phone.tap('Store');

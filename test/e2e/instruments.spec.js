@@ -20,8 +20,8 @@ test('a receiver shows its status, loses it with the link, and comes back by its
     Satellites: '19',
     PDOP: '1.4',
     HDOP: '0.7',
-    'H precision, m': '0.010',
-    'V precision, m': '0.015',
+    'H precision (m)': '0.010',
+    'V precision (m)': '0.015',
     'Correction age': '1 s',
   });
   await phone.inspect('instrument-connected');
@@ -29,7 +29,7 @@ test('a receiver shows its status, loses it with the link, and comes back by its
   await phone.inspect('instrument-sky');
 
   sim.receiver.set({gst: false, timeScale: 10});
-  await phone.seeFigures({Fix: 'fixed', 'V precision, m': '—'});
+  await phone.seeFigures({Fix: 'fixed', 'V precision (m)': '—'});
   await phone.see(/sends no GST/);
 
   sim.receiver.set({inRange: false});

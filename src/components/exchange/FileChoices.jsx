@@ -1,9 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {isOnGrid} from '../../formats/import/index.js';
 import {ENCODINGS} from '../../formats/text.js';
-import {SITE_CRS_ID} from '../../survey/crs/index.js';
 import {LENGTH_UNITS} from '../../survey/gridFinder.js';
-import CrsPicker from '../frames/CrsPicker.jsx';
+import SourceCrsPicker from '../frames/SourceCrsPicker.jsx';
 import {Row, Select} from '../index.js';
 import ColumnChoices from './ColumnChoices.jsx';
 import LogChoices from './LogChoices.jsx';
@@ -18,16 +17,15 @@ const FileChoices = ({file}) => {
   const isTable = kind === 'csv' && Boolean(content);
   const units = Object.entries(LENGTH_UNITS).map(([id, value]) => ({
     value,
-    label: t(`importing.units.${id}`),
+    label: t(`drawings.unit.${id}`),
   }));
   return (
     <>
       {content && isOnGrid(file) ? (
-        <CrsPicker
-          allowSite
+        <SourceCrsPicker
           label={t('importing.crs')}
-          value={settings.crsId ?? SITE_CRS_ID}
-          onChange={(id) => change({crsId: id === SITE_CRS_ID ? null : id})}
+          value={settings.crsId}
+          onChange={(crsId) => change({crsId})}
         />
       ) : null}
       {isTable ? <ColumnChoices table={content} settings={settings} onChange={change} /> : null}

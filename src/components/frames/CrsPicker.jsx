@@ -1,6 +1,7 @@
-import {useMemo, useState} from 'react';
+import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useReceiverZone} from '../../hooks/frames/useReceiverZone.js';
+import {useModal} from '../../hooks/useModal.js';
 import {KOREAN_SYSTEMS, SITE_CRS_ID, UTM_SYSTEMS} from '../../survey/crs/index.js';
 import {crsDetail, crsLabel} from '../../utils/crsLabel.js';
 import {joinParts} from '../../utils/format.js';
@@ -23,14 +24,14 @@ const listOptions = (t, {suggestedId, value, allowSite}) => {
 /** Chooses a coordinate system. `allowSite` adds site coordinates to the list. */
 const CrsPicker = ({value, onChange, allowSite = false, label, hint, error, ...props}) => {
   const {t} = useTranslation();
-  const [open, setOpen] = useState(null);
+  const modal = useModal();
   const {suggestedId, farOutside} = useReceiverZone(value);
   const options = useMemo(
-    () => (open === 'list' ? listOptions(t, {suggestedId, value, allowSite}) : null),
-    [open, t, suggestedId, value, allowSite],
+    () => (modal.shown === 'list' ? listOptions(t, {suggestedId, value, allowSite}) : null),
+    [modal.shown, t, suggestedId, value, allowSite],
   );
   const title = label ?? t('crs.label');
-  const chooser = {value, onChange, onClose: () => setOpen(null)};
+  const chooser = {value, onChange, onClose: modal.close};
   return (
     <>
       <PickerButton
@@ -39,7 +40,7 @@ const CrsPicker = ({value, onChange, allowSite = false, label, hint, error, ...p
         text={value && crsLabel(t, value)}
         hint={farOutside ? t('crs.receiverElsewhere', {crs: crsLabel(t, suggestedId)}) : hint}
         error={error}
-        onPress={() => setOpen('list')}
+        onPress={modal.opener('list')}
         {...props}
       />
       {options ? (
@@ -47,12 +48,12 @@ const CrsPicker = ({value, onChange, allowSite = false, label, hint, error, ...p
           title={title}
           options={options}
           footer={
-            <Button variant="tinted" title={t('crs.custom')} onPress={() => setOpen('custom')} />
+            <Button variant="tinted" title={t('crs.custom')} onPress={modal.opener('custom')} />
           }
           {...chooser}
         />
       ) : null}
-      {open === 'custom' ? <CustomCrsModal {...chooser} /> : null}
+      {modal.shown === 'custom' ? <CustomCrsModal {...chooser} /> : null}
     </>
   );
 };

@@ -8,10 +8,11 @@ import {
   DEFAULT_CRS_ID,
   ELLIPSOIDS,
 } from '../../survey/crs/index.js';
+import {optionsOf} from '../../utils/options.js';
 import {typedAngle, typedNumber} from '../../utils/validation.js';
 import {ChipGroup, Field, FormModal, NumberField} from '../index.js';
 
-const schema = object({
+const SCHEMA = object({
   ellipsoid: string(),
   lat0: typedAngle(CUSTOM_LIMITS.lat0),
   lon0: typedAngle(CUSTOM_LIMITS.lon0),
@@ -22,24 +23,21 @@ const schema = object({
 
 const valuesOf = (crsId) => {
   const crs = crsById(crsId)?.ellipsoid ? crsById(crsId) : crsById(DEFAULT_CRS_ID);
-  return Object.fromEntries(Object.keys(schema.fields).map((name) => [name, String(crs[name])]));
+  return Object.fromEntries(Object.keys(SCHEMA.fields).map((name) => [name, String(crs[name])]));
 };
 
 /** Defines a transverse Mercator, starting from the parameters of the system `value`. */
 const CustomCrsModal = ({value, onChange, onClose}) => {
   const {t} = useTranslation();
   const form = useForm({
-    schema,
+    schema: SCHEMA,
     initialValues: valuesOf(value),
     onSubmit: (params) => {
       onClose();
       onChange(customCrsId(params));
     },
   });
-  const ellipsoids = Object.keys(ELLIPSOIDS).map((name) => ({
-    value: name,
-    label: t(`crs.ellipsoids.${name}`),
-  }));
+  const ellipsoids = optionsOf(t, 'crs.ellipsoids', Object.keys(ELLIPSOIDS));
   return (
     <FormModal form={form} title={t('crs.custom')} submitLabel={t('crs.use')} onClose={onClose}>
       <Field as={ChipGroup} name="ellipsoid" label={t('crs.ellipsoid')} options={ellipsoids} />

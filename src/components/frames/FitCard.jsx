@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {isOverLimit} from '../../survey/localization/diagnosis.js';
 import {toDegrees} from '../../survey/plane.js';
 import {formatDms, formatFixed, formatMetres} from '../../utils/format.js';
-import {Card, Figure, Row, Stack, Text} from '../index.js';
+import {Card, Figure, Row, Text} from '../index.js';
 
 /** The parameters of a localization. */
 const FitCard = ({fit: {params, maxResidualM}}) => {
@@ -12,27 +12,25 @@ const FitCard = ({fit: {params, maxResidualM}}) => {
   );
   return (
     <Card>
-      <Stack gap="sm">
-        <Row equal>
-          {figure('scale', formatFixed(params.scale, 6))}
-          {figure('rotation', formatDms(toDegrees(params.rotationRad), 1))}
-        </Row>
-        <Row equal>
-          {figure('shiftN', formatMetres(params.shiftN))}
-          {figure('tN', formatMetres(params.tN))}
-        </Row>
-        <Row equal>
-          {figure('shiftE', formatMetres(params.shiftE))}
-          {figure('tE', formatMetres(params.tE))}
-        </Row>
-        <Row equal>
-          {figure('dH', formatMetres(params.dH))}
-          {figure('maxResidual', formatMetres(maxResidualM), isOverLimit(maxResidualM) && 'danger')}
-        </Row>
-        <Text variant="caption" tone="muted">
-          {t('localization.originNote')}
-        </Text>
-      </Stack>
+      <Row equal>
+        {figure('scale', formatFixed(params.scale, 6))}
+        {figure('rotation', formatDms(toDegrees(params.rotationRad), 1))}
+      </Row>
+      <Row equal>
+        {figure('shiftN', formatMetres(params.shiftN))}
+        {figure('tN', formatMetres(params.tN))}
+      </Row>
+      <Row equal>
+        {figure('shiftE', formatMetres(params.shiftE))}
+        {figure('tE', formatMetres(params.tE))}
+      </Row>
+      <Row equal>
+        {figure('dH', formatMetres(params.dH))}
+        {figure('maxResidual', formatMetres(maxResidualM), isOverLimit(maxResidualM) && 'danger')}
+      </Row>
+      <Text variant="caption" tone="muted">
+        {t('localization.originNote')}
+      </Text>
     </Card>
   );
 };

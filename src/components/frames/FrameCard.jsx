@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
+import {useLanguage} from '../../context/LanguageContext.jsx';
 import {useServices} from '../../context/ServicesContext.jsx';
 import {useAccess} from '../../hooks/useAccess.js';
 import {useJob} from '../../hooks/useJob.js';
@@ -14,7 +15,8 @@ import {Card, ListRow} from '../index.js';
 
 /** The open job's frame, each part leading to where it is changed, and the ways back. */
 const FrameCard = ({onUndo}) => {
-  const {t, i18n} = useTranslation();
+  const {t} = useTranslation();
+  const language = useLanguage();
   const navigation = useNavigation();
   const {amendments} = useServices();
   const {lastHeights} = useStore(amendments.state);
@@ -44,7 +46,7 @@ const FrameCard = ({onUndo}) => {
           icon="arrow-undo"
           tone="warning"
           title={t(`correct.undo.${latest.reason}`)}
-          subtitle={joinParts(nameOf(latest.createdBy), formatAgo(latest.createdAt, i18n.language))}
+          subtitle={joinParts(nameOf(latest.createdBy), formatAgo(latest.createdAt, language))}
           onPress={() => onUndo((task) => amendments.planUndo(job.id, task))}
         />
       ) : null}
@@ -53,7 +55,7 @@ const FrameCard = ({onUndo}) => {
           icon="arrow-undo"
           tone="warning"
           title={t('correct.undo.heights')}
-          subtitle={t('correct.pointCount', {count: lastHeights.count})}
+          subtitle={t('point.count', {count: lastHeights.count})}
           onPress={() => onUndo(lastHeights.undo)}
         />
       ) : null}

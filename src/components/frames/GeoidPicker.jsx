@@ -5,6 +5,7 @@ import {useGeoidInstall} from '../../hooks/frames/useGeoidInstall.js';
 import {useRecord} from '../../hooks/useRecords.js';
 import {GEOID_KINDS} from '../../survey/records/frames.js';
 import {geoidExtent} from '../../utils/geoidLabel.js';
+import {optionsOf} from '../../utils/options.js';
 import {Banner, Button, ChipGroup, Select, Stack} from '../index.js';
 import GeoidPreviewModal from './GeoidPreviewModal.jsx';
 
@@ -32,7 +33,7 @@ const GeoidPicker = ({projectId, value: {geoidKind, geoidFileId}, onChange, erro
     <Stack gap="sm">
       <ChipGroup
         label={t('geoids.label')}
-        options={GEOID_KINDS.map((kind) => ({value: kind, label: t(`geoids.kind.${kind}`)}))}
+        options={optionsOf(t, 'geoids.kind', GEOID_KINDS)}
         value={geoidKind}
         hint={geoidKind === 'none' ? t('geoids.noneHint') : null}
         error={error}

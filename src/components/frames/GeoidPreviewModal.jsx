@@ -5,17 +5,18 @@ import {gridBounds} from '../../survey/geoid/grid.js';
 import {MAX_GEOID_NAME} from '../../survey/records/frames.js';
 import {formatMetres} from '../../utils/format.js';
 import {formatLatitudes, formatLongitudes, formatSpacing} from '../../utils/geoidLabel.js';
+import {optionsOf} from '../../utils/options.js';
 import {requiredText} from '../../utils/validation.js';
 import {ChipGroup, DetailRow, Field, FormModal, Stack, TextField} from '../index.js';
 
-const schema = object({name: requiredText(MAX_GEOID_NAME), kind: string()});
+const SCHEMA = object({name: requiredText(MAX_GEOID_NAME), kind: string()});
 
 /** What a geoid file holds, before it is saved. */
 const GeoidPreviewModal = ({model: {grid, values, name, kind}, onSave, onClose}) => {
   const {t} = useTranslation();
-  const form = useForm({schema, initialValues: {name, kind}, onSubmit: onSave});
+  const form = useForm({schema: SCHEMA, initialValues: {name, kind}, onSubmit: onSave});
   const bounds = gridBounds(grid);
-  const kinds = ['national', 'user'].map((value) => ({value, label: t(`geoids.kind.${value}`)}));
+  const kinds = optionsOf(t, 'geoids.kind', ['national', 'user']);
   return (
     <FormModal form={form} title={t('geoids.previewTitle')} onClose={onClose}>
       <TextField name="name" label={t('geoids.name')} />

@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDialogs} from '../../context/DialogContext.jsx';
 import {useServices} from '../../context/ServicesContext.jsx';
@@ -6,20 +5,18 @@ import {useAccess} from '../../hooks/useAccess.js';
 import {useAction} from '../../hooks/useAction.js';
 import {joinParts} from '../../utils/format.js';
 import {formatSpacing, geoidExtent} from '../../utils/geoidLabel.js';
-import {IconButton, ListRow, MenuModal} from '../index.js';
+import {ListRow, MenuButton} from '../index.js';
 
 /** An installed grid. `shareWith` is the project that it may be copied to, if any. */
 const GeoidRow = ({file, shareWith}) => {
   const {t} = useTranslation();
   const {geoids} = useServices();
-  const {confirm} = useDialogs();
+  const {confirmDelete} = useDialogs();
   const {canEdit} = useAccess(file.projectId);
-  const [menuOpen, setMenuOpen] = useState(false);
+
   const [handleShare] = useAction(() => geoids.share(file, shareWith));
   const [handleRemove] = useAction(async () => {
-    const agreed = await confirm({
-      tone: 'danger',
-      icon: 'trash',
+    const agreed = await confirmDelete({
       title: t('geoids.removeTitle', {name: file.name}),
       message: t(`geoids.removeMessage.${file.kind}`),
       confirmLabel: t('common.remove'),
@@ -29,33 +26,18 @@ const GeoidRow = ({file, shareWith}) => {
 
   const home = t(file.projectId ? 'geoids.inProject' : 'geoids.onDevice');
   const canShare = shareWith && !file.projectId;
+  const detail = joinParts(formatSpacing(file.spacing, file.lonSpacing), home);
+  const items = [
+    canShare && {icon: 'people', label: t('geoids.share'), onPress: handleShare},
+    {icon: 'trash', tone: 'danger', label: t('common.remove'), onPress: handleRemove},
+  ];
   return (
-    <>
-      <ListRow
-        icon={file.projectId ? 'people' : 'phone-portrait'}
-        title={file.name}
-        subtitle={`${geoidExtent(file)}\n${joinParts(formatSpacing(file.spacing, file.lonSpacing), home)}`}
-        accessory={
-          canEdit(file) ? (
-            <IconButton
-              icon="ellipsis-vertical"
-              label={t('geoids.options', {name: file.name})}
-              onPress={() => setMenuOpen(true)}
-            />
-          ) : null
-        }
-      />
-      {menuOpen ? (
-        <MenuModal
-          title={file.name}
-          onClose={() => setMenuOpen(false)}
-          items={[
-            canShare && {icon: 'people', label: t('geoids.share'), onPress: handleShare},
-            {icon: 'trash', tone: 'danger', label: t('common.remove'), onPress: handleRemove},
-          ]}
-        />
-      ) : null}
-    </>
+    <ListRow
+      icon={file.projectId ? 'people' : 'phone-portrait'}
+      title={file.name}
+      subtitle={`${geoidExtent(file)}\n${detail}`}
+      accessory={canEdit(file) ? <MenuButton name={file.name} items={items} /> : null}
+    />
   );
 };
 

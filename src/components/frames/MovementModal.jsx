@@ -1,9 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {needsLocalization} from '../../survey/frame/index.js';
-import {formatCount, formatMetres} from '../../utils/format.js';
+import {formatCount, formatLength, formatMetres} from '../../utils/format.js';
 import {Banner, Button, ChipGroup, Figure, Row, SheetModal, Table, Text} from '../index.js';
-
-const inMetres = (value) => (value == null ? null : `${formatMetres(value)} m`);
 
 const Consequences = ({frame, movement: {gained, lost}}) => {
   const {t} = useTranslation();
@@ -70,8 +68,8 @@ const MovementModal = ({review}) => {
       {moved > 0 ? (
         <>
           <Row equal>
-            <Figure label={t('amend.mostInPlan')} value={inMetres(mostInPlanM)} />
-            <Figure label={t('amend.mostInHeight')} value={inMetres(mostInHeightM)} />
+            <Figure label={t('amend.mostInPlan')} value={formatLength(mostInPlanM)} />
+            <Figure label={t('amend.mostInHeight')} value={formatLength(mostInHeightM)} />
           </Row>
           <Table label={t('amend.farthest')} columns={columns} rows={farthest} />
         </>

@@ -4,12 +4,13 @@ import {mixed, object, string} from 'yup';
 import {useForm} from '../../hooks/useForm.js';
 import {PAIR_MODES} from '../../survey/localization/fit.js';
 import {canBeMeasuredSide, makePair} from '../../survey/localization/pairs.js';
+import {optionsOf} from '../../utils/options.js';
 import {message, REQUIRED} from '../../utils/validation.js';
 import {Button, ChipGroup, Field, FormModal} from '../index.js';
 import KeyedPointModal from '../points/KeyedPointModal.jsx';
 import PointPicker from '../points/PointPicker.jsx';
 
-const schema = object({
+const SCHEMA = object({
   known: mixed().required(REQUIRED),
   measured: mixed()
     .required(REQUIRED)
@@ -26,14 +27,14 @@ const PairModal = ({onAdd, onClose}) => {
   const {t} = useTranslation();
   const [keying, setKeying] = useState(false);
   const form = useForm({
-    schema,
+    schema: SCHEMA,
     initialValues: {known: null, measured: null, mode: 'both'},
     onSubmit: async ({known, measured, mode}) => {
       await onAdd([makePair(known, measured, mode)]);
       onClose();
     },
   });
-  const modes = PAIR_MODES.map((value) => ({value, label: t(`localization.mode.${value}`)}));
+  const modes = optionsOf(t, 'localization.mode', PAIR_MODES);
   return (
     <FormModal
       form={form}

@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {layoutStyles} from '../../css/layoutStyles.js';
@@ -6,7 +5,7 @@ import {SPACE} from '../../css/theme.js';
 import {isOverLimit} from '../../survey/localization/diagnosis.js';
 import {PAIR_MODES} from '../../survey/localization/fit.js';
 import {formatMetres, joinParts} from '../../utils/format.js';
-import {Figure, IconButton, MenuModal, Pill, Row, Text} from '../index.js';
+import {Figure, IconButton, MenuButton, Pill, Row, Text} from '../index.js';
 
 const MODE_ICONS = {both: 'cube', horizontal: 'move', vertical: 'swap-vertical'};
 
@@ -23,7 +22,6 @@ const Residual = ({label, valueM}) => (
 
 const PairRow = ({pair, residual, suspect, onChange, onRemove}) => {
   const {t} = useTranslation();
-  const [menuOpen, setMenuOpen] = useState(false);
   const {name, measuredName, used, mode} = pair;
   const modeItem = (other) => ({
     icon: MODE_ICONS[other],
@@ -55,21 +53,13 @@ const PairRow = ({pair, residual, suspect, onChange, onRemove}) => {
       </View>
       {residual ? <Residual label={t('localization.dHz')} valueM={residual.horizontalM} /> : null}
       {residual ? <Residual label={t('localization.dV')} valueM={residual.verticalM} /> : null}
-      <IconButton
-        icon="ellipsis-vertical"
-        label={t('localization.pairOptions', {name})}
-        onPress={() => setMenuOpen(true)}
+      <MenuButton
+        name={name}
+        items={[
+          ...PAIR_MODES.filter((other) => other !== mode).map(modeItem),
+          {icon: 'trash', tone: 'danger', label: t('localization.removePair'), onPress: onRemove},
+        ]}
       />
-      {menuOpen ? (
-        <MenuModal
-          title={name}
-          onClose={() => setMenuOpen(false)}
-          items={[
-            ...PAIR_MODES.filter((other) => other !== mode).map(modeItem),
-            {icon: 'trash', tone: 'danger', label: t('localization.removePair'), onPress: onRemove},
-          ]}
-        />
-      ) : null}
     </Row>
   );
 };

@@ -1,6 +1,6 @@
-import {useQuery} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {useServices} from '../../context/ServicesContext.jsx';
+import {useDeviceQuery} from '../../hooks/useDeviceQuery.js';
 import {crsLabel} from '../../utils/crsLabel.js';
 import {joinParts} from '../../utils/format.js';
 import {EmptyState, OptionsModal, SheetModal} from '../index.js';
@@ -9,12 +9,7 @@ import {EmptyState, OptionsModal, SheetModal} from '../index.js';
 const ReuseLocalizationModal = ({jobId, onChoose, onClose}) => {
   const {t} = useTranslation();
   const {jobs} = useServices();
-  const {data} = useQuery({
-    queryKey: ['localizedJobs'],
-    queryFn: jobs.listLocalized,
-    gcTime: 0,
-    throwOnError: true,
-  });
+  const {data} = useDeviceQuery(['localizedJobs'], jobs.listLocalized);
   if (!data) return null;
 
   const others = data.filter(({id}) => id !== jobId);

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {joinParts} from '../../utils/format.js';
+import {formatDistance, joinParts} from '../../utils/format.js';
 import {
   Button,
   Card,
@@ -11,7 +11,6 @@ import {
   TextField,
 } from '../index.js';
 import AddressFields from './AddressFields.jsx';
-import {formatDistance} from './looks.js';
 
 const VERSIONS = [2, 1].map((value) => ({value, label: `NTRIP ${value}`}));
 

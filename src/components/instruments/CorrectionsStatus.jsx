@@ -3,9 +3,9 @@ import {useCorrections, useEpoch, useLinkState} from '../../hooks/instruments/us
 import {usePolled} from '../../hooks/usePolled.js';
 import {hasPosition} from '../../instruments/nmea/epoch.js';
 import {baselineM} from '../../survey/crs/earth.js';
-import {formatCount} from '../../utils/format.js';
+import {formatCount, formatDistance} from '../../utils/format.js';
 import {Banner, Card, ErrorBanner, Figure, ListRow, Pill, Row} from '../index.js';
-import {formatDistance, STATUS_TONES} from './looks.js';
+import {STATUS_TONES} from './looks.js';
 import OldCorrectionsBanner from './OldCorrectionsBanner.jsx';
 
 const RetryBanner = ({problem, retryAt}) => {

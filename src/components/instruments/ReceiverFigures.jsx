@@ -3,9 +3,10 @@ import {useEpoch} from '../../hooks/instruments/useInstruments.js';
 import {hasOldCorrections} from '../../instruments/gnss/warnings.js';
 import {formatFixed, formatMetres} from '../../utils/format.js';
 import {Card, Figure, Row} from '../index.js';
-import {formatAge} from './looks.js';
 
 const FIX_TONES = {fixed: 'success', float: 'warning'};
+
+const formatAge = (seconds) => (seconds == null ? null : `${formatFixed(seconds, 0)} s`);
 
 const figuresOf = (epoch) => ({
   solution: epoch?.solution,

@@ -32,7 +32,7 @@ const ContinueCard = ({job}) => {
           <Hint numberOfLines={2}>
             {joinParts(
               project?.name ?? t('home.localJob'),
-              count !== undefined && t('jobList.points', {count}),
+              count !== undefined && t('point.count', {count}),
             )}
           </Hint>
         </Stack>

@@ -4,7 +4,7 @@ import {hasDatumShift, SITE_CRS_ID} from '../../survey/crs/index.js';
 import CrsPicker from '../frames/CrsPicker.jsx';
 import GeoidPicker from '../frames/GeoidPicker.jsx';
 import MovementModal from '../frames/MovementModal.jsx';
-import {Field, FormScreen, NumberField, Row, Section, Text, TextField} from '../index.js';
+import {Field, FormScreen, Hint, NumberField, Row, Section, TextField} from '../index.js';
 
 const crsHint = (t, crsId) => {
   if (crsId === SITE_CRS_ID) return t('crs.siteDetail');
@@ -15,7 +15,7 @@ const JobForm = ({projectId, job}) => {
   const {t} = useTranslation();
   const {form, chooseCrs, review} = useJobForm({projectId, job});
   return (
-    <FormScreen form={form} title={t(job ? 'jobEditor.title' : 'jobEditor.newTitle')}>
+    <FormScreen form={form} title={t(job ? 'job.settings' : 'jobEditor.newTitle')}>
       <TextField
         name="name"
         icon="briefcase-outline"
@@ -43,9 +43,7 @@ const JobForm = ({projectId, job}) => {
           <NumberField name="vTolM" label={t('jobEditor.vTol')} />
           <NumberField name="stakeTolM" label={t('jobEditor.stakeTol')} />
         </Row>
-        <Text variant="small" tone="muted">
-          {t('jobEditor.tolerancesHint')}
-        </Text>
+        <Hint>{t('jobEditor.tolerancesHint')}</Hint>
       </Section>
       <MovementModal review={review} />
     </FormScreen>

@@ -8,7 +8,7 @@ const JobMenuModal = ({job, onMove, onDelete, onClose}) => {
   const items = [
     {
       icon: 'options',
-      label: t('jobList.edit'),
+      label: t('job.settings'),
       onPress: () => navigation.navigate('JobEditor', {jobId: job.id}),
     },
     onMove && {icon: 'cloud-upload', label: t('jobList.move'), onPress: () => onMove(job)},

@@ -23,7 +23,7 @@ const JobRow = ({job, onOpen, onMenu}) => {
             <JobSyncPill job={job} />
             {count === undefined ? null : (
               <Text variant="caption" tone="muted">
-                {t('jobList.points', {count})}
+                {t('point.count', {count})}
               </Text>
             )}
           </Row>
@@ -33,7 +33,7 @@ const JobRow = ({job, onOpen, onMenu}) => {
         <IconButton
           icon="ellipsis-vertical"
           tone="muted"
-          label={t('jobList.menu', {name: job.name})}
+          label={t('common.optionsFor', {name: job.name})}
           onPress={onMenu}
         />
       ) : null}

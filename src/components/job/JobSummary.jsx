@@ -2,7 +2,6 @@ import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 import {useServices} from '../../context/ServicesContext.jsx';
 import {crsLabel} from '../../utils/crsLabel.js';
-import {formatCount} from '../../utils/format.js';
 import {Card, Hint, Row, Stack, Text} from '../index.js';
 import JobSyncPill from '../sync/JobSyncPill.jsx';
 
@@ -14,7 +13,7 @@ const JobSummary = ({job}) => {
     <Card>
       <Row>
         <Stack grow gap="none">
-          <Text variant="strong">{t('point.count', {count, shown: formatCount(count)})}</Text>
+          <Text variant="strong">{t('point.count', {count})}</Text>
           <Hint>{crsLabel(t, job.crsId)}</Hint>
         </Stack>
         <JobSyncPill job={job} />

@@ -2,10 +2,9 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {CODE_PAGES} from '../../formats/dxf/header.js';
 import {useDrawingImport} from '../../hooks/plan/useDrawingImport.js';
-import {SITE_CRS_ID} from '../../survey/crs/index.js';
 import {DRAWING_UNITS} from '../../survey/drawing/units.js';
 import GridReadings from '../exchange/GridReadings.jsx';
-import CrsPicker from '../frames/CrsPicker.jsx';
+import SourceCrsPicker from '../frames/SourceCrsPicker.jsx';
 import {Button, ChipGroup, ErrorBanner, Page, Select, Skeleton} from '../index.js';
 import DrawingSummary from './DrawingSummary.jsx';
 
@@ -51,7 +50,7 @@ const DrawingImportForm = ({name, opened, projectId}) => {
         value={choices.units}
         onChange={(units) => choose({units})}
       />
-      <CrsPicker allowSite value={choices.crsId ?? SITE_CRS_ID} onChange={form.chooseCrs} />
+      <SourceCrsPicker value={choices.crsId} onChange={(crsId) => choose({crsId})} />
       <ChipGroup
         label={t('drawings.axes')}
         options={[
@@ -64,7 +63,7 @@ const DrawingImportForm = ({name, opened, projectId}) => {
       {sample ? (
         <Select
           icon="language-outline"
-          label={t('drawings.encoding')}
+          label={t('importing.encoding')}
           hint={t('drawings.encodingSample', {sample})}
           options={[
             {value: null, label: t('drawings.encodingAuto')},

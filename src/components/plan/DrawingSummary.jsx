@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {centreOf} from '../../survey/plan/bounds.js';
-import {counted, skippedTotal, skippedTypes} from '../../utils/describeDrawing.js';
+import {skippedTotal, skippedTypes} from '../../utils/describeDrawing.js';
 import {formatFixed, formatMetres, joinParts} from '../../utils/format.js';
 import {Banner, Card, DetailRow, Text} from '../index.js';
 import Plot from './Plot.jsx';
@@ -17,8 +17,8 @@ const Contents = ({source, count}) => {
       <Plot sources={sources} height={150} />
       <Text variant="strong">
         {joinParts(
-          t('drawings.entities', counted(count)),
-          t('drawings.layers', counted(source.layers.length)),
+          t('drawings.entities', {count}),
+          t('drawings.layers', {count: source.layers.length}),
         )}
       </Text>
       <DetailRow
@@ -43,7 +43,7 @@ const DrawingSummary = ({source, count, skipped}) => {
       {skipped.size > 0 ? (
         <Banner
           tone="warning"
-          title={t('drawings.skipped', counted(skippedTotal(skipped)))}
+          title={t('drawings.skipped', {count: skippedTotal(skipped)})}
           message={t('drawings.skippedHint', {types: skippedTypes(skipped)})}
         />
       ) : null}

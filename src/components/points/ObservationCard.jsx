@@ -26,7 +26,7 @@ const FACTS = {
       prism: formatMillimetres(observation.prismConstantM),
     },
   keyed: (t, {observation: {n, crsId}}) =>
-    n == null ? {} : {givenIn: crsId ? crsLabel(t, crsId) : t('point.siteCoordinates')},
+    n == null ? {} : {givenIn: crsId ? crsLabel(t, crsId) : t('crs.series.site')},
 };
 
 const ObservationCard = ({point, author}) => {

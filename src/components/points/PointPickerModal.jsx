@@ -28,7 +28,7 @@ const PointPickerModal = ({title, filter, onChange, onClose, footer}) => {
         <SearchBar label={t('point.search')} value={query} onChangeText={setQuery} />
         <ChipGroup
           hideLabel
-          label={t('point.show')}
+          label={t('common.show')}
           options={optionsOf(t, 'point.sources', SOURCES)}
           value={source}
           onChange={setSource}

@@ -17,7 +17,7 @@ const QualitySummary = ({result, shown, onShow}) => {
       {result.accepted.length > 0 ? (
         <ChipGroup
           hideLabel
-          label={t('point.show')}
+          label={t('common.show')}
           options={['open', 'accepted'].map((value) => ({
             value,
             label: t(`quality.lists.${value}`, {total: result[value].length}),

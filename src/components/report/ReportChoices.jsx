@@ -40,7 +40,7 @@ const ReportChoices = ({jobs, jobIds, pick, language, setLanguage}) => {
             <SwitchRow
               key={job.id}
               title={job.name}
-              subtitle={t('reports.pointCount', {count: job.pointCount})}
+              subtitle={t('point.count', {count: job.pointCount})}
               value={jobIds.includes(job.id)}
               onChange={() => pick(toggled(jobIds, job.id))}
             />

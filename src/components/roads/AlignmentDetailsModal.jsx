@@ -7,8 +7,8 @@ import {shownStart, withStartStation} from '../../survey/roads/editing.js';
 import {formatStation, parseStation} from '../../survey/roads/stationText.js';
 import {typedStation} from '../../utils/roadInputs.js';
 import {requiredText} from '../../utils/validation.js';
+import SourceCrsPicker from '../frames/SourceCrsPicker.jsx';
 import {Field, FormModal, TextField} from '../index.js';
-import DesignGridPicker from './DesignGridPicker.jsx';
 import StationField from './StationField.jsx';
 
 const AlignmentDetailsModal = ({alignment, onChange, onClose}) => {
@@ -38,7 +38,7 @@ const AlignmentDetailsModal = ({alignment, onChange, onClose}) => {
       onClose={onClose}>
       <TextField name="name" label={t('common.name')} selectTextOnFocus />
       <StationField name="start" label={t('alignment.startStation')} />
-      <Field as={DesignGridPicker} name="crsId" />
+      <Field as={SourceCrsPicker} name="crsId" />
     </FormModal>
   );
 };

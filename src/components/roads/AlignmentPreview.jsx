@@ -7,8 +7,8 @@ import {findFaults} from '../../survey/roads/findings.js';
 import {outlineOf, profileOutline} from '../../survey/roads/outline.js';
 import {roadOf} from '../../survey/roads/road.js';
 import {stationLabel} from '../../survey/roads/stationText.js';
-import {formatDms, formatMetres} from '../../utils/format.js';
-import {Banner, Card, DetailRow, Text} from '../index.js';
+import {formatDms, formatLength, formatMetres} from '../../utils/format.js';
+import {Banner, Card, DetailRow, Hint} from '../index.js';
 import Plot from '../plan/Plot.jsx';
 import Chart from './Chart.jsx';
 
@@ -24,6 +24,9 @@ const planOf = (alignment) => {
     {type: 'marker', at: points[points.length - 1], label: 'EP', tone: 'danger'},
   ];
 };
+
+/** A station label cut down for an axis: no zero fraction, and otherwise one decimal. */
+const shortened = (label) => label.replace(/(\+0)?\.000$/, '').replace(/(\.\d)\d\d$/, '$1');
 
 const countTypes = (elements) => {
   const counts = {line: 0, arc: 0, spiral: 0};
@@ -81,21 +84,19 @@ const AlignmentPreview = ({alignment, findings = NONE}) => {
           <Chart
             label={t('alignment.profilePlot')}
             series={profile}
-            xLabel={(x) => labelOf(x).replace(/(\+0)?\.000$|(\.\d)\d\d$/, '$2')}
+            xLabel={(x) => shortened(labelOf(x))}
             style={styles.profile}
           />
         </Card>
       ) : (
-        <Text variant="small" tone="muted">
-          {t('alignment.noProfile')}
-        </Text>
+        <Hint>{t('alignment.noProfile')}</Hint>
       )}
       <Card>
         <DetailRow label={t('alignment.startStation')} value={labelOf(road.start)} />
         <DetailRow label={t('alignment.endStation')} value={labelOf(road.end)} />
         <DetailRow
           label={t('alignment.length')}
-          value={`${formatMetres(difference(road.end, road.start))} m`}
+          value={formatLength(difference(road.end, road.start))}
         />
         <DetailRow
           label={t('alignment.startsAt')}

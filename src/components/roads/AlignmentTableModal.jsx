@@ -6,13 +6,13 @@ import {useForm} from '../../hooks/useForm.js';
 import {
   Button,
   FormModal,
+  Hint,
   IconButton,
   List,
   ListRow,
   NumberField,
   Row,
   SheetModal,
-  Text,
   Toolbar,
 } from '../index.js';
 import StationField from './StationField.jsx';
@@ -80,9 +80,7 @@ const AlignmentTableModal = ({table, alignment, editable, onChange, onClose}) =>
   };
   const header = editable ? (
     <Toolbar>
-      <Text variant="small" tone="muted">
-        {t(`alignment.tableHint.${table}`)}
-      </Text>
+      <Hint>{t(`alignment.tableHint.${table}`)}</Hint>
       {importRows ? (
         <Button
           variant="tinted"

@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {describeError} from '../../utils/describeError.js';
 import GridReadings from '../exchange/GridReadings.jsx';
+import SourceCrsPicker from '../frames/SourceCrsPicker.jsx';
 import {Banner, Button, Card, ChipGroup, Select, SwitchRow} from '../index.js';
 import AlignmentPreview from './AlignmentPreview.jsx';
-import DesignGridPicker from './DesignGridPicker.jsx';
 
 const MOST_REFUSALS = 10;
 
@@ -84,7 +84,7 @@ const ImportChoices = ({found: {designs, refused}, importing, onSettled}) => {
         value={reading.swapped}
         onChange={(swapped) => changeReading({swapped})}
       />
-      <DesignGridPicker value={reading.crsId} onChange={(crsId) => changeReading({crsId})} />
+      <SourceCrsPicker value={reading.crsId} onChange={(crsId) => changeReading({crsId})} />
     </>
   );
 };

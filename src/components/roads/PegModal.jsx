@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {usePegForm} from '../../hooks/roads/usePegForm.js';
+import {optionsOf} from '../../utils/options.js';
 import {Card, Field, FormModal, NumberField, Row, Select, SwitchRow} from '../index.js';
 import StationField from './StationField.jsx';
 
@@ -40,7 +41,7 @@ const PegModal = ({peg, onClose}) => {
           as={Select}
           name="order"
           label={t('road.order')}
-          options={ORDERS.map((value) => ({value, label: t(`road.orders.${value}`)}))}
+          options={optionsOf(t, 'road.orders', ORDERS)}
         />
       ) : null}
     </FormModal>

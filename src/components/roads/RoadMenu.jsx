@@ -25,20 +25,19 @@ const KeyPointsModal = ({peg, onClose}) => {
 };
 
 /**
- * The menu that road stakeout and cross-sections share, and its sheets. `open` names the one that
- * shows, such as `menu` or `peg`. `items` are the screen's own entries.
+ * The menu that road stakeout and cross-sections share, and its sheets. `modal` is the screen's
+ * `useModal()`, and `items` are its own entries.
  */
-const RoadMenu = ({title, peg, items, open, setOpen}) => {
+const RoadMenu = ({title, peg, items = [], modal}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {alignments, alignment, choose} = useAlignments();
-  const onClose = () => setOpen(null);
-  const opening = (name) => () => setOpen(name);
+  const {shown, opener, close: onClose} = modal;
 
-  if (open === 'peg') return <PegModal peg={peg} onClose={onClose} />;
-  if (open === 'keyPoints') return <KeyPointsModal peg={peg} onClose={onClose} />;
-  if (open === 'notation') return <NotationModal onClose={onClose} />;
-  if (open === 'alignment') {
+  if (shown === 'peg') return <PegModal peg={peg} onClose={onClose} />;
+  if (shown === 'keyPoints') return <KeyPointsModal peg={peg} onClose={onClose} />;
+  if (shown === 'notation') return <NotationModal onClose={onClose} />;
+  if (shown === 'alignment') {
     const options = alignments.map(({id, name}) => ({value: id, label: name}));
     return (
       <OptionsModal
@@ -50,18 +49,18 @@ const RoadMenu = ({title, peg, items, open, setOpen}) => {
       />
     );
   }
-  if (open !== 'menu') return null;
+  if (shown !== 'menu') return null;
 
   const goToNearest = () => peg.change({station: peg.nearest() ?? peg.station});
   const menu = [
     peg.nearest() && {icon: 'locate', label: t('road.nearestStation'), onPress: goToNearest},
-    {icon: 'git-commit', label: t('road.goToKeyPoint'), onPress: opening('keyPoints')},
+    {icon: 'git-commit', label: t('road.goToKeyPoint'), onPress: opener('keyPoints')},
     ...items,
-    {icon: 'text', label: t('road.notation'), onPress: opening('notation')},
+    {icon: 'text', label: t('road.notation'), onPress: opener('notation')},
     alignments.length > 1 && {
       icon: 'swap-horizontal',
       label: t('alignment.switch'),
-      onPress: opening('alignment'),
+      onPress: opener('alignment'),
     },
     {
       icon: 'create',

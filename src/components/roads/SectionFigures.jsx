@@ -3,7 +3,8 @@ import {useJob} from '../../hooks/useJob.js';
 import {useLivePosition} from '../../hooks/useLivePosition.js';
 import {placeInSection} from '../../survey/roads/sections.js';
 import {heightOf} from '../../utils/describePoint.js';
-import {describeBeyond, formatOffset, formatSize} from '../../utils/describeStake.js';
+import {describeBeyond, formatOffset} from '../../utils/describeStake.js';
+import {formatSize} from '../../utils/format.js';
 import {Figure, Row, Stack} from '../index.js';
 
 /** Ground changes little in this distance, so a pole within it is on the section. */

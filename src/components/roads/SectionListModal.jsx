@@ -55,7 +55,10 @@ const SectionListModal = ({alignment, peg, sections, onClose}) => {
   const [opened, setOpened] = useState(null);
   const [toDo, done] = useMemo(() => {
     const progress = sectionProgress(peg.road, peg.spacing, sections);
-    return [false, true].map((wanted) => progress.filter((section) => section.done === wanted));
+    return [
+      progress.filter((section) => !section.done),
+      progress.filter((section) => section.done),
+    ];
   }, [peg.road, peg.spacing, sections]);
 
   const goTo = (station) => {
@@ -67,7 +70,7 @@ const SectionListModal = ({alignment, peg, sections, onClose}) => {
       title={joinParts(peg.labelOf(station), keyPointAt(peg.road, station))}
       trailing={
         count > 0 ? (
-          <Pill tone={showDone ? 'success' : 'warning'} label={t('crossSection.points', {count})} />
+          <Pill tone={showDone ? 'success' : 'warning'} label={t('point.count', {count})} />
         ) : null
       }
       onPress={() => (showDone ? setOpened(station) : goTo(station))}
@@ -82,7 +85,7 @@ const SectionListModal = ({alignment, peg, sections, onClose}) => {
       <Toolbar>
         <ChipGroup
           hideLabel
-          label={t('stakeList.show')}
+          label={t('common.show')}
           options={filters}
           value={showDone}
           onChange={setShowDone}

@@ -5,10 +5,9 @@ import {describePlace} from '../../utils/describePoint.js';
 import {joinParts} from '../../utils/format.js';
 import {
   Button,
+  ChoiceRow,
   EmptyState,
-  Icon,
   List,
-  ListRow,
   Row,
   SearchBar,
   SheetModal,
@@ -33,22 +32,17 @@ const AddTargetsModal = ({listed, onAdd, onClose}) => {
   };
   const chooseAll = () =>
     setChosen(points.reduce((all, point) => all.set(point.id, point), new Map(chosen)));
-  const handleAdd = async () => (await onAdd(Array.from(chosen.values()))) && onClose();
+  const handleAdd = async () => {
+    if (await onAdd(Array.from(chosen.values()))) onClose();
+  };
 
   const renderRow = (point) => (
-    <ListRow
+    <ChoiceRow
       role="checkbox"
-      aria-checked={chosen.has(point.id)}
+      selected={chosen.has(point.id)}
       title={joinParts(point.name, point.code)}
       subtitle={describePlace(t, point)}
-      chevron={false}
-      trailing={
-        chosen.has(point.id) ? (
-          <Icon name="checkbox" tone="brand" />
-        ) : (
-          <Icon name="square-outline" tone="muted" />
-        )
-      }
+
       onPress={() => toggle(point)}
     />
   );

@@ -5,8 +5,8 @@ import Svg, {Circle, G, Line, Path} from 'react-native-svg';
 import {useStore} from 'zustand';
 import {useTheme} from '../../context/ThemeContext.jsx';
 import {SPACE} from '../../css/theme.js';
+import {useActiveInstrument} from '../../hooks/instruments/useInstruments.js';
 import {useJob} from '../../hooks/useJob.js';
-import {useActiveInstrument} from '../../hooks/useLivePosition.js';
 import {CLOSE_M, LEAVE_M, moveOf} from '../../survey/stakeout/guide.js';
 import {Icon, Pill, Row, Text} from '../index.js';
 

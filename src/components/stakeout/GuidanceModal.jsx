@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {useGuidanceForm} from '../../hooks/stakeout/useGuidanceForm.js';
+import {optionsOf} from '../../utils/options.js';
 import {Card, ChipGroup, Field, FormModal, NumberField, SwitchRow} from '../index.js';
 import PointPicker from '../points/PointPicker.jsx';
 
@@ -14,7 +15,7 @@ const GuidanceModal = ({kind, onClose}) => {
         name="orientation"
         label={t('guidance.orientation')}
         hint={t(`guidance.hint.${orientation}`)}
-        options={choices.map((value) => ({value, label: t(`guidance.by.${value}`)}))}
+        options={optionsOf(t, 'guidance.by', choices)}
       />
       {orientation === 'reference' ? (
         <Field as={PointPicker} name="reference" label={t('guidance.reference')} />

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
-import {useActiveInstrument} from '../../hooks/useLivePosition.js';
+import {useActiveInstrument} from '../../hooks/instruments/useInstruments.js';
 import {moveOf} from '../../survey/stakeout/guide.js';
 import {formatOffset, heightFigure} from '../../utils/describeStake.js';
 import {formatMetres} from '../../utils/format.js';

@@ -29,7 +29,7 @@ const StakeResult = ({title, result}) => {
         </Text>
         <TolerancePill withinTol={result.withinTol} />
       </Row>
-      <Row spread style={styles.figures}>
+      <Row spread top>
         <Figure variant="display" style={layoutStyles.shrink} {...heightFigure(t, result.dH)} />
         {['dN', 'dE', 'distance'].map((name) => (
           <Figure
@@ -44,6 +44,6 @@ const StakeResult = ({title, result}) => {
   );
 };
 
-const styles = StyleSheet.create({result: {minHeight: 92}, figures: {alignItems: 'flex-start'}});
+const styles = StyleSheet.create({result: {minHeight: 92}});
 
 export default StakeResult;

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {useStakeContext} from '../../hooks/stakeout/useStaking.js';
+import {useStakeContext} from '../../hooks/stakeout/useStakeContext.js';
 import {currentStake} from '../../survey/stakeout/stakes.js';
 import {describeHeight} from '../../utils/describeStake.js';
 import {formatMetres} from '../../utils/format.js';

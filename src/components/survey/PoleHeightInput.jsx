@@ -1,8 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {useReceiver} from '../../hooks/instruments/useInstruments.js';
+import {useActiveInstrument, useReceiver} from '../../hooks/instruments/useInstruments.js';
 import {useTotalStation} from '../../hooks/totalStation/useTotalStation.js';
 import {useJob} from '../../hooks/useJob.js';
-import {useActiveInstrument} from '../../hooks/useLivePosition.js';
 import {useJobMemory} from '../../hooks/usePreference.js';
 import {heightMemory, HEIGHTS, parseHeight} from '../../survey/heights.js';
 import {formatMetres} from '../../utils/format.js';

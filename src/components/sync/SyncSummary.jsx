@@ -5,7 +5,6 @@ import {useSyncState} from '../../hooks/sync/useSyncState.js';
 import {useProjects} from '../../hooks/useProjects.js';
 import {formatAgo} from '../../utils/dates.js';
 import {describeError} from '../../utils/describeError.js';
-import {formatCount} from '../../utils/format.js';
 import {Card, ListRow} from '../index.js';
 
 const SyncSummary = () => {
@@ -23,7 +22,7 @@ const SyncSummary = () => {
       return {icon: 'alert-circle', tone: 'danger', title: t('sync.needsYou', {count: needed})};
     }
     if (waiting === 0) return {icon: 'cloud-done', tone: 'success', title: t('syncWork.allSent')};
-    const title = t('syncWork.unsent', {count: waiting, shown: formatCount(waiting)});
+    const title = t('syncWork.unsent', {count: waiting});
     return {icon: 'cloud-upload', tone: 'warning', title};
   };
 

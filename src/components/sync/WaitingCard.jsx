@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useRescueExport} from '../../hooks/sync/useRescueExport.js';
 import {describeRecord} from '../../utils/describeVersions.js';
-import {formatCount, joinParts} from '../../utils/format.js';
+import {joinParts} from '../../utils/format.js';
 import {Banner, Card, IconButton, ListRow} from '../index.js';
 
 const NAMED = 4;
@@ -15,7 +15,7 @@ const WaitingCard = ({project, jobs, jobNames}) => {
   const describeRows = ({unsent, rows}) => {
     const named = rows.slice(0, NAMED).map((row) => describeRecord(t, row));
     const list = [...new Set(named), ...(unsent > named.length ? ['…'] : [])].join(', ');
-    return `${t('syncWork.records', {count: unsent, shown: formatCount(unsent)})}: ${list}`;
+    return `${t('syncWork.records', {count: unsent})}: ${list}`;
   };
 
   return (

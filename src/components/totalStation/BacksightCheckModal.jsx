@@ -11,12 +11,12 @@ import {
   isWithinTolerance,
 } from '../../survey/totalStation/checks.js';
 import {formatDms} from '../../utils/format.js';
+import {TARGET_HEIGHT} from '../../utils/setupInputs.js';
 import {Banner, DetailRow, FormModal, Text} from '../index.js';
 import ReadingFields from './ReadingFields.jsx';
-import {TARGET_HEIGHT} from '../../utils/setupInputs.js';
 import SightDifferences from './SightDifferences.jsx';
 
-const schema = object({targetHeightM: TARGET_HEIGHT});
+const SCHEMA = object({targetHeightM: TARGET_HEIGHT});
 
 const BacksightCheckModal = ({setup, station, onClose}) => {
   const {t} = useTranslation();
@@ -28,7 +28,7 @@ const BacksightCheckModal = ({setup, station, onClose}) => {
   );
   const backsight = backsightOf(setup);
   const form = useForm({
-    schema,
+    schema: SCHEMA,
     initialValues: {targetHeightM: backsight.targetHeightM, anglesOnly: backsight.slopeM == null},
     onSubmit: async (values, {resetForm}) => {
       setCheck(null);

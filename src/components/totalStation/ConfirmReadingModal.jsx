@@ -1,8 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {formatDms, formatFixed} from '../../utils/format.js';
-import {Button, Card, DetailRow, SheetModal, Stack, Text} from '../index.js';
-
-const FOOT_M = 0.3048;
+import {METRES_IN} from '../../survey/units.js';
+import {formatDms, formatFixed, formatLength} from '../../utils/format.js';
+import {Button, Card, DetailRow, Hint, SheetModal, Stack} from '../index.js';
 
 // Shown in the instrument's own units, so that the figures match its display digit for digit.
 const angleText = (degrees, units) => {
@@ -12,7 +11,7 @@ const angleText = (degrees, units) => {
 };
 
 const lengthText = (metres, units) =>
-  units.includes('feet') ? `${formatFixed(metres / FOOT_M, 3)} ft` : `${formatFixed(metres, 3)} m`;
+  units.includes('feet') ? `${formatFixed(metres / METRES_IN.ft, 3)} ft` : formatLength(metres);
 
 const ConfirmReadingModal = ({faces, answer, cancel}) => {
   const {t} = useTranslation();
@@ -21,9 +20,7 @@ const ConfirmReadingModal = ({faces, answer, cancel}) => {
       title={t('ts.confirmTitle')}
       onClose={cancel}
       footer={<Button variant="secondary" title={t('ts.noMatch')} onPress={() => answer(null)} />}>
-      <Text variant="small" tone="muted">
-        {t('ts.confirmMessage')}
-      </Text>
+      <Hint>{t('ts.confirmMessage')}</Hint>
       {faces.map((face) => (
         <Card key={face.units}>
           <Stack gap="xs">

@@ -1,5 +1,5 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useModal} from '../../hooks/useModal.js';
 import {storedMetres} from '../../survey/decimal.js';
 import {Button, PickerButton} from '../index.js';
 import KeyedPointModal from '../points/KeyedPointModal.jsx';
@@ -19,23 +19,24 @@ const asPlace = ({origin, id, name, design, elev}) =>
 
 const PlacePicker = ({value, onChange, ...props}) => {
   const {t} = useTranslation();
-  const [open, setOpen] = useState(null);
-  const handleClose = () => setOpen(null);
+  const modal = useModal();
   const handlePoint = (point) => onChange(asPlace(point));
   return (
     <>
-      <PickerButton text={value?.name} onPress={() => setOpen('list')} {...props} />
-      {open === 'list' ? (
+      <PickerButton text={value?.name} onPress={modal.opener('list')} {...props} />
+      {modal.shown === 'list' ? (
         <PointPickerModal
           title={props.label}
           onChange={handlePoint}
-          onClose={handleClose}
+          onClose={modal.close}
           footer={
-            <Button variant="tinted" title={t('point.keyIn')} onPress={() => setOpen('keyed')} />
+            <Button variant="tinted" title={t('point.keyIn')} onPress={modal.opener('keyed')} />
           }
         />
       ) : null}
-      {open === 'keyed' ? <KeyedPointModal onStored={handlePoint} onClose={handleClose} /> : null}
+      {modal.shown === 'keyed' ? (
+        <KeyedPointModal onStored={handlePoint} onClose={modal.close} />
+      ) : null}
     </>
   );
 };

@@ -2,16 +2,16 @@ import {useTranslation} from 'react-i18next';
 import {object} from 'yup';
 import {useServices} from '../../context/ServicesContext.jsx';
 import {useForm} from '../../hooks/useForm.js';
-import {FormModal, NumberField, Text} from '../index.js';
 import {PRISM_MM} from '../../utils/setupInputs.js';
+import {FormModal, Hint, NumberField} from '../index.js';
 
-const schema = object({tsPrismMm: PRISM_MM, tsAppliedMm: PRISM_MM});
+const SCHEMA = object({tsPrismMm: PRISM_MM, tsAppliedMm: PRISM_MM});
 
 const PrismModal = ({onClose}) => {
   const {t} = useTranslation();
   const {prefs} = useServices();
   const form = useForm({
-    schema,
+    schema: SCHEMA,
     initialValues: {
       tsPrismMm: prefs.get('tsPrismMm') ?? '',
       tsAppliedMm: prefs.get('tsAppliedMm') ?? '',
@@ -23,9 +23,7 @@ const PrismModal = ({onClose}) => {
   });
   return (
     <FormModal form={form} title={t('ts.prism')} onClose={onClose}>
-      <Text variant="small" tone="muted">
-        {t('ts.prismHelp')}
-      </Text>
+      <Hint>{t('ts.prismHelp')}</Hint>
       <NumberField name="tsPrismMm" label={t('ts.prismInUse')} unit="mm" />
       <NumberField
         name="tsAppliedMm"

@@ -5,9 +5,18 @@ import {SPACE} from '../../css/theme.js';
 import {toDegrees} from '../../survey/plane.js';
 import {differencesOf} from '../../survey/totalStation/checks.js';
 import {sightAzimuth} from '../../survey/totalStation/station.js';
-import {describeError} from '../../utils/describeError.js';
-import {formatDms, formatFixed, formatMetres, joinParts} from '../../utils/format.js';
-import {Banner, Card, DetailRow, Icon, ListRow, Pill, Section, Stack} from '../index.js';
+import {formatDms, formatFixed, formatLength, formatMetres, joinParts} from '../../utils/format.js';
+import {
+  Banner,
+  Card,
+  DetailRow,
+  ErrorBanner,
+  Icon,
+  ListRow,
+  Pill,
+  Section,
+  Stack,
+} from '../index.js';
 import SightDifferences from './SightDifferences.jsx';
 import SightModal from './SightModal.jsx';
 import StationModal from './StationModal.jsx';
@@ -25,7 +34,7 @@ const Verdict = ({problem, agrees}) => {
   const {t} = useTranslation();
   if (problem) {
     const tone = problem.key === 'setupProblem.tooFewSights' ? 'info' : 'danger';
-    return <Banner tone={tone} message={describeError(t, problem)} />;
+    return <ErrorBanner tone={tone} error={problem} />;
   }
   return agrees ? null : <Banner tone="warning" message={t('setup.checkFailed')} />;
 };
@@ -42,7 +51,7 @@ const SightCard = ({solved, sight, onEdit}) => {
         title={sight.target?.name ?? t('setup.azimuthMark')}
         subtitle={joinParts(
           azimuth,
-          sight.slopeM == null ? t('setup.anglesOnly') : `${formatMetres(sight.slopeM)} m`,
+          sight.slopeM == null ? t('setup.anglesOnly') : formatLength(sight.slopeM),
         )}
         onEdit={onEdit}
       />
@@ -63,7 +72,7 @@ const StationCard = ({setup, station, onEdit}) => {
       <EditableRow
         icon="telescope"
         title={setup.name}
-        subtitle={`${t('setup.instrumentHeight')} ${formatMetres(setup.instrumentHeightM)} m`}
+        subtitle={`${t('setup.instrumentHeight')} ${formatLength(setup.instrumentHeightM)}`}
         onEdit={onEdit}
       />
       {station ? (

@@ -1,13 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import {useForm} from '../../hooks/useForm.js';
 import {useJob} from '../../hooks/useJob.js';
-import {ChipGroup, Field, FormModal, NumberField} from '../index.js';
+import {optionsOf} from '../../utils/options.js';
 import {
   orientationFields,
   prismFields,
   SIGHT_SCHEMA,
   sightValues,
 } from '../../utils/setupInputs.js';
+import {ChipGroup, Field, FormModal, NumberField} from '../index.js';
 import PrismFields from './PrismFields.jsx';
 import TargetFields from './TargetFields.jsx';
 
@@ -45,7 +46,7 @@ const SightModal = ({setup, sight, onChange, onClose}) => {
           as={ChipGroup}
           name="use"
           label={t('setup.useFor')}
-          options={USES.map((value) => ({value, label: t(`setup.uses.${value}`)}))}
+          options={optionsOf(t, 'setup.uses', USES)}
         />
       ) : null}
       <NumberField name="targetHeightM" label={t('setup.targetHeight')} unit="m" />

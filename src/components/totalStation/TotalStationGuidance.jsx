@@ -1,11 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useStakeGuidance} from '../../hooks/totalStation/useStakeGuidance.js';
-import {formatDms, formatMetres} from '../../utils/format.js';
+import {formatDms, formatMetres, formatSize} from '../../utils/format.js';
 import {Figure, IconButton, Row, Stack} from '../index.js';
 import LiveFigures from '../stakeout/LiveFigures.jsx';
-
-const sizeOf = (value) => (value == null ? null : Math.abs(value));
 
 /** The angle to turn to `target`, and large, for calling out, how far the pole must go. */
 const TotalStationGuidance = ({target, details, height}) => {
@@ -17,15 +15,15 @@ const TotalStationGuidance = ({target, details, height}) => {
       ? {label: t('ts.turnToHz'), value: formatDms(pointing?.hzDeg)}
       : {
           label: turnDeg < 0 ? t('ts.turnLeft') : t('ts.turnRight'),
-          value: formatDms(sizeOf(turnDeg)),
+          value: formatDms(Math.abs(turnDeg)),
         };
   const along =
     outM == null
       ? {label: t('coordinate.distance'), value: formatMetres(pointing?.levelM)}
-      : {label: outM < 0 ? t('ts.goIn') : t('ts.goOut'), value: formatMetres(sizeOf(outM))};
+      : {label: outM < 0 ? t('ts.goIn') : t('ts.goOut'), value: formatSize(outM)};
   const across = {
     label: rightM < 0 ? t('ts.goLeft') : t('ts.goRight'),
-    value: formatMetres(sizeOf(rightM)),
+    value: formatSize(rightM),
   };
   return (
     <Stack gap="none">

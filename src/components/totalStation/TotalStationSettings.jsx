@@ -6,6 +6,7 @@ import {useTotalStation} from '../../hooks/totalStation/useTotalStation.js';
 import {usePreference} from '../../hooks/usePreference.js';
 import {KEYED, PROTOCOLS} from '../../instruments/totalStation/protocols.js';
 import {formatDms, formatMetres} from '../../utils/format.js';
+import {optionsOf} from '../../utils/options.js';
 import {Button, Card, DetailRow, Row, Select, Stack} from '../index.js';
 import InstrumentOptions from './InstrumentOptions.jsx';
 import TotalStationPrompts from './TotalStationPrompts.jsx';
@@ -20,19 +21,17 @@ const TrialReading = () => {
   });
   return (
     <Card>
-      <Stack gap="sm">
-        <DetailRow label={t('ts.hz')} value={formatDms(reading?.hzDeg)} />
-        <DetailRow label={t('ts.zenith')} value={formatDms(reading?.zenithDeg)} />
-        <DetailRow label={t('ts.slope')} value={formatMetres(reading?.slopeM)} />
-        {busy ? (
-          <Button variant="secondary" title={t('ts.stop')} onPress={cancel} />
-        ) : (
-          <Row equal>
-            <Button variant="tinted" title={t('ts.readAngles')} onPress={() => read(true)} />
-            <Button variant="tinted" title={t('ts.testShot')} onPress={() => read(false)} />
-          </Row>
-        )}
-      </Stack>
+      <DetailRow label={t('ts.hz')} value={formatDms(reading?.hzDeg)} />
+      <DetailRow label={t('ts.zenith')} value={formatDms(reading?.zenithDeg)} />
+      <DetailRow label={t('ts.slope')} value={formatMetres(reading?.slopeM)} />
+      {busy ? (
+        <Button variant="secondary" title={t('ts.stop')} onPress={cancel} />
+      ) : (
+        <Row equal>
+          <Button variant="tinted" title={t('ts.readAngles')} onPress={() => read(true)} />
+          <Button variant="tinted" title={t('ts.testShot')} onPress={() => read(false)} />
+        </Row>
+      )}
     </Card>
   );
 };
@@ -46,10 +45,7 @@ const TotalStationSettings = () => {
       <Select
         label={t('ts.protocol')}
         hint={t(`ts.protocolHint.${protocol}`)}
-        options={Object.keys(PROTOCOLS).map((value) => ({
-          value,
-          label: t(`ts.protocols.${value}`),
-        }))}
+        options={optionsOf(t, 'ts.protocols', Object.keys(PROTOCOLS))}
         value={protocol}
         onChange={setProtocol}
       />

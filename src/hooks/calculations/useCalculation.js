@@ -2,6 +2,7 @@ import {useMemo, useState} from 'react';
 import {calculate, CALCULATIONS} from '../../survey/calculations/index.js';
 import {MAX_CORNERS} from '../../survey/calculations/polygon.js';
 import {designToJob, groundToGridScale} from '../../survey/frame/index.js';
+import {averageOf} from '../../survey/numbers.js';
 import {Problem} from '../../survey/problem.js';
 import {readInputs} from '../../utils/calculationInputs.js';
 import {useAction} from '../useAction.js';
@@ -12,8 +13,7 @@ const isEnough = (count, points) =>
     ? points.every(Boolean)
     : points.length > 2 || (points.length === 2 && points.some(({bulge}) => bulge));
 
-const meanScale = (frame, points) =>
-  points.reduce((total, point) => total + groundToGridScale(frame, point), 0) / points.length;
+const meanScale = (frame, points) => averageOf(points, (point) => groundToGridScale(frame, point));
 
 const attempt = (kind, given) => {
   try {

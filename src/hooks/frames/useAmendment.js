@@ -10,7 +10,7 @@ import {useServices} from '../../context/ServicesContext.jsx';
 export const useAmendment = () => {
   const {t} = useTranslation();
   const {amendments} = useServices();
-  const {withProgress, toast, showError} = useDialogs();
+  const {withProgress, toast, toastWithUndo} = useDialogs();
   const [review, setReview] = useState(null);
 
   const ask = (question) =>
@@ -38,7 +38,8 @@ export const useAmendment = () => {
     const plan = await agreeOn(makePlan, view);
     if (!plan) return false;
     await store(plan, also);
-    toast(done, plan.undo && {label: t('common.undo'), onPress: () => undo(plan).catch(showError)});
+    if (plan.undo) toastWithUndo(done, () => undo(plan));
+    else toast(done);
     return true;
   };
 

@@ -2,8 +2,9 @@ import {useRoute} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {isOutsideControl, needsLocalization} from '../../survey/frame/index.js';
 import {EMPTY_DRAFT} from '../../survey/localization/draft.js';
+import {useActiveInstrument} from '../instruments/useInstruments.js';
 import {useJob} from '../useJob.js';
-import {useActiveInstrument, useLivePosition} from '../useLivePosition.js';
+import {useLivePosition} from '../useLivePosition.js';
 import {useFollowedLocalization} from './useLocalizationDraft.js';
 import {useReceiverZone} from './useReceiverZone.js';
 

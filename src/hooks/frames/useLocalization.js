@@ -4,19 +4,12 @@ import {useDialogs} from '../../context/DialogContext.jsx';
 import {useServices} from '../../context/ServicesContext.jsx';
 import {computeDraft, draftObstacle} from '../../survey/localization/draft.js';
 import {pairByName} from '../../survey/localization/pairs.js';
-import {formatFixed} from '../../utils/format.js';
+import {describeFault} from '../../utils/describeLocalization.js';
 import {useReferencePoints} from '../exchange/useReferencePoints.js';
 import {useAction} from '../useAction.js';
 import {useJob} from '../useJob.js';
 import {useAmendment} from './useAmendment.js';
 import {useLocalizationDraft} from './useLocalizationDraft.js';
-
-/** What is wrong with a computed draft, in words; null if nothing is. */
-export const describeFault = (t, {fault, suspect, fit}) => {
-  if (!fault) return null;
-  const what = t(`localization.fault.${fault}`, {scale: formatFixed(fit.params.scale, 6)});
-  return suspect ? `${what} ${t('localization.suspect', {name: suspect.name})}` : what;
-};
 
 /** The localization screen. Once computed, the result follows every change to the pairs. */
 export const useLocalization = () => {

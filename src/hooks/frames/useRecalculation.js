@@ -11,7 +11,7 @@ import {useIsSilent} from '../useIsSilent.js';
 import {useProject} from '../useProjects.js';
 import {useRecords} from '../useRecords.js';
 
-const schema = object({
+const SCHEMA = object({
   crsId: string().required(REQUIRED),
   changeGeoid: boolean(),
   geoid: mixed().when('changeGeoid', {is: true, then: geoidChoice}),
@@ -30,7 +30,7 @@ export const useRecalculation = (projectId) => {
   const project = useProject(projectId);
 
   const form = useForm({
-    schema,
+    schema: SCHEMA,
     initialValues: {
       crsId: project?.defaultCrsId,
       changeGeoid: false,
@@ -46,7 +46,7 @@ export const useRecalculation = (projectId) => {
         confirmLabel: t('recalculate.start'),
       });
       if (!agreed) return;
-      await withProgress(t('recalculate.sending'), (task) => sync.whenSent(projectId, task));
+      await withProgress(t('sync.sendingFirst'), (task) => sync.whenSent(projectId, task));
       await recalculation.run(projectId, {crsId, geoid: changeGeoid ? geoid : null});
       resetForm({values});
     },

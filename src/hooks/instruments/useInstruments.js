@@ -7,6 +7,10 @@ const SKY_REFRESH_MS = 1000;
 
 const whole = (state) => state;
 
+/** `gnss` or `ts`. */
+export const useActiveInstrument = () =>
+  useStore(useServices().instruments.state, ({active}) => active);
+
 /** `{status, device}` of the `gnss` or `ts` link. */
 export const useLinkState = (kind) => useStore(useServices().instruments[kind].state);
 

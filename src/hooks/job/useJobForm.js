@@ -20,7 +20,7 @@ import {useOpenJob} from './useOpenJob.js';
 
 const tolerance = () => typedNumber({min: 0.001, max: 100});
 
-const schema = object({
+const SCHEMA = object({
   name: requiredText(MAX_JOB_NAME),
   crsId: string().required(REQUIRED),
   geoid: geoidChoice(),
@@ -41,7 +41,7 @@ const valuesOf = ({name, crsId, geoidKind, geoidFileId, ...job}) => ({
 
 // Only what the user touched is saved, so a recalculation that arrives meanwhile is not undone.
 const touched = (values, initialValues) => {
-  const initial = schema.cast(initialValues);
+  const initial = SCHEMA.cast(initialValues);
   const names = Object.keys(values).filter((name) => !isSame(values[name], initial[name]));
   return pickFields(values, names);
 };
@@ -79,7 +79,7 @@ export const useJobForm = ({projectId, job}) => {
     navigation.goBack();
   };
 
-  const form = useForm({schema, initialValues, onSubmit: job ? update : create});
+  const form = useForm({schema: SCHEMA, initialValues, onSubmit: job ? update : create});
 
   /** In a new job, the geoid follows the system until the user has chosen one. */
   const chooseCrs = (crsId) => {

@@ -6,7 +6,7 @@ import {useServices} from '../../context/ServicesContext.jsx';
 import {SITE_CRS_ID} from '../../survey/crs/index.js';
 import {DRAWING_UNITS, likelyUnits} from '../../survey/drawing/units.js';
 import {keyedCrsId} from '../../survey/frame/index.js';
-import {counted, skippedTotal} from '../../utils/describeDrawing.js';
+import {skippedTotal} from '../../utils/describeDrawing.js';
 import {joinParts} from '../../utils/format.js';
 import {useAction} from '../useAction.js';
 import {useJob} from '../useJob.js';
@@ -29,7 +29,7 @@ export const useDrawingImport = ({name, opened, projectId}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {drawings} = useServices();
-  const {withProgress, toast, showError} = useDialogs();
+  const {withProgress, toastWithUndo} = useDialogs();
   const {home, crsId} = useDestination(projectId);
   const {parsed, declaredUnits, positions} = opened;
   const [choices, setChoices] = useState(() => ({
@@ -62,13 +62,10 @@ export const useDrawingImport = ({name, opened, projectId}) => {
       drawings.add({...home, ...choices, parsed, name}, task),
     );
     const report = joinParts(
-      t('drawings.imported', counted(count)),
-      skipped.size > 0 && t('drawings.skipped', counted(skippedTotal(skipped))),
+      t('drawings.imported', {count}),
+      skipped.size > 0 && t('drawings.skipped', {count: skippedTotal(skipped)}),
     );
-    toast(report, {
-      label: t('common.undo'),
-      onPress: () => drawings.remove(entry).catch(showError),
-    });
+    toastWithUndo(report, () => drawings.remove(entry));
     if (projectId) {
       navigation.goBack();
     } else {
@@ -80,7 +77,6 @@ export const useDrawingImport = ({name, opened, projectId}) => {
   return {
     choices,
     choose,
-    chooseCrs: (id) => choose({crsId: asTag(id)}),
     reading: {crsId: choices.crsId, swapped, metresPerUnit: DRAWING_UNITS[units]},
     chooseReading,
     preview,

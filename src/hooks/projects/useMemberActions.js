@@ -51,7 +51,7 @@ export const useMemberActions = (project) => {
       confirmLabel: t('projects.leaveConfirm'),
     });
     if (!agreed) return;
-    await withProgress(t('projects.sendingFirst'), ({signal}) => team.leave(projectId, {signal}));
+    await withProgress(t('sync.sendingFirst'), ({signal}) => team.leave(projectId, {signal}));
     navigation.popToTop();
     toast(t('projects.left', {name}));
   });

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useDialogs} from '../../context/DialogContext.jsx';
 import {useLanguage} from '../../context/LanguageContext.jsx';
 import {useServices} from '../../context/ServicesContext.jsx';
+import {totalOf} from '../../survey/numbers.js';
 import {reportSizeProblem} from '../../survey/quality/reportSize.js';
 import {useAction} from '../useAction.js';
 import {usePreference} from '../usePreference.js';
@@ -16,7 +17,7 @@ const useChosenJobs = (projectId, initialIds) => {
   const [pickedIds, pick] = useState(initialIds);
   const chosen =
     jobs?.filter(({id, pointCount}) => pickedIds?.includes(id) ?? pointCount > 0) ?? [];
-  const pointCount = chosen.reduce((total, job) => total + job.pointCount, 0);
+  const pointCount = totalOf(chosen, (job) => job.pointCount);
   const problem = reportSizeProblem({jobCount: chosen.length, pointCount});
   return {jobs, jobIds: chosen.map(({id}) => id), pick, pointCount, problem};
 };
@@ -32,7 +33,7 @@ export const useReports = ({projectId, jobIds, start}) => {
   const [stationStyle] = usePreference('stationStyle', null);
 
   const request = async (report) => {
-    await withProgress(t('reports.sending'), (task) => reports.sendWork(projectId, task));
+    await withProgress(t('sync.sendingFirst'), (task) => reports.sendWork(projectId, task));
     await reports.generate(report, stationStyle);
   };
   const [generate, busy] = useAction(() => request({projectId, jobIds: choice.jobIds, language}));

@@ -24,6 +24,8 @@ const percent = typedNumber({min: -100, max: 100});
 
 const field = (name, label, rule, unit = 'm') => ({name, label, rule, unit});
 const stationField = (name, label, rule) => ({name, label, rule, station: true});
+const rowStation = (road, style) =>
+  stationField('station', 'coordinate.station', typedRoadStation(road, style, OFF_THE_ENDS));
 
 const ips = ({alignment}) => ({
   describe: ({n, e, radius, aIn, aOut}, index) => ({
@@ -73,13 +75,7 @@ const profile = ({alignment, style}) => {
     }),
     form: (row) => ({
       lines: [
-        [
-          stationField(
-            'station',
-            'coordinate.station',
-            typedRoadStation(road, style, OFF_THE_ENDS),
-          ),
-        ],
+        [rowStation(road, style)],
         [field('elev', 'coordinate.elev', typedNumber({min: -12_000, max: 12_000}))],
         [
           field('length', 'alignment.curveLength', size),
@@ -110,13 +106,7 @@ const crossFalls = ({t, alignment, style}) => {
     }),
     form: (row) => ({
       lines: [
-        [
-          stationField(
-            'station',
-            'coordinate.station',
-            typedRoadStation(road, style, OFF_THE_ENDS),
-          ),
-        ],
+        [rowStation(road, style)],
         [field('left', 'road.left', percent, '%'), field('right', 'road.right', percent, '%')],
       ],
       values: row && {...row, station: stationLabel(road, row.station, style)},

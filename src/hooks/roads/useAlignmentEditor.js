@@ -22,7 +22,7 @@ const solve = (draft) => {
 export const useAlignmentEditor = (original, onDone) => {
   const {t} = useTranslation();
   const {alignments} = useServices();
-  const {confirm, toast, showError} = useDialogs();
+  const {confirmDelete, toast, toastWithUndo} = useDialogs();
   const {canAdd, canEdit} = useAccess(useJob().job.projectId);
   const [edited, setDraft] = useState(null);
   const [done, setDone] = useState(false);
@@ -41,17 +41,13 @@ export const useAlignmentEditor = (original, onDone) => {
   });
 
   const [remove] = useAction(async () => {
-    const agreed = await confirm({
-      tone: 'danger',
-      icon: 'trash',
+    const agreed = await confirmDelete({
       title: t('alignment.deleteTitle', {name: original.name}),
       message: t('alignment.deleteMessage'),
-      confirmLabel: t('common.delete'),
     });
     if (!agreed) return;
     await alignments.remove(original.id);
-    const onPress = () => alignments.restore(original.id).catch(showError);
-    toast(t('alignment.deleted'), {label: t('common.undo'), onPress});
+    toastWithUndo(t('alignment.deleted'), () => alignments.restore(original.id));
     setDone(true);
   });
 

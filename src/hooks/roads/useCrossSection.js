@@ -10,7 +10,7 @@ import {
   sectionTags,
   stationKey,
 } from '../../survey/roads/sections.js';
-import {formatSize} from '../../utils/describeStake.js';
+import {formatSize} from '../../utils/format.js';
 import {usePointName} from '../survey/usePointName.js';
 import {useShot} from '../survey/useShot.js';
 import {useAction} from '../useAction.js';
@@ -26,7 +26,7 @@ const ON_LINE_M = 1;
 export const useCrossSection = (alignment) => {
   const {t} = useTranslation();
   const {live, points: pointService, uid} = useServices();
-  const {choose, toast} = useDialogs();
+  const {choose, toastWithUndo} = useDialogs();
   const {frame} = useJob();
   const {points} = useJobPoints();
   const peg = usePeg('section', alignment, DEFAULTS);
@@ -78,13 +78,10 @@ export const useCrossSection = (alignment) => {
     if (point) await series.advancePast(point);
   });
 
-  const [restore] = useAction((point) => pointService.restore(point));
   const [undo] = useAction(async () => {
     await pointService.remove(last);
-    toast(t('point.deleted', {name: last.name}), {
-      label: t('point.restore'),
-      onPress: () => restore(last),
-    });
+    const restore = () => pointService.restore(last);
+    toastWithUndo(t('point.deleted', {name: last.name}), restore, t('point.restore'));
   });
 
   return {peg, sections, rows, shot, busy, series, code, setCode, measure, undo: last && undo};

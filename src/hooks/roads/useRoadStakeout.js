@@ -2,7 +2,7 @@ import {useCallback, useMemo} from 'react';
 import {dec} from '../../survey/decimal.js';
 import {nextRoadPeg} from '../../survey/stakeout/stakeList.js';
 import {roadTarget} from '../../survey/stakeout/targets.js';
-import {useStakeRecords} from '../stakeout/useStakeList.js';
+import {useStakeRecords} from '../stakeout/useStakeRecords.js';
 import {useStaking} from '../stakeout/useStaking.js';
 import {useJob} from '../useJob.js';
 import {usePeg} from './usePeg.js';
@@ -10,26 +10,26 @@ import {usePeg} from './usePeg.js';
 const DEFAULTS = {offset: '0', withKeyPoints: true, order: 'along'};
 const LANE_M = '3.5';
 
-const sideOf = (offset) => ['left', 'centre', 'right'][Math.sign(offset) + 1];
+const sideOf = (offset) => {
+  if (offset < 0) return 'left';
+  return offset > 0 ? 'right' : 'centre';
+};
+
+const toLeft = (offset) => dec(offset).neg().toString();
+const toRight = (offset) => dec(offset).abs().toString();
 
 /** Each side keeps the offset that was last used on it, and starts from the other's. */
 const offsetsOf = ({left, right}) => ({
-  left:
-    left ??
-    dec(right ?? LANE_M)
-      .neg()
-      .toString(),
+  left: left ?? toLeft(right ?? LANE_M),
   centre: '0',
-  right:
-    right ??
-    dec(left ?? LANE_M)
-      .abs()
-      .toString(),
+  right: right ?? toRight(left ?? LANE_M),
 });
 
 /** `0+020.000 L3.5`: a name for records, and so the same in every language. */
-const pegName = (label, offset) =>
-  `${label} ${Number(offset) ? `${offset < 0 ? 'L' : 'R'}${dec(offset).abs()}` : 'CL'}`;
+const pegName = (label, offset) => {
+  if (!Number(offset)) return `${label} CL`;
+  return `${label} ${offset < 0 ? 'L' : 'R'}${dec(offset).abs()}`;
+};
 
 export const useRoadStakeout = (alignment) => {
   const {frame} = useJob();

@@ -6,8 +6,8 @@ import {useServices} from '../../context/ServicesContext.jsx';
 import {createCueTimer} from '../../survey/stakeout/cues.js';
 import {advanceGuide, NO_GUIDE} from '../../survey/stakeout/guide.js';
 import {spokenCue} from '../../utils/describeStake.js';
+import {useActiveInstrument} from '../instruments/useInstruments.js';
 import {useJob} from '../useJob.js';
-import {useActiveInstrument} from '../useLivePosition.js';
 import {useOrientation} from './useOrientation.js';
 import {useSpeech} from './useSpeech.js';
 

@@ -1,24 +1,10 @@
 import {useMemo} from 'react';
-import {stakedIds} from '../../survey/stakeout/stakeList.js';
 import {designTargets, isWithdrawn} from '../../survey/stakeout/targets.js';
 import {useReferencePoints} from '../exchange/useReferencePoints.js';
 import {useJob, useJobPoints} from '../useJob.js';
 import {useRecords} from '../useRecords.js';
-import {useStakeContext} from './useStaking.js';
-
-/** The job's stake records that still have their point, newest first, and their targets' ids. */
-export const useStakeRecords = () => {
-  const context = useStakeContext();
-  const {records, loaded} = useRecords('stakeRecords', useJob().job.id);
-  return useMemo(
-    () => ({
-      records: records.filter(({pointId}) => context.getPoint(pointId)).reverse(),
-      staked: stakedIds(records, context.getPoint),
-      loaded,
-    }),
-    [records, loaded, context],
-  );
-};
+import {useStakeContext} from './useStakeContext.js';
+import {useStakeRecords} from './useStakeRecords.js';
 
 /** The list's entries, less those of a superseded design. */
 const useEntries = () => {

@@ -1,25 +1,13 @@
-import {useMemo, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useStore} from 'zustand';
 import {useServices} from '../../context/ServicesContext.jsx';
 import {currentStake} from '../../survey/stakeout/stakes.js';
 import {spokenHeight} from '../../utils/describeStake.js';
 import {useShot} from '../survey/useShot.js';
 import {useAction} from '../useAction.js';
-import {useJob} from '../useJob.js';
 import {useGuide} from './useGuide.js';
 import {useSpeech} from './useSpeech.js';
-
-/** What `currentStake` and `currentTarget` need. It is a new object whenever a point changes. */
-export const useStakeContext = () => {
-  const {session} = useServices();
-  const {job, frame} = useJob();
-  const version = useStore(session.state, (state) => state.version);
-  return useMemo(
-    () => ({frame, stakeTolM: job.stakeTolM, getPoint: (id) => session.points.get(id), version}),
-    [frame, job.stakeTolM, session, version],
-  );
-};
+import {useStakeContext} from './useStakeContext.js';
 
 /**
  * Guidance to `aim(position)`, and the Stake button. `result` is the last stake, held for writing

@@ -4,22 +4,23 @@ import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 import {useDialogs} from '../../context/DialogContext.jsx';
 import {useServices} from '../../context/ServicesContext.jsx';
+import {hasPosition} from '../../instruments/nmea/epoch.js';
 import {needsLocalization} from '../../survey/frame/index.js';
 import {isCheck} from '../../survey/observations.js';
 import {Problem} from '../../survey/problem.js';
 import {rulesOf} from '../../survey/rules/profiles.js';
 import {exceedsPrecision, unmetRules} from '../../survey/rules/unmetRules.js';
 import {describeRule} from '../../utils/describeRule.js';
+import {useActiveInstrument} from '../instruments/useInstruments.js';
 import {useAccess} from '../useAccess.js';
 import {useAction} from '../useAction.js';
 import {useJob} from '../useJob.js';
-import {useActiveInstrument} from '../useLivePosition.js';
 import {useJobMemory} from '../usePreference.js';
 import {useStoreReading} from './useStoreReading.js';
 
 const useInstrumentReady = () => {
   const {gnss, totalStation} = useServices();
-  const hasFix = useStore(gnss.state, ({epoch}) => epoch?.lat != null);
+  const hasFix = useStore(gnss.state, ({epoch}) => hasPosition(epoch));
   const isSetUp = useStore(totalStation.state, ({ready}) => ready);
   return useActiveInstrument() === 'ts' ? isSetUp : hasFix;
 };

@@ -5,10 +5,14 @@ import {useServices} from '../../context/ServicesContext.jsx';
 import {hasOldCorrections, MAX_CORRECTION_AGE_S} from '../../instruments/gnss/warnings.js';
 import {hasPosition} from '../../instruments/nmea/epoch.js';
 import {describeRule} from '../../utils/describeRule.js';
-import {useEpoch, useLinkState, useReceiver} from '../instruments/useInstruments.js';
+import {
+  useActiveInstrument,
+  useEpoch,
+  useLinkState,
+  useReceiver,
+} from '../instruments/useInstruments.js';
 import {useAccess} from '../useAccess.js';
 import {useJob} from '../useJob.js';
-import {useActiveInstrument} from '../useLivePosition.js';
 import {useJobMemory} from '../usePreference.js';
 
 const troubleWith = (epoch) => {

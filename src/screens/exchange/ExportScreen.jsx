@@ -48,7 +48,7 @@ const ExportScreen = () => {
   return (
     <Screen
       title={t('exporting.title')}
-      subtitle={joinParts(t('pointFile.points', {count}), crsLabel(t, job.crsId))}
+      subtitle={joinParts(t('point.count', {count}), crsLabel(t, job.crsId))}
       footer={
         <Row equal>
           <Button

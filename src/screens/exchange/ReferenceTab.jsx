@@ -36,7 +36,7 @@ const ReferenceTab = ({projectId}) => {
 
   const renderSet = (set) => {
     const ofPoints = set.kind === 'points';
-    const content = ofPoints ? t('pointFile.points', {count: set.count}) : t('reference.drawing');
+    const content = ofPoints ? t('point.count', {count: set.count}) : t('reference.drawing');
     return (
       <ListRow
         icon={ofPoints ? 'location-outline' : 'layers-outline'}
@@ -48,7 +48,7 @@ const ReferenceTab = ({projectId}) => {
             <IconButton
               icon="ellipsis-vertical"
               tone="muted"
-              label={t('reference.menu', {name: set.name})}
+              label={t('common.optionsFor', {name: set.name})}
               onPress={() => setOpen({sheet: 'menu', set})}
             />
           ) : null

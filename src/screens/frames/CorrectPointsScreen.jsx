@@ -5,12 +5,12 @@ import HeightModal from '../../components/frames/HeightModal.jsx';
 import MovementModal from '../../components/frames/MovementModal.jsx';
 import {
   EmptyState,
+  Hint,
   List,
   ListRow,
   Screen,
   Section,
   Stack,
-  Text,
   Toolbar,
 } from '../../components/index.js';
 import {useServices} from '../../context/ServicesContext.jsx';
@@ -34,7 +34,7 @@ const RunRow = ({run: {source, heightM, points, createdBy, editable}, nameOf, on
       title={heightM == null ? t('correct.allGnss') : t(`correct.run.${source}`, {height})}
       subtitle={joinParts(
         [...names].join(' – '),
-        t('correct.pointCount', {count: points.length}),
+        t('point.count', {count: points.length}),
         prismMm && `${t('ts.prism')} ${prismMm} mm`,
         createdBy &&
           (editable ? nameOf(createdBy) : t('correct.whoCan', {name: nameOf(createdBy)})),
@@ -76,9 +76,7 @@ const CorrectPointsScreen = () => {
       <Stack gap="lg">
         <FrameCard onUndo={handleUndo} />
         <Section title={t('correct.heights')}>
-          <Text variant="small" tone="muted">
-            {t('correct.heightsHint')}
-          </Text>
+          <Hint>{t('correct.heightsHint')}</Hint>
         </Section>
       </Stack>
     </Toolbar>

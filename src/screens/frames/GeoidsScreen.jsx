@@ -2,7 +2,7 @@ import {useEffect, useEffectEvent} from 'react';
 import {useTranslation} from 'react-i18next';
 import GeoidPreviewModal from '../../components/frames/GeoidPreviewModal.jsx';
 import GeoidRow from '../../components/frames/GeoidRow.jsx';
-import {Button, Card, Screen, Section, Skeleton, Text} from '../../components/index.js';
+import {Button, Card, Hint, Screen, Section, Skeleton} from '../../components/index.js';
 import {useServices} from '../../context/ServicesContext.jsx';
 import {useGeoidFiles} from '../../hooks/frames/useGeoidFiles.js';
 import {useGeoidInstall} from '../../hooks/frames/useGeoidInstall.js';
@@ -26,9 +26,7 @@ const GeoidsScreen = ({route}) => {
     const installed = files.filter((file) => file.kind === kind);
     return (
       <Section title={t(`geoids.heading.${kind}`)}>
-        <Text variant="small" tone="muted">
-          {t(`geoids.about.${kind}`)}
-        </Text>
+        <Hint>{t(`geoids.about.${kind}`)}</Hint>
         {installed.length > 0 ? (
           <Card flush>
             {installed.map((file) => (

@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import FitCard from '../../components/frames/FitCard.jsx';
 import LocalizationOptions from '../../components/frames/LocalizationOptions.jsx';
@@ -16,9 +15,11 @@ import {
   Screen,
   Section,
 } from '../../components/index.js';
-import {describeFault, useLocalization} from '../../hooks/frames/useLocalization.js';
+import {useLocalization} from '../../hooks/frames/useLocalization.js';
 import {useAccess} from '../../hooks/useAccess.js';
 import {useJob} from '../../hooks/useJob.js';
+import {useModal} from '../../hooks/useModal.js';
+import {describeFault} from '../../utils/describeLocalization.js';
 
 const MainAction = ({obstacle, result, isApplied, compute, apply}) => {
   const {t} = useTranslation();
@@ -53,8 +54,7 @@ const LocalizationScreen = ({navigation}) => {
   const mayApply = useAccess(job.projectId).canEdit(job);
   const localization = useLocalization();
   const {draft, result, isApplied} = localization;
-  const [open, setOpen] = useState(null);
-  const close = () => setOpen(null);
+  const modal = useModal();
 
   const item = (key, icon, onPress, tone) => ({
     label: t(`localization.${key}`),
@@ -62,13 +62,13 @@ const LocalizationScreen = ({navigation}) => {
     onPress,
     tone,
   });
-  const addPair = item('addPair', 'add', () => setOpen('add'));
+  const addPair = item('addPair', 'add', modal.opener('add'));
   const menus = {
     add: [
       item('measureHere', 'locate', () => navigation.navigate('MeasurePair')),
-      item('pickPoints', 'list', () => setOpen('pair')),
+      item('pickPoints', 'list', modal.opener('pair')),
       item('byName', 'link', localization.addByName),
-      item('reuse', 'copy', () => setOpen('reuse')),
+      item('reuse', 'copy', modal.opener('reuse')),
     ],
     more: [
       !isApplied && item('backToApplied', 'arrow-undo', localization.discard),
@@ -76,7 +76,7 @@ const LocalizationScreen = ({navigation}) => {
     ],
   };
   const hasMore = job.localization && menus.more.some(Boolean);
-  const more = {icon: 'ellipsis-vertical', label: t('common.more'), onPress: () => setOpen('more')};
+  const more = {icon: 'ellipsis-vertical', label: t('common.more'), onPress: modal.opener('more')};
 
   const renderPair = (pair, i) => (
     <PairRow
@@ -120,16 +120,22 @@ const LocalizationScreen = ({navigation}) => {
           />
         </>
       )}
-      {menus[open] ? (
+      {menus[modal.shown] ? (
         <MenuModal
-          title={open === 'add' ? addPair.label : t('localization.title')}
-          items={menus[open]}
-          onClose={close}
+          title={modal.shown === 'add' ? addPair.label : t('localization.title')}
+          items={menus[modal.shown]}
+          onClose={modal.close}
         />
       ) : null}
-      {open === 'pair' ? <PairModal onAdd={localization.addPairs} onClose={close} /> : null}
-      {open === 'reuse' ? (
-        <ReuseLocalizationModal jobId={job.id} onChoose={localization.change} onClose={close} />
+      {modal.shown === 'pair' ? (
+        <PairModal onAdd={localization.addPairs} onClose={modal.close} />
+      ) : null}
+      {modal.shown === 'reuse' ? (
+        <ReuseLocalizationModal
+          jobId={job.id}
+          onChoose={localization.change}
+          onClose={modal.close}
+        />
       ) : null}
       <MovementModal review={localization.review} />
     </Screen>

@@ -9,10 +9,10 @@ import PoleHeightInput from '../../components/survey/PoleHeightInput.jsx';
 import SurveyLayout from '../../components/survey/SurveyLayout.jsx';
 import {useServices} from '../../context/ServicesContext.jsx';
 import {useLocalizationDraft} from '../../hooks/frames/useLocalizationDraft.js';
+import {useActiveInstrument} from '../../hooks/instruments/useInstruments.js';
 import {useShot} from '../../hooks/survey/useShot.js';
 import {useAction} from '../../hooks/useAction.js';
 import {useJob} from '../../hooks/useJob.js';
-import {useActiveInstrument} from '../../hooks/useLivePosition.js';
 import {makePair, shotNameFor} from '../../survey/localization/pairs.js';
 
 /** Walks the control: each shot on a known point is stored, and becomes a pair. */

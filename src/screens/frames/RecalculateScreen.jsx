@@ -7,9 +7,9 @@ import {
   DetailRow,
   Field,
   FormScreen,
+  Hint,
   ProgressBar,
   Section,
-  Stack,
   SwitchRow,
   Text,
 } from '../../components/index.js';
@@ -32,13 +32,9 @@ const RunStatus = ({run: {status, crsId, pointsDone, pointsTotal, updatedAt}}) =
   }
   return (
     <Card>
-      <Stack gap="sm">
-        <Text variant="strong">{title}</Text>
-        <ProgressBar label={title} progress={pointsDone / (pointsTotal || 1)} />
-        <Text variant="small" tone="muted">
-          {progress}
-        </Text>
-      </Stack>
+      <Text variant="strong">{title}</Text>
+      <ProgressBar label={title} progress={pointsDone / (pointsTotal || 1)} />
+      <Hint>{progress}</Hint>
     </Card>
   );
 };
@@ -53,7 +49,7 @@ const JobSystems = ({jobs}) => {
           <DetailRow
             key={crsId}
             label={crsLabel(t, crsId)}
-            value={t('recalculate.jobCount', {count: systems.filter((id) => id === crsId).length})}
+            value={t('reports.jobCount', {count: systems.filter((id) => id === crsId).length})}
           />
         ))}
       </Card>
@@ -72,16 +68,14 @@ const RecalculateScreen = ({route}) => {
       subtitle={project?.name}
       submitLabel={t('recalculate.start')}>
       {run ? <RunStatus run={run} /> : null}
-      <Text variant="small" tone="muted">
-        {t('recalculate.about')}
-      </Text>
+      <Hint>{t('recalculate.about')}</Hint>
       <Field as={CrsPicker} name="crsId" />
       <Card flush>
-        <SwitchRow
+        <Field
+          as={SwitchRow}
+          name="changeGeoid"
           title={t('recalculate.changeGeoid')}
           subtitle={t('recalculate.changeGeoidHint')}
-          value={form.values.changeGeoid}
-          onChange={(value) => form.setFieldValue('changeGeoid', value)}
         />
       </Card>
       {form.values.changeGeoid ? (

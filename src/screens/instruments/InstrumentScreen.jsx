@@ -6,8 +6,7 @@ import ReceiverDetails from '../../components/instruments/ReceiverDetails.jsx';
 import TotalStationSettings from '../../components/totalStation/TotalStationSettings.jsx';
 import {useDialogs} from '../../context/DialogContext.jsx';
 import {useServices} from '../../context/ServicesContext.jsx';
-import {useLinkState} from '../../hooks/instruments/useInstruments.js';
-import {useActiveInstrument} from '../../hooks/useLivePosition.js';
+import {useActiveInstrument, useLinkState} from '../../hooks/instruments/useInstruments.js';
 
 const KIND_ICONS = {gnss: 'navigate', ts: 'telescope'};
 

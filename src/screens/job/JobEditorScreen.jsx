@@ -40,7 +40,7 @@ const JobEditorScreen = ({route}) => {
     return <JobForm projectId={job.projectId} job={withItsGeoid(job, geoids.records)} />;
   }
   return (
-    <Screen title={t('jobEditor.title')}>{ready ? <JobSettings job={job} /> : <Skeleton />}</Screen>
+    <Screen title={t('job.settings')}>{ready ? <JobSettings job={job} /> : <Skeleton />}</Screen>
   );
 };
 

@@ -6,7 +6,6 @@ import {useAccess} from '../../hooks/useAccess.js';
 import {useJob} from '../../hooks/useJob.js';
 import {useRecords} from '../../hooks/useRecords.js';
 import {crsLabel} from '../../utils/crsLabel.js';
-import {counted} from '../../utils/describeDrawing.js';
 import {joinParts} from '../../utils/format.js';
 
 /** The job's own drawings, and those that its project shares, which are managed there. */
@@ -25,7 +24,7 @@ const DrawingsScreen = ({navigation}) => {
       title={drawing.name}
       subtitle={joinParts(
         drawing.kind && t('plan.reference'),
-        t('drawings.entities', counted(drawing.count)),
+        t('drawings.entities', {count: drawing.count}),
         crsLabel(t, drawing.crsId),
       )}
       accessory={

@@ -16,7 +16,6 @@ import {useAccess} from '../../hooks/useAccess.js';
 import {useJob, useJobPoints} from '../../hooks/useJob.js';
 import {useModal} from '../../hooks/useModal.js';
 import {matchingPoints} from '../../utils/describePoint.js';
-import {formatCount} from '../../utils/format.js';
 
 const PointsScreen = ({navigation}) => {
   const {t} = useTranslation();
@@ -38,7 +37,7 @@ const PointsScreen = ({navigation}) => {
     <Screen
       scroll={false}
       title={t('job.points')}
-      subtitle={t('point.count', {count: points.length, shown: formatCount(points.length)})}
+      subtitle={t('point.count', {count: points.length})}
       actions={[
         points.length > 0 && keyIn,
         {icon: 'ellipsis-vertical', label: t('common.more'), onPress: modal.opener('menu')},

@@ -24,7 +24,7 @@ const AlignmentFromDrawingScreen = ({navigation}) => {
       <Banner
         flush
         message={t('alignment.fromDrawingDetail')}
-        action={{label: t('alignment.drawings'), onPress: () => navigation.navigate('Drawings')}}
+        action={{label: t('drawings.title'), onPress: () => navigation.navigate('Drawings')}}
       />
       <JobPlan overlays={overlays} onPick={({entity}) => entity && take(entity)} />
     </Screen>

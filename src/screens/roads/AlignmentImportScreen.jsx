@@ -2,11 +2,8 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, EmptyState, Screen, Skeleton} from '../../components/index.js';
 import ImportChoices from '../../components/roads/ImportChoices.jsx';
-import {
-  useAlignmentFile,
-  useAlignmentImport,
-  usePickAlignmentFile,
-} from '../../hooks/roads/useAlignmentImport.js';
+import {useAlignmentFile, usePickAlignmentFile} from '../../hooks/roads/useAlignmentFile.js';
+import {useAlignmentImport} from '../../hooks/roads/useAlignmentImport.js';
 import {describeError} from '../../utils/describeError.js';
 
 const Preview = ({found, onImported, ...screen}) => {
@@ -47,7 +44,7 @@ const AlignmentImportScreen = ({navigation}) => {
           tone={error ? 'danger' : undefined}
           title={t(error ? 'common.errorTitle' : 'alignment.fromFile')}
           message={error ? describeError(t, error) : t('alignment.fromFileDetail')}
-          action={{label: t('alignment.chooseFile'), onPress: pickFile}}
+          action={{label: t('importing.chooseFile'), onPress: pickFile}}
         />
       )}
     </Screen>

@@ -1,14 +1,22 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner, Button, Card, ListRow, Row, Screen, Text} from '../../components/index.js';
+import {
+  Banner,
+  Button,
+  Card,
+  ErrorBanner,
+  ListRow,
+  Row,
+  Screen,
+  Text,
+} from '../../components/index.js';
 import AlignmentDetailsModal from '../../components/roads/AlignmentDetailsModal.jsx';
 import AlignmentPreview from '../../components/roads/AlignmentPreview.jsx';
 import AlignmentTableModal from '../../components/roads/AlignmentTableModal.jsx';
 import {useAlignmentEditor} from '../../hooks/roads/useAlignmentEditor.js';
 import {useAlignments} from '../../hooks/roads/useAlignments.js';
+import {useModal} from '../../hooks/useModal.js';
 import {isStartEquation} from '../../survey/roads/editing.js';
 import {crsLabel} from '../../utils/crsLabel.js';
-import {describeError} from '../../utils/describeError.js';
 
 const TABLE_ICONS = {
   ips: 'share-social',
@@ -26,11 +34,11 @@ const AlignmentScreen = ({navigation, route}) => {
   const {choose} = useAlignments();
   const editor = useAlignmentEditor(route.params.alignment, navigation.goBack);
   const {draft, alignment, problem, editable} = editor;
-  const [open, setOpen] = useState(draft.ips?.length === 0 ? 'ips' : null);
+  const modal = useModal(draft.ips?.length === 0 ? 'ips' : null);
   const sheet = {
     alignment: alignment ?? draft,
     onChange: editor.setDraft,
-    onClose: () => setOpen(null),
+    onClose: modal.close,
   };
 
   const tables = Object.keys(TABLE_ICONS).filter((table) =>
@@ -42,7 +50,7 @@ const AlignmentScreen = ({navigation, route}) => {
       icon={TABLE_ICONS[table]}
       title={t(`alignment.table.${table}`)}
       trailing={<Text tone="muted">{t('alignment.rows', {count: rowCount(draft, table)})}</Text>}
-      onPress={() => setOpen(table)}
+      onPress={modal.opener(table)}
     />
   );
 
@@ -77,20 +85,18 @@ const AlignmentScreen = ({navigation, route}) => {
       {alignment ? (
         <AlignmentPreview alignment={alignment} />
       ) : (
-        <Banner tone="warning" message={describeError(t, problem)} />
+        <ErrorBanner tone="warning" error={problem} />
       )}
       <Card flush>
         {editable ? (
-          <ListRow
-            icon="create"
-            title={t('alignment.details')}
-            onPress={() => setOpen('details')}
-          />
+          <ListRow icon="create" title={t('alignment.details')} onPress={modal.opener('details')} />
         ) : null}
         {tables.map(renderTable)}
       </Card>
-      {open === 'details' && <AlignmentDetailsModal {...sheet} />}
-      {open in TABLE_ICONS && <AlignmentTableModal table={open} editable={editable} {...sheet} />}
+      {modal.shown === 'details' ? <AlignmentDetailsModal {...sheet} /> : null}
+      {modal.shown in TABLE_ICONS ? (
+        <AlignmentTableModal table={modal.shown} editable={editable} {...sheet} />
+      ) : null}
     </Screen>
   );
 };

@@ -1,12 +1,12 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, EmptyState, List, ListRow, MenuModal, Screen} from '../../components/index.js';
 import TwoPointsModal from '../../components/roads/TwoPointsModal.jsx';
-import {usePickAlignmentFile} from '../../hooks/roads/useAlignmentImport.js';
+import {usePickAlignmentFile} from '../../hooks/roads/useAlignmentFile.js';
 import {useAlignments} from '../../hooks/roads/useAlignments.js';
 import {useStationStyle} from '../../hooks/roads/useStationStyle.js';
 import {useAccess} from '../../hooks/useAccess.js';
 import {useJob} from '../../hooks/useJob.js';
+import {useModal} from '../../hooks/useModal.js';
 import {keyedCrsId} from '../../survey/frame/index.js';
 import {newAlignment} from '../../survey/roads/elements.js';
 import {roadOf} from '../../survey/roads/road.js';
@@ -21,8 +21,7 @@ const AlignmentsScreen = ({navigation, route}) => {
   const {alignments, loaded} = useAlignments();
   const [style] = useStationStyle();
   const pickFile = usePickAlignmentFile();
-  const [modal, setModal] = useState(route.params?.adding && canAdd ? 'menu' : null);
-  const close = () => setModal(null);
+  const modal = useModal(route.params?.adding && canAdd ? 'menu' : null);
   const edit = (alignment) => alignment && navigation.navigate('Alignment', {alignment});
 
   const source = (name, icon, onPress) => ({
@@ -42,7 +41,7 @@ const AlignmentsScreen = ({navigation, route}) => {
       edit(newAlignment({name, crsId: keyedCrsId(frame), ips: []})),
     ),
     source('fromDrawing', 'map', () => navigation.navigate('AlignmentFromDrawing')),
-    source('fromPoints', 'analytics', () => setModal('points')),
+    source('fromPoints', 'analytics', modal.opener('points')),
   ];
 
   const renderRow = (alignment) => {
@@ -67,7 +66,7 @@ const AlignmentsScreen = ({navigation, route}) => {
       title={t('alignment.title')}
       scroll={false}
       footer={
-        canAdd && <Button icon="add" title={t('alignment.add')} onPress={() => setModal('menu')} />
+        canAdd && <Button icon="add" title={t('alignment.add')} onPress={modal.opener('menu')} />
       }>
       <List
         items={alignments}
@@ -81,13 +80,15 @@ const AlignmentsScreen = ({navigation, route}) => {
           />
         }
       />
-      {modal === 'menu' && <MenuModal title={t('alignment.add')} items={sources} onClose={close} />}
-      {modal === 'points' && (
+      {modal.shown === 'menu' ? (
+        <MenuModal title={t('alignment.add')} items={sources} onClose={modal.close} />
+      ) : null}
+      {modal.shown === 'points' ? (
         <TwoPointsModal
           onChoose={(from, to) => edit(lineBetween(frame, from, to))}
-          onClose={close}
+          onClose={modal.close}
         />
-      )}
+      ) : null}
     </Screen>
   );
 };

@@ -13,12 +13,13 @@ import ShotInputs from '../../components/survey/ShotInputs.jsx';
 import SurveyLayout from '../../components/survey/SurveyLayout.jsx';
 import {layoutStyles} from '../../css/layoutStyles.js';
 import {useCrossSection} from '../../hooks/roads/useCrossSection.js';
+import {useModal} from '../../hooks/useModal.js';
 
 const CrossSection = ({title, alignment}) => {
   const {t} = useTranslation();
   const {peg, sections, rows, shot, busy, series, code, setCode, measure, undo} =
     useCrossSection(alignment);
-  const [open, setOpen] = useState(null);
+  const modal = useModal();
   const [wantsPlot, setWantsPlot] = useState(true);
   const plotted = wantsPlot && canPlot(rows);
 
@@ -34,20 +35,20 @@ const CrossSection = ({title, alignment}) => {
           icon: 'list',
           label: t('crossSection.sections'),
           disabled: busy,
-          onPress: () => setOpen('sections'),
+          onPress: modal.opener('sections'),
         },
         {
           icon: 'ellipsis-vertical',
           label: t('common.more'),
           disabled: busy,
-          onPress: () => setOpen('menu'),
+          onPress: modal.opener('menu'),
         },
       ]}>
       <PegStepper
         peg={peg}
         label={t('crossSection.section')}
         disabled={busy}
-        onEdit={() => setOpen('peg')}
+        onEdit={modal.opener('peg')}
       />
       <SectionFigures alignment={alignment} peg={peg} />
       <ShotInputs
@@ -80,21 +81,22 @@ const CrossSection = ({title, alignment}) => {
           onPress={() => setWantsPlot(!plotted)}
         />
       </Row>
-      <RoadMenu title={title} peg={peg} open={open} setOpen={setOpen} items={[]} />
-      {open === 'sections' && (
+      <RoadMenu title={title} peg={peg} modal={modal} />
+      {modal.shown === 'sections' ? (
         <SectionListModal
           alignment={alignment}
           peg={peg}
           sections={sections}
-          onClose={() => setOpen(null)}
+          onClose={modal.close}
         />
-      )}
+      ) : null}
     </SurveyLayout>
   );
 };
 
-const CrossSectionScreen = () => (
-  <WithAlignment title={useTranslation().t('crossSection.title')} work={CrossSection} />
-);
+const CrossSectionScreen = () => {
+  const {t} = useTranslation();
+  return <WithAlignment title={t('crossSection.title')} work={CrossSection} />;
+};
 
 export default CrossSectionScreen;

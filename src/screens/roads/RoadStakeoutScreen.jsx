@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useMemo, useState} from 'react';
+import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Chip, Row, Text} from '../../components/index.js';
@@ -14,6 +14,7 @@ import SurveyLayout from '../../components/survey/SurveyLayout.jsx';
 import {SPACE} from '../../css/theme.js';
 import {useRoadOverlay} from '../../hooks/roads/useRoadOverlay.js';
 import {useRoadStakeout} from '../../hooks/roads/useRoadStakeout.js';
+import {useModal} from '../../hooks/useModal.js';
 import {formatOffset} from '../../utils/describeStake.js';
 import {formatMetres} from '../../utils/format.js';
 
@@ -28,7 +29,7 @@ const RoadStakeout = ({title, alignment}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {peg, target, done, staking, side, offsets, next} = useRoadStakeout(alignment);
-  const [open, setOpen] = useState(null);
+  const modal = useModal();
   const centreline = useRoadOverlay(alignment, peg.station);
   const overlays = useMemo(() => [centreline, ...targetOverlays(target)], [centreline, target]);
 
@@ -46,7 +47,7 @@ const RoadStakeout = ({title, alignment}) => {
       selected={name === side}
       disabled={staking.busy}
       style={styles.side}
-      onPress={() => (name === side ? setOpen('peg') : peg.change({offset}))}
+      onPress={() => (name === side ? modal.show('peg') : peg.change({offset}))}
     />
   );
 
@@ -61,7 +62,7 @@ const RoadStakeout = ({title, alignment}) => {
           icon: 'ellipsis-vertical',
           label: t('common.more'),
           disabled: staking.busy,
-          onPress: () => setOpen('menu'),
+          onPress: modal.opener('menu'),
         },
       ]}>
       <PegStepper
@@ -69,7 +70,7 @@ const RoadStakeout = ({title, alignment}) => {
         label={t('coordinate.station')}
         done={done}
         disabled={staking.busy}
-        onEdit={() => setOpen('peg')}
+        onEdit={modal.opener('peg')}
       />
       <Row equal role="radiogroup" aria-label={t('coordinate.offset')}>
         {Object.entries(offsets).map(renderSide)}
@@ -84,18 +85,18 @@ const RoadStakeout = ({title, alignment}) => {
       <RoadMenu
         title={title}
         peg={peg}
-        open={open}
-        setOpen={setOpen}
-        items={[{icon: 'options', label: t('guidance.title'), onPress: () => setOpen('guidance')}]}
+        modal={modal}
+        items={[{icon: 'options', label: t('guidance.title'), onPress: modal.opener('guidance')}]}
       />
-      {open === 'guidance' && <GuidanceModal kind="road" onClose={() => setOpen(null)} />}
+      {modal.shown === 'guidance' ? <GuidanceModal kind="road" onClose={modal.close} /> : null}
     </SurveyLayout>
   );
 };
 
-const RoadStakeoutScreen = () => (
-  <WithAlignment title={useTranslation().t('road.title')} work={RoadStakeout} />
-);
+const RoadStakeoutScreen = () => {
+  const {t} = useTranslation();
+  return <WithAlignment title={t('road.title')} work={RoadStakeout} />;
+};
 
 const styles = StyleSheet.create({side: {paddingHorizontal: SPACE.xs}});
 

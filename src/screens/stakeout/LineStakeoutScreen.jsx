@@ -9,6 +9,7 @@ import StakePlan from '../../components/stakeout/StakePlan.jsx';
 import SurveyLayout from '../../components/survey/SurveyLayout.jsx';
 import {useLineOverlays} from '../../hooks/roads/useRoadOverlay.js';
 import {useLineStakeout} from '../../hooks/stakeout/useLineStakeout.js';
+import {useModal} from '../../hooks/useModal.js';
 import {formatOffset} from '../../utils/describeStake.js';
 
 const LineStakeoutScreen = () => {
@@ -16,9 +17,7 @@ const LineStakeoutScreen = () => {
   const [offset, setOffset] = useState('0');
   const {line, start, takePoints, reverse, staking, handlePick} = useLineStakeout(offset);
   const overlays = useLineOverlays(line);
-  const [modal, setModal] = useState(null);
-  const close = () => setModal(null);
-  const open = (name) => () => setModal(name);
+  const modal = useModal();
   const disabled = staking.busy;
 
   return (
@@ -39,7 +38,7 @@ const LineStakeoutScreen = () => {
           disabled,
           onPress: reverse,
         },
-        {icon: 'options', label: t('guidance.title'), onPress: open('guidance')},
+        {icon: 'options', label: t('guidance.title'), onPress: modal.opener('guidance')},
       ]}>
       {line ? (
         <>
@@ -49,14 +48,14 @@ const LineStakeoutScreen = () => {
               label={t('lineStake.line')}
               text={line.name}
               disabled={disabled}
-              onPress={open('points')}
+              onPress={modal.opener('points')}
             />
             <PickerButton
               compact
               label={t('lineStake.parallel')}
               text={formatOffset(t, offset)}
               disabled={disabled}
-              onPress={open('parallel')}
+              onPress={modal.opener('parallel')}
             />
           </Row>
           <StakePanel
@@ -68,14 +67,21 @@ const LineStakeoutScreen = () => {
       ) : (
         <>
           <Text tone="muted">{t('lineStake.chooseHint')}</Text>
-          <Button large icon="analytics" title={t('lineStake.choose')} onPress={open('points')} />
+          <Button
+            large
+            icon="analytics"
+            title={t('lineStake.choose')}
+            onPress={modal.opener('points')}
+          />
         </>
       )}
-      {modal === 'points' && <TwoPointsModal onChoose={takePoints} onClose={close} />}
-      {modal === 'parallel' && (
-        <ParallelModal value={offset} onChange={setOffset} onClose={close} />
-      )}
-      {modal === 'guidance' && <GuidanceModal kind="line" onClose={close} />}
+      {modal.shown === 'points' ? (
+        <TwoPointsModal onChoose={takePoints} onClose={modal.close} />
+      ) : null}
+      {modal.shown === 'parallel' ? (
+        <ParallelModal value={offset} onChange={setOffset} onClose={modal.close} />
+      ) : null}
+      {modal.shown === 'guidance' ? <GuidanceModal kind="line" onClose={modal.close} /> : null}
     </SurveyLayout>
   );
 };

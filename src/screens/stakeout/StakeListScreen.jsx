@@ -1,6 +1,6 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, ChipGroup, Screen, Text, Toolbar} from '../../components/index.js';
+import {Button, ChipGroup, Hint, Screen, Toolbar} from '../../components/index.js';
 import AddTargetsModal from '../../components/stakeout/AddTargetsModal.jsx';
 import OpenTargets from '../../components/stakeout/OpenTargets.jsx';
 import StakedRecords from '../../components/stakeout/StakedRecords.jsx';
@@ -40,16 +40,12 @@ const StakeListScreen = ({navigation, route}) => {
       <Toolbar>
         <ChipGroup
           hideLabel
-          label={t('stakeList.show')}
+          label={t('common.show')}
           options={filters}
           value={showDone}
           onChange={setShowDone}
         />
-        {automatic && !showDone && open.length > 0 ? (
-          <Text variant="small" tone="muted">
-            {t('stakeList.automatic')}
-          </Text>
-        ) : null}
+        {automatic && !showDone && open.length > 0 ? <Hint>{t('stakeList.automatic')}</Hint> : null}
       </Toolbar>
       {showDone ? (
         <StakedRecords

@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button, IconButton, PickerButton, Row, Text} from '../../components/index.js';
@@ -10,6 +10,7 @@ import StakePlan, {targetOverlays} from '../../components/stakeout/StakePlan.jsx
 import SurveyLayout from '../../components/survey/SurveyLayout.jsx';
 import {layoutStyles} from '../../css/layoutStyles.js';
 import {usePointStakeout} from '../../hooks/stakeout/usePointStakeout.js';
+import {useModal} from '../../hooks/useModal.js';
 import {formatMetres, joinParts} from '../../utils/format.js';
 
 const StakeoutScreen = ({navigation, route}) => {
@@ -17,15 +18,13 @@ const StakeoutScreen = ({navigation, route}) => {
   const {target, setTarget, staking, next, hasOpen, takeNearest, handlePick} = usePointStakeout(
     route.params,
   );
-  const [modal, setModal] = useState(null);
-  const close = () => setModal(null);
-  const open = (name) => () => setModal(name);
+  const modal = useModal();
   const showList = () => navigation.navigate('StakeList');
   const overlays = useMemo(() => targetOverlays(target), [target]);
 
   const onward = next
     ? {title: t('stake.next', {name: next.name}), onPress: () => setTarget(next)}
-    : {title: t('stake.chooseTarget'), icon: 'flag', onPress: open('picker')};
+    : {title: t('stake.chooseTarget'), icon: 'flag', onPress: modal.opener('picker')};
   const elev = target?.elev != null && `Z ${formatMetres(target.elev)}`;
 
   return (
@@ -41,7 +40,7 @@ const StakeoutScreen = ({navigation, route}) => {
       }
       actions={[
         {icon: 'list', label: t('stakeList.title'), onPress: showList},
-        {icon: 'options', label: t('guidance.title'), onPress: open('guidance')},
+        {icon: 'options', label: t('guidance.title'), onPress: modal.opener('guidance')},
       ]}>
       <Row>
         <View style={layoutStyles.grow}>
@@ -50,7 +49,7 @@ const StakeoutScreen = ({navigation, route}) => {
             label={t('stake.target')}
             text={target && joinParts(target.name, target.code, elev)}
             disabled={staking.busy}
-            onPress={open('picker')}
+            onPress={modal.opener('picker')}
           />
         </View>
         <IconButton
@@ -69,7 +68,7 @@ const StakeoutScreen = ({navigation, route}) => {
           <Button large {...onward} />
         </>
       )}
-      {modal === 'picker' && (
+      {modal.shown === 'picker' ? (
         <PointPickerModal
           title={t('stake.chooseTarget')}
           footer={
@@ -77,15 +76,17 @@ const StakeoutScreen = ({navigation, route}) => {
               variant="tinted"
               icon="keypad"
               title={t('stake.keyIn')}
-              onPress={open('keyed')}
+              onPress={modal.opener('keyed')}
             />
           }
           onChange={setTarget}
-          onClose={close}
+          onClose={modal.close}
         />
-      )}
-      {modal === 'keyed' && <KeyedPointModal onStored={setTarget} onClose={close} />}
-      {modal === 'guidance' && <GuidanceModal kind="point" onClose={close} />}
+      ) : null}
+      {modal.shown === 'keyed' ? (
+        <KeyedPointModal onStored={setTarget} onClose={modal.close} />
+      ) : null}
+      {modal.shown === 'guidance' ? <GuidanceModal kind="point" onClose={modal.close} /> : null}
     </SurveyLayout>
   );
 };

@@ -8,6 +8,7 @@ import TotalStationPrompts from '../../components/totalStation/TotalStationPromp
 import {useSightForm} from '../../hooks/totalStation/useSightForm.js';
 import {useTotalStation} from '../../hooks/totalStation/useTotalStation.js';
 import {useForm} from '../../hooks/useForm.js';
+import {optionsOf} from '../../utils/options.js';
 import {stationFields, stationSchema, stationValues} from '../../utils/setupInputs.js';
 import ReviewStep from './ReviewStep.jsx';
 
@@ -40,7 +41,7 @@ const BacksightStep = ({draft, onNext, header}) => {
           as={ChipGroup}
           name="circle"
           label={t('setup.circle')}
-          options={CIRCLE_CHOICES.map((value) => ({value, label: t(`setup.circles.${value}`)}))}
+          options={optionsOf(t, 'setup.circles', CIRCLE_CHOICES)}
         />
       ) : null}
     </FormScreen>

@@ -41,7 +41,7 @@ const ReviewStep = ({draft, header, onChange, onPrevious}) => {
 
   const another = isResection
     ? {title: t('setup.addSight'), onPress: () => setAdding(true)}
-    : {title: t('setup.measureAgain'), onPress: onPrevious};
+    : {title: t('point.measureAgain'), onPress: onPrevious};
   return (
     <Screen
       {...header}

@@ -1,6 +1,6 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner, Button, EmptyState, Screen, Skeleton, Text} from '../../components/index.js';
+import {Banner, Button, EmptyState, Hint, Screen, Skeleton} from '../../components/index.js';
 import CheckHistory from '../../components/totalStation/CheckHistory.jsx';
 import SetupReview from '../../components/totalStation/SetupReview.jsx';
 import {useDialogs} from '../../context/DialogContext.jsx';
@@ -17,23 +17,20 @@ import {joinParts} from '../../utils/format.js';
 const SetupEditor = ({setup, navigation}) => {
   const {t} = useTranslation();
   const {totalStation} = useServices();
-  const {toast, showError} = useDialogs();
+  const {toastWithUndo} = useDialogs();
   const mayEdit = useAccess(setup.projectId).canEdit(setup);
   const count = useShotCounts()(setup.id);
   const [patch, setPatch] = useState(null);
   const solved = useSolvedSetup(useMemo(() => ({...setup, ...patch}), [setup, patch]));
   useDiscardGuard(patch != null);
 
-  const offerUndo = (message, undo) =>
-    toast(message, {label: t('common.undo'), onPress: () => undo().catch(showError)});
-
   const [handleSave, saving] = useAction(async () => {
-    offerUndo(t('setup.corrected'), await totalStation.correctSetup(setup, patch));
+    toastWithUndo(t('setup.corrected'), await totalStation.correctSetup(setup, patch));
     setPatch(null);
   });
 
   const [handleDelete] = useAction(async () => {
-    offerUndo(t('setup.deleted'), await totalStation.removeSetup(setup));
+    toastWithUndo(t('setup.deleted'), await totalStation.removeSetup(setup));
     navigation.goBack();
   });
 
@@ -43,7 +40,7 @@ const SetupEditor = ({setup, navigation}) => {
       title={t('setup.at', {name: setup.name})}
       subtitle={joinParts(
         formatDateTime(setup.createdAt),
-        count != null && t('setup.shots', {count}),
+        count != null && t('point.count', {count}),
       )}
       actions={[
         mayDelete && {icon: 'trash-outline', label: t('common.delete'), onPress: handleDelete},
@@ -51,9 +48,7 @@ const SetupEditor = ({setup, navigation}) => {
       footer={
         patch && (
           <>
-            <Text variant="small" tone="muted">
-              {t('setup.willMove')}
-            </Text>
+            <Hint>{t('setup.willMove')}</Hint>
             <Button
               title={t('setup.saveCorrection')}
               disabled={!solved.station}

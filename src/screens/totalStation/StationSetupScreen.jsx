@@ -1,15 +1,15 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
-  Banner,
   Card,
+  ErrorBanner,
   List,
   ListRow,
   Pill,
   Screen,
   Section,
   Stack,
-  Text,
+  Subheading,
 } from '../../components/index.js';
 import BacksightCheckModal from '../../components/totalStation/BacksightCheckModal.jsx';
 import NewSetupChoices from '../../components/totalStation/NewSetupChoices.jsx';
@@ -21,7 +21,6 @@ import {useAccess} from '../../hooks/useAccess.js';
 import {useJob} from '../../hooks/useJob.js';
 import {useRecords} from '../../hooks/useRecords.js';
 import {formatDateTime} from '../../utils/dates.js';
-import {describeError} from '../../utils/describeError.js';
 import {joinParts} from '../../utils/format.js';
 
 const SetupRow = ({setup, count, navigation}) => {
@@ -33,7 +32,7 @@ const SetupRow = ({setup, count, navigation}) => {
       title={setup.name}
       subtitle={joinParts(
         formatDateTime(setup.createdAt),
-        count != null && t('setup.shots', {count}),
+        count != null && t('point.count', {count}),
       )}
       trailing={problem && <Pill tone="danger" label={t('ts.standing.broken')} />}
       onPress={() => navigation.navigate('Setup', {setupId: setup.id})}
@@ -61,7 +60,7 @@ const StationSetupScreen = ({navigation}) => {
     <Stack gap="lg" style={layoutStyles.page}>
       {setup ? (
         <Section title={t('setup.current')}>
-          {problem ? <Banner tone="danger" message={describeError(t, problem)} /> : null}
+          <ErrorBanner error={problem} />
           <Card flush>
             {rowOf(setup)}
             <ListRow
@@ -74,11 +73,7 @@ const StationSetupScreen = ({navigation}) => {
         </Section>
       ) : null}
       {canAdd ? <NewSetupChoices /> : null}
-      {others.length > 0 ? (
-        <Text role="heading" aria-level={2} variant="strong">
-          {t('setup.earlier')}
-        </Text>
-      ) : null}
+      {others.length > 0 ? <Subheading>{t('setup.earlier')}</Subheading> : null}
     </Stack>
   );
 

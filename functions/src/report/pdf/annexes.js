@@ -55,7 +55,7 @@ const addChecklist = (flow, {t, clock}, survey, point) => {
 const placesOf = (t, sessions) => {
   const names = [...new Set(sessions.map(({point}) => point.name))];
   if (names.length <= MOST_PLACES_NAMED) return names.join(', ');
-  return `${names[0]} – ${names.at(-1)} (${t('reports.pointCount', {count: names.length})})`;
+  return `${names[0]} – ${names.at(-1)} (${t('point.count', {count: names.length})})`;
 };
 
 const antennaHeightOf = (t, observation) => {

@@ -4,8 +4,7 @@ import {evenly, totalOf} from '../../../../src/survey/numbers.js';
 import {roundLength} from '../../../../src/survey/plan/camera.js';
 import {widthOf} from '../../../../src/survey/plan/labelSpace.js';
 import {cutOrFill} from '../../../../src/survey/stakeout/stakes.js';
-import {formatSize} from '../../../../src/utils/describeStake.js';
-import {formatMetres} from '../../../../src/utils/format.js';
+import {formatMetres, formatSize} from '../../../../src/utils/format.js';
 import {across, cornersOf, INKS, scaleToFit} from './paper.js';
 
 const FIGURE_MM = 2.2;

@@ -19,7 +19,7 @@ export const resultTable = ({t, nameOf, clock}, {frame, results}) => {
     column(t('coordinate.lon'), 12, ({lon}) => figure(lon, 8)),
     column(t('paper.h'), 10, ({h}) => metres(h)),
   ];
-  const grid = under(t(frame.site ? 'point.siteCoordinates' : 'paper.grid'), [northing, easting]);
+  const grid = under(t(frame.site ? 'crs.series.site' : 'paper.grid'), [northing, easting]);
   const onOneEllipsoid = !frame.site && !hasDatumShift(frame.crsId);
   return {
     key: 'results',

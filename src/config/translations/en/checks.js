@@ -93,7 +93,7 @@ export const checks = {
     position:
       'The pole may be on another mark, or the fix or the setup may be wrong. Reinitialize and check again, then look at the localization.',
     geoid: 'Tens of metres in height is the geoid: one of the heights is ellipsoidal.',
-    pole: 'The height is off by about the pole’s length, so the antenna height was missed or counted twice.',
+    pole: 'The height is off by about the pole’s length, so the pole height was missed or counted twice.',
     height: 'Only the height is off. Check the pole height, the antenna offset and the geoid.',
   },
 };

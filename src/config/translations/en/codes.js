@@ -45,8 +45,8 @@ export const codeFile = {
   question: 'Adding keeps your other codes, and updates those that the file also has.',
   merge: 'Add to the list',
   replace: 'Replace the list',
-  imported_one: 'Imported {{count}} code',
-  imported_other: 'Imported {{count}} codes',
+  imported_one: '{{count}} code imported',
+  imported_other: '{{count}} codes imported',
   noCodes:
     'No codes were found. Use a CSV with the columns code, description, type, layer, colour and symbol.',
   tooMany: 'A code list holds at most {{limit}} codes.',

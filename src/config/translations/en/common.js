@@ -24,6 +24,7 @@ export const common = {
   retry: 'Retry',
   save: 'Save',
   search: 'Search',
+  show: 'Show',
   showMore: 'Show more ({{left}} left)',
   undo: 'Undo',
   unexpectedError: 'Something unexpected happened: {{detail}}. Try again.',

@@ -56,8 +56,6 @@ export const pointFile = {
   noCoordinates: 'No row of this file holds a pair of coordinates.',
   noPoints: 'This file holds no point that can be imported.',
   tooMany: 'This file has more than {{limit, number}} rows. Split it into smaller files.',
-  points_one: '{{count, number}} point',
-  points_other: '{{count, number}} points',
 };
 
 export const badRow = {
@@ -103,12 +101,6 @@ export const importing = {
   grid: 'Grid',
   geographic: 'Latitude, longitude',
   unit: 'Unit',
-  units: {
-    m: 'Metres',
-    mm: 'Millimetres',
-    ft: 'Feet',
-    usft: 'US survey feet',
-  },
   encoding: 'Text encoding',
   encodings: {
     'EUC-KR': 'Korean (CP949)',
@@ -158,7 +150,6 @@ export const reference = {
   empty: 'No reference data yet',
   emptyMessage:
     'Control points and drawings here reach every member, and work offline in every job of the project.',
-  menu: 'Options for {{name}}',
   rename: 'Rename',
   removeQuestion: 'Remove {{name}}?',
   removeMessage:

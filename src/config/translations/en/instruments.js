@@ -64,8 +64,8 @@ export const bluetooth = {
 export const gnss = {
   fix: 'Fix',
   age: 'Correction age',
-  horizontal: 'H precision, m',
-  vertical: 'V precision, m',
+  horizontal: 'H precision (m)',
+  vertical: 'V precision (m)',
   satellites: 'Satellites',
   pdop: 'PDOP',
   hdop: 'HDOP',

@@ -8,7 +8,7 @@ export const onboarding = {
     },
     field: {
       title: 'Measure and stake out offline',
-      message: 'Every shot is stored on the phone first, with the observation behind it.',
+      message: 'Every shot is stored on the device first, with the observation behind it.',
     },
     office: {
       title: 'From the pole to the report',
@@ -33,7 +33,7 @@ export const settings = {
   speech: 'Spoken prompts',
   speechDetail: 'Stakeout guidance',
   support: 'Support',
-  system: 'Same as the phone',
+  system: 'Same as the device',
   theme: 'Theme',
   themes: {dark: 'Dark', light: 'Light'},
   title: 'Settings',
@@ -71,7 +71,7 @@ export const help = {
     offline: {
       question: 'What works without a network?',
       answer:
-        'Measuring, stakeout, import and export. A job shows “pending” until the server has all of it, then “synced”. Open a project once while online, so that its jobs and reference data are on the phone. Network RTK, the satellite map, members, recalculation and reports need a network.',
+        'Measuring, stakeout, import and export. A job shows “pending” until the server has all of it, then “synced”. Open a project once while online, so that its jobs and reference data are on the device. Network RTK, satellite imagery, members, recalculation and reports need a network.',
     },
     conflict: {
       question: 'What is a conflict?',
@@ -95,7 +95,7 @@ export const about = {
   noLicenceText: 'This package names its licence, and ships no text of it.',
   privacy: 'Your data',
   privacyMessage:
-    'Local jobs stay on this device. Project data goes only to your organisation’s Firebase project. A caster that you connect to receives your position, and the satellite map comes from Google. Tribrach adds no analytics or advertising.',
+    'Local jobs stay on this device. Project data goes only to your organization’s Firebase project. A caster that you connect to receives your position, and satellite imagery comes from Google. Tribrach adds no analytics or advertising.',
   tagline: 'Field controller for land surveyors',
   title: 'About',
   version: 'Version {{version}}',

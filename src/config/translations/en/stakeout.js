@@ -31,7 +31,6 @@ export const stake = {
 
 export const stakeList = {
   title: 'Stake list',
-  show: 'Show',
   open: 'To do ({{total}})',
   done: 'Staked ({{total}})',
   add: 'Add targets',
@@ -44,7 +43,7 @@ export const stakeList = {
   automatic:
     'These are all the keyed, imported and reference points. Add targets to make a list of your own.',
   emptyTitle: 'Nothing left to stake',
-  emptyMessage: 'Add the points that you want to set out.',
+  emptyMessage: 'Add the points that you want to stake out.',
   noneStakedTitle: 'Nothing staked yet',
   noneStakedMessage: 'Each staked point appears here with its distance and its cut or fill.',
   tooLong: 'A stake list holds at most {{max}} targets. Choose fewer, or empty the list first.',
@@ -75,7 +74,7 @@ export const guidance = {
   speech: 'Spoken prompts',
   speechDetail: 'Keep your eyes on the bubble',
   speechFailed:
-    'This phone could not speak, so spoken prompts are now off. Install a text-to-speech voice in Android’s settings.',
+    'This device could not speak, so spoken prompts are now off. Install a text-to-speech voice in Android’s settings.',
   move: {
     north: 'Go north',
     south: 'Go south',
@@ -197,8 +196,6 @@ export const crossSection = {
   plot: 'Section plot',
   showPlan: 'Show the plan',
   showPlot: 'Show the section',
-  points_one: '{{count}} point',
-  points_other: '{{count}} points',
   toDo: 'To do ({{total}})',
   measured: 'Measured ({{total}})',
   allDone: 'Every section is measured',
@@ -226,7 +223,6 @@ export const alignment = {
   fromPointsDetail: 'A straight centreline',
   useLine: 'Use this line',
   importTitle: 'Import alignments',
-  chooseFile: 'Choose a file',
   import_one: 'Import {{count}} alignment',
   import_other: 'Import {{count}} alignments',
   imported_one: '{{count}} alignment imported',
@@ -241,7 +237,7 @@ export const alignment = {
   deleteTitle: 'Delete {{name}}?',
   deleteMessage:
     'Its staked and cross-section points stay in the job, but their stations and offsets no longer follow corrections.',
-  readOnly: 'Only the person who added this alignment, or a lead, can change it.',
+  readOnly: 'Only the alignment’s owner or a lead can change it.',
   startStation: 'Start station',
   endStation: 'End station',
   startsAt: 'Starts at',
@@ -300,7 +296,6 @@ export const alignment = {
   },
   switch: 'Switch alignment',
   details: 'Name, start and grid',
-  drawings: 'Drawings',
   severalProfiles: 'The file has {{total}} profiles for this alignment. Choose the one to stake.',
   refused_one: '{{count}} alignment cannot be imported',
   refused_other: '{{count}} alignments cannot be imported',

@@ -41,7 +41,7 @@ export const job = {
     calculations: 'Inverse, area, intersections',
     correct: 'Mend a wrong setting or height',
     leave: 'What is still to do on site',
-    quality: 'Findings, report and drawing',
+    quality: 'Issues, report and drawing',
   },
 };
 
@@ -62,7 +62,7 @@ export const survey = {
   shortHeight: {gnss: 'Pole (m)', ts: 'Target (m)'},
   heightInReceiver: 'Receiver',
   heightRange: '{{min}} to {{max}} m',
-  heightNeeded: 'Enter the height of the pole in metres, from {{min}} to {{max}}.',
+  heightNeeded: 'Enter the pole height in metres, from {{min}} to {{max}}.',
   connect: 'Connect',
   open: 'Open',
   strip: {
@@ -115,10 +115,9 @@ export const point = {
   newName: 'New name',
   code: 'Code',
   note: 'Note',
-  count_one: '{{shown}} point',
-  count_other: '{{shown}} points',
+  count_one: '{{count, number}} point',
+  count_other: '{{count, number}} points',
   search: 'Search by name or code',
-  show: 'Show',
   sources: {all: 'All', nearby: 'Nearby', reference: 'Reference'},
   noneIn: {
     all: 'Measure a point, key one in, or import a file.',
@@ -147,7 +146,6 @@ export const point = {
   notYours: 'Only {{author}} or a lead can edit or delete this point.',
   observation: 'Observation',
   atTip: 'Set in the receiver',
-  siteCoordinates: 'Site coordinates',
   kinds: {
     topo: 'topo',
     xsection: 'section',

@@ -8,7 +8,7 @@ export const store = {
   missing: 'That record is not on this device.',
   newerFormat: 'A newer version of Tribrach stored this. Update the app to go on.',
   notProjectOwner: 'Only the person who created the project can rename it.',
-  notYours: 'Only the person who made this, or a lead, can change it.',
+  notYours: 'Only its owner or a lead can change it.',
   readOnly: 'You are not a member of this project, so it is read-only.',
   tooLarge:
     'This record is too large to store. Go online to send its earlier changes, then try again.',
@@ -42,6 +42,7 @@ export const sync = {
   downloadCount: '{{done}} of {{total}} records',
   teammate: 'A teammate',
   you: 'You',
+  sendingFirst: 'Sending your work first',
 };
 
 export const syncWork = {
@@ -62,8 +63,8 @@ export const syncWork = {
   exportWhole: 'Whole job, with observations',
   newProject: 'New project, not on the server yet',
   paused: 'Sync is paused. It needs a signed-in, certified account.',
-  records_one: '{{shown}} record',
-  records_other: '{{shown}} records',
+  records_one: '{{count, number}} record',
+  records_other: '{{count, number}} records',
   rejected: 'Rejected',
   rejectedHint: 'The server refused these. They stay on this device.',
   removed:
@@ -71,16 +72,15 @@ export const syncWork = {
   rename: 'Rename',
   renameOne: 'Rename {{name}}',
   retryAll: 'Retry all',
-  showMore: 'Show more ({{left}} left)',
   syncNow: 'Sync now',
-  unsent_one: '{{shown}} record is not sent yet',
-  unsent_other: '{{shown}} records are not sent yet',
+  unsent_one: '{{count, number}} record is not sent yet',
+  unsent_other: '{{count, number}} records are not sent yet',
   waiting: 'Unsent',
   waitingHint: 'Safe on this device, and sent as soon as the server can take them.',
 };
 
 export const recordKind = {
-  acceptedFindings: 'Accepted finding',
+  acceptedFindings: 'Accepted issue',
   alignments: 'Alignment',
   codeLists: 'Code list',
   drawings: 'Drawing',
@@ -112,7 +112,6 @@ export const conflict = {
   deleted: 'Deleted',
   deletedBy: 'Deleted by: {{who}}',
   geoid: 'Geoid',
-  geoidKind: {national: 'National', none: 'None', user: 'Own grid'},
   hPrecision: 'H precision',
   instrumentHeight: 'Instrument height',
   keepMine: 'Keep mine',

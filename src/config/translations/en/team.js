@@ -129,7 +129,6 @@ export const projects = {
   rename: 'Rename project',
   reports: 'Reports',
   reportsDetail: 'The survey report and its drawing',
-  sendingFirst: 'Sending your work first',
   syncedAgo: 'Synced {{ago}}',
   tabs: {jobs: 'Jobs', members: 'Members', reference: 'Reference data'},
   title: 'Projects',
@@ -142,8 +141,7 @@ export const jobList = {
   deleteMessage:
     'The job and its points leave the project for everyone. You can restore them from Deleted jobs.',
   deleteTitle: 'Delete {{name}}?',
-  deleted: '{{name}} deleted',
-  edit: 'Job settings',
+  deleted: 'Deleted {{name}}',
   emptyMessage: 'A job holds the points of one survey, in one coordinate system.',
   emptyTitle: 'No jobs yet',
   holdsOthersPoints: 'This job holds points that teammates measured, so only a lead can delete it.',
@@ -152,7 +150,6 @@ export const jobList = {
   localEmptyMessage:
     'A local job needs no project and no network. You can move it into a project later.',
   localEmptyTitle: 'No local jobs yet',
-  menu: 'Options for {{name}}',
   move: 'Move into a project',
   moveConfirm: 'Move',
   moveMessage:
@@ -161,8 +158,6 @@ export const jobList = {
   moved: 'Moved into {{project}}',
   moving: 'Moving the job',
   new: 'New job',
-  points_one: '{{count}} point',
-  points_other: '{{count}} points',
 };
 
 export const members = {
@@ -176,17 +171,16 @@ export const members = {
   inviteConfirm: 'Invite',
   inviteHint:
     'No e-mail is sent. They join as soon as this address has a verified, certified account.',
-  invited: '{{email}} invited',
+  invited: 'Invited {{email}}',
   lastLead: '{{project}} needs a lead. Make another member a lead first.',
   make: {lead: 'Make lead', member: 'Make member'},
-  menu: 'Options for {{name}}',
   onlyLeads: 'Leads invite members and change roles.',
   pendingInvites: 'Pending invites',
   remove: 'Remove from project',
   removeMessage:
     'Their points stay with the project. Work that they have not sent yet will not reach it.',
   removeTitle: 'Remove {{name}}?',
-  removed: '{{name}} removed',
+  removed: 'Removed {{name}}',
   role: 'Role',
   roleChanged: 'Role changed',
   roleDetails: {

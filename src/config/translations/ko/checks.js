@@ -33,7 +33,7 @@ export const rules = {
     hPrecision: '수평 정밀도 {{value}} m, 허용오차 {{limit}} m',
     vPrecision: '수직 정밀도 {{value}} m, 허용오차 {{limit}} m',
     pdop: 'PDOP {{value}}, {{limit}} 미만이어야 합니다',
-    satellites: '위성 {{value}}기, {{limit}}기 이상 필요',
+    satellites: '위성 {{value}}개, {{limit}}개 이상 필요',
     correctionAge: '보정 지연 {{value}}초, 한도 {{limit}}초',
     duration: '관측 시간 {{value}}초, {{limit}}초 이상 필요',
     settle: '고정해 후 {{value}}초 경과, {{limit}}초 이상 필요',
@@ -74,7 +74,7 @@ export const checks = {
   due: {
     beforeWork: '작업 전에 기지점을 점검하세요(제204조).',
     failed: '직전 점검이 불합격입니다. 원인을 고친 뒤 다시 점검하세요(제204조).',
-    reconnected: '서버에 다시 접속했습니다. 기지점을 점검하세요(제204조).',
+    reconnected: '캐스터에 다시 접속했습니다. 기지점을 점검하세요(제204조).',
     precision: '허용 정밀도를 넘은 적이 있습니다. 기지점을 점검하세요(제204조).',
   },
   cause: {
@@ -85,7 +85,7 @@ export const checks = {
     belt: '동서로 약 180 km는 이웃 원점과의 차이입니다. 좌표계를 확인하세요.',
     datum: '남북으로 약 300 m는 베셀 타원체(지역측지계)와의 차이입니다. 좌표계를 확인하세요.',
     position:
-      '다른 점에 폴을 세웠거나, 고정해 또는 기계점 설치가 잘못되었을 수 있습니다. 초기화하고 다시 점검한 뒤 현장 보정을 확인하세요.',
+      '다른 점에 폴을 세웠거나, 고정해 또는 기계 설치가 잘못되었을 수 있습니다. 초기화하고 다시 점검한 뒤 현장 보정을 확인하세요.',
     geoid: '높이 차 수십 m는 지오이드고입니다. 한쪽 높이가 타원체고입니다.',
     pole: '높이 차가 폴 길이와 비슷합니다. 안테나고를 빠뜨렸거나 두 번 뺐습니다.',
     height: '높이만 어긋납니다. 안테나고, 안테나 오프셋, 지오이드를 확인하세요.',
@@ -159,7 +159,7 @@ export const leave = {
       clear: '빠진 횡단 없음',
     },
     unsent: {
-      open: '보내지 않은 자료',
+      open: '미전송 자료',
       advice: '통신이 될 때까지 이 기기에 보관됩니다.',
       clear: '보낼 자료 없음',
     },

@@ -1,6 +1,6 @@
 export const codes = {
   add: '새 코드',
-  edit: '코드 편집',
+  edit: '코드 수정',
   choose: '코드 선택',
   star: '즐겨찾는 코드',
   favourite: '{{code}} 즐겨찾기',

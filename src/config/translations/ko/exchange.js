@@ -42,20 +42,19 @@ export const column = {
   hPrec: '수평 정밀도',
   vPrec: '수직 정밀도',
   epochs: '에포크',
-  poleHeight: '폴 높이',
+  poleHeight: '안테나고',
   time: '관측 시각',
   note: '비고',
 };
 
 export const pointFile = {
-  chooseColumn: '$t(column.{{role}}) 값이 든 열을 고르세요.',
+  chooseColumn: '$t(column.{{role}}) 값이 든 열을 선택하세요.',
   earthCentred: '지구중심 X, Y, Z 좌표로 보입니다. 평면좌표나 경위도로 다시 내보내세요.',
   readings:
     '각도, 거리 또는 이격거리가 담긴 파일로 보입니다. 좌표로 내보내거나, 좌표 열이 있다면 직접 선택하세요.',
   noCoordinates: '좌표 한 쌍이 들어 있는 행이 없습니다.',
   noPoints: '이 파일에는 가져올 수 있는 점이 없습니다.',
   tooMany: '파일이 {{limit, number}}행을 넘습니다. 여러 파일로 나누세요.',
-  points_other: '점 {{count, number}}개',
 };
 
 export const badRow = {
@@ -99,12 +98,6 @@ export const importing = {
   grid: '평면좌표',
   geographic: '경위도',
   unit: '단위',
-  units: {
-    m: '미터',
-    mm: '밀리미터',
-    ft: '피트',
-    usft: '미국 측량 피트',
-  },
   encoding: '문자 인코딩',
   encodings: {
     'EUC-KR': '한국어 (CP949)',
@@ -128,28 +121,27 @@ export const importing = {
   undone: '가져오기를 되돌렸습니다',
   kept_other: '가져온 뒤 다시 관측하거나 고친 점 {{count, number}}개는 그대로 두었습니다.',
   setupDepends:
-    '기계 설치 {{name}}에서 이 점을 쓰고 있어, 되돌리면 그 관점의 좌표가 사라집니다. 먼저 기계 설치를 고치거나 삭제하세요.',
+    '기계 설치 {{name}}에서 이 점을 쓰고 있어, 되돌리면 그 관측점들의 좌표가 사라집니다. 먼저 기계 설치를 고치거나 삭제하세요.',
   angles: '숫자의 각도 형식',
   decimalDegrees: '십진 도',
   coordinatesOnly: '이 해석으로는 관측값과 기계 설치 없이 좌표만 가져옵니다.',
 };
 
 export const reference = {
-  unreadable: '이 참조 데이터를 읽을 수 없습니다. 앱을 업데이트하거나 자료를 다시 올리세요.',
+  unreadable: '이 참조 자료를 읽을 수 없습니다. 앱을 업데이트하거나 자료를 다시 올리세요.',
   points: '참조점',
   drawing: '도면',
   upload: 'DXF·CSV 올리기',
   action_other: '점 {{count, number}}개 공유',
   added_other: '점 {{count, number}}개를 프로젝트에 추가했습니다',
-  empty: '참조 데이터가 없습니다',
+  empty: '참조 자료가 없습니다',
   emptyMessage:
     '여기에 올린 기준점과 도면은 모든 구성원에게 전달되며, 프로젝트의 모든 작업에서 오프라인으로 쓸 수 있습니다.',
-  menu: '{{name}} 메뉴',
   rename: '이름 바꾸기',
   removeQuestion: '{{name}} 자료를 삭제할까요?',
   removeMessage: '모든 구성원의 모든 작업에서 사라집니다. 이미 측설한 점은 남습니다.',
   removed: '{{name}} 자료를 삭제했습니다',
-  wrongKind: '참조 데이터는 DXF 도면이나 점 목록이어야 합니다. 이 파일은 작업 안에서 가져오세요.',
+  wrongKind: '참조 자료는 DXF 도면이나 점 목록이어야 합니다. 이 파일은 작업 안에서 가져오세요.',
 };
 
 export const axisOrder = {
@@ -178,12 +170,12 @@ export const nmeaImport = {
   each: '에포크마다 한 점',
   mean: '평균 한 점',
   fixedOnly: '고정해만 가져오기',
-  pole: '폴 높이와 점명',
+  pole: '안테나고와 점명',
   poleDetail:
-    '위 높이는 안테나의 높이입니다. 폴 {{pole}} m와 오프셋 {{offset}} m를 빼고 저장합니다.',
-  poleHeight: '폴 높이 (m)',
-  antennaOffset: '안테나 오프셋 (m)',
-  prefix: '점명 머리글자',
+    '위 높이는 안테나 기준입니다. 안테나고 {{pole}} m와 오프셋 {{offset}} m를 빼고 저장합니다.',
+  poleHeight: '안테나고(m)',
+  antennaOffset: '안테나 오프셋(m)',
+  prefix: '점명 접두어',
 };
 
 export const archive = {
@@ -235,7 +227,7 @@ export const exporting = {
   noElevation_other: '표고가 없는 점이 {{count, number}}개 있습니다.',
   nonePlaced: {
     n: '좌표가 계산된 점이 없습니다. 현장 보정과 기계 설치를 확인하세요.',
-    lat: '이 형식에는 경위도가 필요합니다. 먼저 현장 보정을 하거나 다른 형식을 고르세요.',
+    lat: '이 형식에는 경위도가 필요합니다. 먼저 현장 보정을 하거나 다른 형식을 선택하세요.',
   },
   check: '내보내기 전에 확인하세요',
   leftOut_other: '이 형식에 필요한 좌표가 없는 점 {{count, number}}개는 제외됩니다.',

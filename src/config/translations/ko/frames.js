@@ -1,5 +1,5 @@
 export const crs = {
-  angleHint: '십진 도 또는 도-분-초 (예: 127-0-10.405)',
+  angleHint: '십진 도 또는 도-분-초(예: 127-0-10.405)',
   belt: {
     west: '서부원점',
     central: '중부원점',
@@ -76,7 +76,7 @@ export const frameWarning = {
 
 export const jobEditor = {
   antennaHeight: '안테나고',
-  antennaHint: '측량 화면에서 처음 쓰는 폴 높이입니다.',
+  antennaHint: '측량 화면에서 처음 쓰는 안테나고입니다.',
   besselHint: 'GNSS로는 약 1 m 정확도로만 변환되므로 측정 전에 현장 보정을 하세요.',
   changed: '작업을 재계산했습니다',
   hTol: '수평',
@@ -85,9 +85,8 @@ export const jobEditor = {
   notYours: '작업을 만든 사람이나 프로젝트 책임자만 변경할 수 있습니다.',
   reviewTitle: '이 작업을 재계산할까요?',
   stakeTol: '측설',
-  title: '작업 설정',
-  tolerances: '허용오차 (m)',
-  tolerancesHint: '이 값을 넘는 점과 측설점은 품질 검사에 표시됩니다.',
+  tolerances: '허용오차(m)',
+  tolerancesHint: '이 값을 넘는 점과 측설점은 품질 점검에 표시됩니다.',
   vTol: '수직',
 };
 
@@ -118,7 +117,6 @@ export const geoids = {
   noneHint: '타원체고만 기록하며, 현장 보정 전에는 표고가 없습니다.',
   notInstalled: '지오이드 미설치',
   onDevice: '이 기기에 있음',
-  options: '{{name}} 메뉴',
   previewTitle: '이 지오이드를 저장할까요?',
   reading: '격자를 읽는 중',
   removeMessage: {
@@ -180,7 +178,6 @@ export const localization = {
     'tN과 tE는 멀리 있는 좌표 원점 기준이라 작은 회전에도 크게 달라집니다. 현장의 실제 이동량은 중심 이동량입니다.',
   pair: '대응점 {{name}}',
   pairCount_other: '대응점 {{count}}쌍',
-  pairOptions: '{{name}} 메뉴',
   paired_other: '대응점 {{count}}쌍을 추가했습니다',
   pairs: '대응점',
   pickPoints: '저장된 점에서 선택',
@@ -199,7 +196,7 @@ export const localization = {
   remove: '현장 보정 해제',
   removePair: '대응점 삭제',
   removed: '현장 보정을 해제했습니다',
-  residuals: '대응점과 잔차 (m)',
+  residuals: '대응점과 잔차(m)',
   reuse: '다른 작업에서 가져오기',
   samePoint: '기지점과 다른 점을 선택하세요',
   siteHint: '작업의 좌표계를 바꿔도 그대로 유지됩니다.',
@@ -232,7 +229,7 @@ export const amend = {
   overtaken: '그 사이 다른 사람이 이 작업의 좌표를 변경했습니다. 확인한 뒤 다시 하세요.',
   point: '점명',
   typed: '직접 입력하거나 가져온 좌표',
-  undone: '변경을 취소했습니다',
+  undone: '변경을 되돌렸습니다',
   working: '새 좌표를 계산하는 중',
 };
 
@@ -248,7 +245,6 @@ export const correct = {
   modalTitle: {gnss: '안테나고 수정', ts: '타깃고와 프리즘 수정'},
   notLocalized: '현장 보정 안 함',
   nothingMeasured: '아직 측정한 점이 없습니다',
-  pointCount_other: '점 {{count}}개',
   preview: '이동량 보기',
   reviewTitle: '이 점들을 수정할까요?',
   run: {gnss: '안테나고 {{height}} m', ts: '타깃고 {{height}} m'},
@@ -258,12 +254,12 @@ export const correct = {
   trueHeight: {gnss: '실제 안테나고', ts: '실제 타깃고'},
   trueOffset: '실제 안테나 오프셋',
   undo: {
-    edited: '설정 변경 취소',
-    heights: '높이 수정 취소',
-    localized: '현장 보정 변경 취소',
-    recalculated: '재계산 취소',
+    edited: '설정 변경 되돌리기',
+    heights: '높이 수정 되돌리기',
+    localized: '현장 보정 변경 되돌리기',
+    recalculated: '재계산 되돌리기',
   },
-  undoTitle: '이 변경을 취소할까요?',
+  undoTitle: '이 변경을 되돌릴까요?',
   whoCan: '{{name}} 또는 책임자가 수정할 수 있습니다',
 };
 
@@ -274,13 +270,11 @@ export const recalculate = {
   changeGeoidHint: '끄면 작업별 지오이드를 유지합니다',
   confirmMessage: '모든 구성원의 모든 작업이 바뀝니다. 작업별로 사후 수정에서 되돌릴 수 있습니다.',
   confirmTitle: '{{crs}}(으)로 재계산할까요?',
-  jobCount_other: '작업 {{count}}개',
   jobsNow: '현재 작업',
   noGeoid: '프로젝트에 해당 지오이드가 없습니다. 지오이드 화면에서 설치한 뒤 다시 하세요.',
   overtaken: '이 프로젝트에서 다른 재계산이 시작되었습니다.',
   progress_other: '점 {{count}}개 중 {{done}}개',
-  runAgain: '손실된 데이터는 없습니다. 다시 재계산하면 남은 부분을 마칩니다.',
-  sending: '미전송 작업을 먼저 보내는 중',
+  runAgain: '손실된 자료는 없습니다. 한 번 더 재계산하면 남은 부분을 마칩니다.',
   start: '재계산',
   status: {
     done: '{{crs}} 재계산 완료',

@@ -8,7 +8,7 @@ export const link = {
   disconnect: '연결 해제',
   paired: '등록된 기기',
   pair: '새 기기 등록',
-  pairHint: '안드로이드 블루투스 설정을 엽니다',
+  pairHint: 'Android 블루투스 설정을 엽니다',
   nonePaired: '등록된 기기가 없습니다. 장비를 켜고 여기서 등록하세요.',
   otherWays: '다른 연결 방법',
   scan: '블루투스 LE 검색',
@@ -53,14 +53,14 @@ export const bluetooth = {
   openAppSettings: '설정 열기',
   turnOn: '블루투스 켜기',
   needsLocation:
-    '이 안드로이드 버전에서는 위치 권한을 허용하고 위치를 켜야 블루투스 LE를 검색할 수 있습니다. 설정에서 둘 다 켜세요.',
+    '이 Android 버전에서는 위치 권한을 허용하고 위치를 켜야 블루투스 LE를 검색할 수 있습니다. 설정에서 둘 다 켜세요.',
 };
 
 export const gnss = {
   fix: '측위 상태',
   age: '보정 지연',
-  horizontal: '수평 정밀도, m',
-  vertical: '수직 정밀도, m',
+  horizontal: '수평 정밀도(m)',
+  vertical: '수직 정밀도(m)',
   satellites: '위성 수',
   pdop: 'PDOP',
   hdop: 'HDOP',
@@ -73,7 +73,7 @@ export const gnss = {
   moved: '측정 중 위치가 {{distance}} m 움직여 저장하지 않았습니다. 폴을 고정하고 다시 측정하세요.',
   warning: {
     silent:
-      '위치가 들어오지 않습니다. 수신기의 NMEA 출력(GGA, GST)을 켜거나 아래 프로필에서 설정 명령을 고르세요.',
+      '위치가 들어오지 않습니다. 수신기의 NMEA 출력(GGA, GST)을 켜거나 아래 프로필에서 설정 명령을 선택하세요.',
     noFix: '아직 위치가 결정되지 않았습니다. 상공이 트인 곳으로 이동하세요.',
     noHeight:
       '수신기가 고도나 지오이드고를 보내지 않아 높이가 기록되지 않습니다. NMEA 설정에서 둘 다 켜세요.',
@@ -101,8 +101,8 @@ export const receiver = {
   reports: '수신기가 출력하는 위치',
   antenna: '안테나',
   tip: '폴 끝',
-  antennaHint: '폴 높이와 안테나 오프셋을 앱에서 뺍니다.',
-  tipHint: '기울기 보정용입니다. 폴 높이는 수신기에 설정하세요. 앱에서는 빼지 않습니다.',
+  antennaHint: '안테나고와 안테나 오프셋을 앱에서 뺍니다.',
+  tipHint: '기울기 보정용입니다. 안테나고는 수신기에 설정하세요. 앱에서는 빼지 않습니다.',
   offset: '안테나 오프셋',
   offsetHint:
     '폴 상단에서 L1 위상중심까지의 높이입니다. 보통 수신기 라벨에 적혀 있습니다. 수신기가 이미 빼고 출력하면 0을 입력하세요.',
@@ -172,7 +172,7 @@ export const corrections = {
 
 export const ntrip = {
   unauthorized: '캐스터 아이디와 비밀번호를 확인하세요',
-  noMountpoint: '없거나 운영 중이 아닌 마운트포인트입니다. 목록에서 고르세요.',
+  noMountpoint: '없거나 운영 중이 아닌 마운트포인트입니다. 목록에서 선택하세요.',
   notCaster: 'NTRIP 캐스터의 응답이 아닙니다. 주소, 포트, TLS 설정을 확인하세요.',
   refused: '캐스터가 오류로 응답했습니다({{code}}).',
   unreachable: '{{host}}에 접속할 수 없습니다. 주소, TLS 설정, 통신 상태를 확인하세요.',

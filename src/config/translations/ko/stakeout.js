@@ -31,7 +31,6 @@ export const stake = {
 
 export const stakeList = {
   title: '측설 목록',
-  show: '표시',
   open: '미측설 ({{total}})',
   done: '완료 ({{total}})',
   add: '목표점 추가',
@@ -194,7 +193,6 @@ export const crossSection = {
   plot: '횡단면도',
   showPlan: '평면도 보기',
   showPlot: '횡단면 보기',
-  points_other: '{{count}}점',
   toDo: '미측정 ({{total}})',
   measured: '완료 ({{total}})',
   allDone: '모든 횡단을 측정했습니다',
@@ -211,7 +209,7 @@ export const alignment = {
   add: '선형 추가',
   emptyTitle: '아직 선형이 없습니다',
   emptyMessage: '도로 중심선을 가져오거나, 직접 입력하거나, 두 점을 이어 만드세요.',
-  manage: '선형 추가·편집',
+  manage: '선형 추가·수정',
   fromFile: '파일 가져오기',
   fromFileDetail: 'LandXML, 또는 CSV로 된 IP 제원표·선형 요소표',
   fromIps: 'IP 제원 입력',
@@ -222,7 +220,6 @@ export const alignment = {
   fromPointsDetail: '직선 중심선',
   useLine: '이 선 사용',
   importTitle: '선형 가져오기',
-  chooseFile: '파일 선택',
   import_other: '선형 {{count}}개 가져오기',
   imported_other: '선형 {{count}}개를 가져왔습니다',
   include: '이 선형 가져오기',
@@ -292,7 +289,6 @@ export const alignment = {
   },
   switch: '선형 바꾸기',
   details: '이름·시점 측점·좌표계',
-  drawings: '도면',
   severalProfiles: '이 선형에는 종단이 {{total}}개 있습니다. 측설할 종단을 선택하세요.',
   refused_other: '선형 {{count}}개는 가져올 수 없습니다',
 };
@@ -309,7 +305,7 @@ export const ipTable = {
 export const roadFile = {
   noLength: '선형에 길이가 있는 직선이나 곡선이 없습니다.',
   noHeader:
-    '제목 행을 찾지 못했습니다. IP 제원표에는 X, Y, R 열(선택: A1, A2, 측점)이, 선형 요소표에는 종류, X, Y, 길이, 방위각, 반지름 열이 필요합니다.',
+    '머리글 행을 찾지 못했습니다. IP 제원표에는 X, Y, R 열(선택: A1, A2, 측점)이, 선형 요소표에는 종류, X, Y, 길이, 방위각, 반지름 열이 필요합니다.',
   noColumns: {
     profile: '종단에는 측점과 계획고 열이 필요합니다(선택: 종곡선장, 반지름).',
     crossFalls: '횡단경사에는 측점, 좌측, 우측(%) 열이 필요합니다.',

@@ -6,7 +6,7 @@ export const account = {
   deleteConfirm: '영구 삭제',
   deleteErases: '삭제되는 항목',
   deleteErasesDetail:
-    '로그인 정보와 프로젝트 참여 권한, 그리고 이 기기에 저장된 로컬 작업, 미전송 데이터, 캐스터 비밀번호가 삭제됩니다.',
+    '로그인 정보와 프로젝트 참여 권한, 그리고 이 기기에 저장된 로컬 작업, 미전송 자료, 캐스터 비밀번호가 삭제됩니다.',
   deleteKeeps: '남는 항목',
   deleteKeepsDetail: '공유한 점과 파일은 관측자 이름과 함께 프로젝트에 남습니다.',
   deleteLocalJobs_other: '이 기기에만 있는 로컬 작업이 {{count}}개 있습니다. 먼저 내보내세요.',
@@ -36,7 +36,7 @@ export const account = {
   resetSentTitle: '메일함을 확인하세요',
   resetTitle: '비밀번호 재설정',
   sessionLost:
-    '로그인이 만료되었습니다. 동기화하려면 다시 로그인하세요. 데이터는 이 기기에 그대로 있습니다.',
+    '로그인이 만료되었습니다. 동기화하려면 다시 로그인하세요. 자료는 이 기기에 그대로 있습니다.',
   shortPassword: '{{min}}자 이상 입력하세요',
   showTyping: '입력 내용 보기',
   signIn: '로그인',
@@ -45,7 +45,7 @@ export const account = {
   signOutMessage: '작업은 이 기기에 남습니다. 다시 로그인하려면 네트워크가 필요합니다.',
   signOutTitle: '로그아웃할까요?',
   signOutUnsent_other:
-    '서버에 전송되지 않은 변경이 {{count}}건 있습니다. 이 기기에 보관되지만, 여기서 다시 로그인할 때까지 팀원은 볼 수 없습니다.',
+    '서버에 전송되지 않은 변경이 {{count}}건 있습니다. 이 기기에 보관되지만, 여기서 다시 로그인할 때까지 구성원은 볼 수 없습니다.',
   signUp: '계정 만들기',
   signUpIntro:
     '로컬 작업은 가입 즉시 측량할 수 있습니다. 공유 프로젝트는 관리자 승인 후에 열립니다.',
@@ -100,10 +100,10 @@ export const projects = {
   create: '만들기',
   defaultCrs: '좌표계',
   defaultCrsHint: '새 작업의 기본값입니다. 작업마다 바꿀 수 있습니다.',
-  emptyMessage: '한 현장의 작업, 참조 데이터, 구성원을 프로젝트로 관리합니다.',
+  emptyMessage: '한 현장의 작업, 참조 자료, 구성원을 프로젝트로 관리합니다.',
   emptyTitle: '아직 프로젝트가 없습니다',
   geoids: '지오이드',
-  geoidsDetail: '국가 지오이드 모델과 사용자 격자',
+  geoidsDetail: '국가 지오이드 모델과 사용자 지오이드',
   justNow: '방금',
   leave: '프로젝트 나가기',
   leaveConfirm: '나가기',
@@ -116,18 +116,17 @@ export const projects = {
   neverSynced: '동기화 전',
   new: '새 프로젝트',
   notSent: '전송 대기 중',
-  quality: '품질 검사',
+  quality: '품질 점검',
   qualityDetail: '허용오차를 벗어난 점 찾기',
   readOnly: '읽기 전용',
   recalculate: '재계산',
   recalculateDetail: '모든 작업을 다른 좌표계로 변환',
-  removedMessage: '더 이상 구성원이 아닙니다. 이 기기에 있는 데이터는 보거나 내보낼 수 있습니다.',
+  removedMessage: '더 이상 구성원이 아닙니다. 이 기기에 있는 자료는 보거나 내보낼 수 있습니다.',
   rename: '프로젝트 이름 바꾸기',
   reports: '보고서',
   reportsDetail: '측량 보고서와 도면',
-  sendingFirst: '남은 데이터를 먼저 전송하는 중',
   syncedAgo: '{{ago}} 동기화',
-  tabs: {jobs: '작업', members: '구성원', reference: '참조 데이터'},
+  tabs: {jobs: '작업', members: '구성원', reference: '참조 자료'},
   title: '프로젝트',
   yours: '내 프로젝트',
 };
@@ -139,7 +138,6 @@ export const jobList = {
     '작업과 점이 프로젝트의 모든 구성원에게서 사라집니다. 삭제한 작업 목록에서 복원할 수 있습니다.',
   deleteTitle: '{{name}} 작업을 삭제할까요?',
   deleted: '{{name}} 작업을 삭제했습니다',
-  edit: '작업 설정',
   emptyMessage: '작업에는 한 좌표계로 측량한 점이 저장됩니다.',
   emptyTitle: '아직 작업이 없습니다',
   holdsOthersPoints: '다른 구성원이 관측한 점이 있어 책임자만 삭제할 수 있습니다.',
@@ -148,7 +146,6 @@ export const jobList = {
   localEmptyMessage:
     '로컬 작업은 프로젝트와 네트워크 없이 할 수 있고, 나중에 프로젝트로 옮길 수 있습니다.',
   localEmptyTitle: '아직 로컬 작업이 없습니다',
-  menu: '{{name}} 메뉴',
   move: '프로젝트로 옮기기',
   moveConfirm: '옮기기',
   moveMessage:
@@ -157,7 +154,6 @@ export const jobList = {
   moved: '{{project}} 프로젝트로 옮겼습니다',
   moving: '작업을 옮기는 중',
   new: '새 작업',
-  points_other: '점 {{count}}개',
 };
 
 export const members = {
@@ -174,11 +170,10 @@ export const members = {
   invited: '{{email}} 주소를 초대했습니다',
   lastLead: '{{project}}에는 책임자가 있어야 합니다. 다른 구성원을 먼저 책임자로 지정하세요.',
   make: {lead: '책임자로 지정', member: '구성원으로 변경'},
-  menu: '{{name}} 메뉴',
   onlyLeads: '구성원 초대와 역할 변경은 책임자가 합니다.',
   pendingInvites: '대기 중인 초대',
   remove: '프로젝트에서 제외',
-  removeMessage: '관측한 점은 프로젝트에 남습니다. 아직 전송하지 않은 데이터는 반영되지 않습니다.',
+  removeMessage: '관측한 점은 프로젝트에 남습니다. 아직 전송하지 않은 자료는 반영되지 않습니다.',
   removeTitle: '{{name}} 님을 제외할까요?',
   removed: '{{name}} 님을 제외했습니다',
   role: '역할',

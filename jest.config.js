@@ -17,5 +17,8 @@ const project = (displayName) => ({
 
 export default {
   testTimeout: 120_000,
-  projects: [project('unit'), project('cloud')],
+  projects: [
+    project('unit'),
+    {...project('cloud'), setupFilesAfterEnv: ['<rootDir>/test/cloud/support/retryGarbled.js']},
+  ],
 };

@@ -6,7 +6,8 @@ import {bundleOptions, manifest} from '../../functions/tools/bundle.js';
 
 const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 
-export const CACHE = join(ROOT, '.cache');
+// Under a folder whose name starts with a dot, the CLI would never reload the functions.
+export const BUILD = join(ROOT, 'build');
 
 const writeJson = async (path, value) => {
   await mkdir(dirname(path), {recursive: true});
@@ -18,8 +19,8 @@ const writeJson = async (path, value) => {
  * Resolves to the folder and the esbuild context of its functions.
  */
 export const writeEmulatorProject = async ({host, ports}) => {
-  await mkdir(CACHE, {recursive: true});
-  const folder = await mkdtemp(join(CACHE, 'emulators-'));
+  await mkdir(BUILD, {recursive: true});
+  const folder = await mkdtemp(join(BUILD, 'emulators-'));
   const {websocket, ...listeners} = ports;
   const emulators = Object.fromEntries(
     Object.entries(listeners).map(([name, port]) => [name, {host, port}]),

@@ -1,9 +1,9 @@
 import {readFile, rm, writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import {pointAtEmulators} from './environment.js';
-import {CACHE} from './project.js';
+import {BUILD} from './project.js';
 
-const NOTICE = join(CACHE, 'standing-emulators.json');
+const NOTICE = join(BUILD, 'standing-emulators.json');
 
 /** Lets later test runs find these emulators, for as long as they are up. */
 export const announce = async (keep, address) => {

@@ -9,6 +9,9 @@ const TIMEOUT_MS = 300_000 + 300 * OPERATIONS;
 const REGROUP_EVERY = 400;
 const DAY_MS = 86_400_000;
 
+// Here a garbled stream is one more fault to survive.
+jest.retryTimes(0);
+
 afterAll(stopDevices);
 
 /** A lead's phone, and a member's phone and tablet, with their clocks a day apart. */

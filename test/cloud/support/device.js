@@ -1,17 +1,20 @@
 import {randomUUID} from 'node:crypto';
-import {deleteApp} from 'firebase/app';
 import {signInWithEmailAndPassword} from 'firebase/auth';
-import {setLogLevel} from 'firebase/firestore';
+import {terminate} from 'firebase/firestore';
 import {createDeviceServices, createUserServices} from '../../../src/services/createServices.js';
+import {redial} from '../../../src/services/sync/cloud/remote.js';
 import {connectToEmulators} from '../../emulators/client.js';
 import {emulatorAddress} from '../../emulators/environment.js';
 import {createMemoryDisk} from '../../unit/support/memoryDisk.js';
+import {onGarbledStream} from './garbling.js';
 import {startRelay} from './relay.js';
 
 const running = new Set();
 
+onGarbledStream(() => running.forEach(({reconnect}) => reconnect()));
+
 /** Ends every device of this test file. */
-export const stopDevices = () => Promise.all([...running].map((kill) => kill()));
+export const stopDevices = () => Promise.all([...running].map(({kill}) => kill()));
 
 /**
  * The real services of `account` on a phone that talks to the emulators. The result also has
@@ -25,7 +28,6 @@ export const createCloudDevice = async (account, options = {}) => {
   const relay = relayed ? await startRelay(address.host, address.ports.firestore) : null;
   const ports = {...address.ports, ...(relay && {firestore: relay.port})};
   const firebase = connectToEmulators({...address, ports}, randomUUID());
-  setLogLevel('silent');
   await signInWithEmailAndPassword(firebase.auth, account.email, account.password);
 
   let tellNetwork;
@@ -53,14 +55,17 @@ export const createCloudDevice = async (account, options = {}) => {
   };
 
   const kill = async () => {
-    if (!running.delete(kill)) return;
+    if (!running.delete(run)) return;
     alive = false;
     services.dispose();
     device.dispose();
-    await deleteApp(firebase.db.app);
+    // Deleting the app in the middle of a token refresh would leave a 30 s timer of Auth's running.
+    await terminate(firebase.db);
+    await firebase.auth.signOut();
     relay?.stop();
   };
-  running.add(kill);
+  const run = {kill, reconnect: () => online && redial(firebase.db)};
+  running.add(run);
 
   const restart = async (changed) => {
     await kill();

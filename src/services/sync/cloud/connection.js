@@ -3,7 +3,7 @@ import {fetchFiles} from '../files/fetchFiles.js';
 import {watchProjects} from '../projects/watchProjects.js';
 import {pullProject} from './pullProject.js';
 import {createPushWorker} from './pushWorker.js';
-import {asProblem} from './remote.js';
+import {asProblem, redial} from './remote.js';
 import {keepAlive} from './retries.js';
 
 // The open job's project stays live while the user looks into others.
@@ -100,23 +100,17 @@ export const createConnection = (services, state) => {
     update();
   };
 
-  // Left to itself, Firestore can take over a minute to notice that the server is back.
-  const redial = () => {
-    disableNetwork(platform.firebase.db);
-    enableNetwork(platform.firebase.db);
-  };
-
   /** Asks for the projects afresh, and retries now whatever is waiting to. */
   const renew = () => {
     const {connected, reached, unsent} = state.getState();
-    if (connected && (reached === false || unsent > 0)) redial();
+    if (connected && (reached === false || unsent > 0)) redial(platform.firebase.db);
     roster.restart();
     retryNow();
   };
 
   // Android also reports a move between networks, as from a receiver's Wi-Fi to mobile data.
   const handleNetwork = ({online}, before) => {
-    if (online && state.getState().reached === false) redial();
+    if (online && state.getState().reached === false) redial(platform.firebase.db);
     if (online === before.online) return;
     switchedOff = !online;
     (online ? enableNetwork : disableNetwork)(platform.firebase.db);

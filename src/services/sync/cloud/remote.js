@@ -1,7 +1,9 @@
 import {
   collection as collectionAt,
+  disableNetwork,
   doc,
   documentId,
+  enableNetwork,
   getDocsFromServer,
   query,
   serverTimestamp,
@@ -28,6 +30,12 @@ export const refusalOf = (error) => {
 export const asProblem = (error) => {
   if (error.code === 'unavailable') return new Problem('cloud.unreachable');
   return isDenied(error) ? new Problem('cloud.notMember') : error;
+};
+
+/** Left to itself, Firestore can take over a minute to notice that the server is back. */
+export const redial = (db) => {
+  disableNetwork(db);
+  enableNetwork(db);
 };
 
 export const recordsRef = (db, projectId, collection) =>

@@ -1,6 +1,4 @@
 // Takes the README's pictures from the demo project.
-import {chromium} from '@playwright/test';
-import {launchOptions} from '../test/e2e/support/browser.js';
 import {wear} from '../test/e2e/support/inspectScreen.js';
 import {openPhone} from '../test/e2e/support/phone.js';
 import {startEmulators} from '../test/emulators/start.js';
@@ -10,14 +8,14 @@ import {spot} from './demo/site.js';
 import {runWithServers} from './lifetime.js';
 import {serveBuilt} from './preview/serve.js';
 import {startSimulators} from './simulators/index.js';
+import {startBrowser} from './startBrowser.js';
 
 await runWithServers(async (keep) => {
   await startEmulators(keep);
   await seedDemo();
   const {origin} = keep(await serveBuilt());
   const sim = keep(await startSimulators({origin}));
-  const browser = await chromium.launch(launchOptions);
-  keep({stop: () => browser.close()});
+  const browser = await startBrowser(keep);
   const phone = await openPhone(browser, {origin, sim, deviceScaleFactor: 2});
 
   const save = async (name, look = {}) => {

@@ -1,6 +1,6 @@
-import {replacementPatch} from '../../survey/importing/importChanges.js';
 import {observationsOf} from '../../survey/observations.js';
 import {Problem} from '../../survey/problem.js';
+import {declaredFields} from '../../survey/sync/collections.js';
 import {isSame} from '../../survey/sync/envelope.js';
 import {pointIdsOf} from '../../survey/totalStation/setupSolver.js';
 
@@ -12,7 +12,7 @@ const reversalOf = async (store, point, entry) => {
   const versions = (await store.pointHistory(point.id)).map(({version}) => version).concat(point);
   const index = versions.findIndex(({importId}) => importId === entry.id);
   if (!isSame(observationsOf(versions[index]), observationsOf(point))) return null;
-  return index === 0 ? DELETE : replacementPatch(versions[index - 1]);
+  return index === 0 ? DELETE : declaredFields('points', versions[index - 1]);
 };
 
 /**

@@ -3,8 +3,7 @@ import {storedDegrees} from '../../survey/decimal.js';
 import {awaitsNationalModel, findGeoidFile, nationalModels} from '../../survey/geoid/choice.js';
 import {gridBounds} from '../../survey/geoid/grid.js';
 import {sha256Hex} from '../../survey/hash.js';
-import {geoidFiles} from '../../survey/records/frames.js';
-import {pickFields} from '../../survey/sync/collections.js';
+import {declaredFields} from '../../survey/sync/collections.js';
 
 const describeGrid = (grid) => ({
   bounds: Object.fromEntries(
@@ -15,8 +14,6 @@ const describeGrid = (grid) => ({
   rows: grid.rows,
   columns: grid.columns,
 });
-
-const declaredFields = (file) => pickFields(file, Object.keys(geoidFiles.fields));
 
 /** The geoid grids of this device (no project) and of each project. */
 export const createGeoidService = ({store, sharedFiles, projects}) => {
@@ -45,7 +42,9 @@ export const createGeoidService = ({store, sharedFiles, projects}) => {
 
   /** The file as one of the project's, so that its members and the cloud can read it. */
   const share = (file, projectId) =>
-    keep(projectId, declaredFields(file), () => sharedFiles.read(file.projectId, file.storagePath));
+    keep(projectId, declaredFields('geoidFiles', file), () =>
+      sharedFiles.read(file.projectId, file.storagePath),
+    );
 
   /** Saves a grid from `readGeoid`. A national model is kept on the device too, for every job. */
   const install = async ({projectId = null, name, kind, format, grid}) => {

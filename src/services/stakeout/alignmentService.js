@@ -1,16 +1,19 @@
-import {alignments} from '../../survey/records/stakeout.js';
+import {declaredFields} from '../../survey/sync/collections.js';
 
 const collection = 'alignments';
-
-const fieldsOf = (alignment) =>
-  Object.fromEntries(Object.keys(alignments.fields).map((name) => [name, alignment[name] ?? null]));
 
 /** The alignments of the open job. */
 export const createAlignmentService = ({store, session}) => {
   const changeFor = (alignment) =>
     alignment.id
-      ? {collection, id: alignment.id, patch: fieldsOf(alignment)}
-      : {collection, create: {jobId: session.state.getState().job.id, ...fieldsOf(alignment)}};
+      ? {collection, id: alignment.id, patch: declaredFields(collection, alignment)}
+      : {
+          collection,
+          create: {
+            jobId: session.state.getState().job.id,
+            ...declaredFields(collection, alignment),
+          },
+        };
 
   return {
     /** Stores new and changed alignments. The first becomes the one that the road screens open. */

@@ -1,6 +1,7 @@
 import {createStore} from 'zustand/vanilla';
 import {Problem} from '../../survey/problem.js';
 import {MAX_CHECKS} from '../../survey/records/setups.js';
+import {pickFields} from '../../survey/sync/collections.js';
 import {backsightOf} from '../../survey/totalStation/checks.js';
 import {createActiveSetup} from './activeSetup.js';
 import {watchAngles} from './angleWatch.js';
@@ -69,7 +70,7 @@ export const createTotalStationService = ({instruments, prefs, session, store, p
   /** A resected station becomes a point, so that a later setup can sight back to it. */
   const storeStation = async ({id: setupId, jobId, name}) => {
     const create = points.prepare({
-      name: (await points.named(jobId, name)) ? await points.freeName(jobId, name) : name,
+      name: await points.freeName(jobId, name),
       solution: 'ts',
       observation: {source: 'ts', setupId, atStation: true},
     });
@@ -90,9 +91,9 @@ export const createTotalStationService = ({instruments, prefs, session, store, p
   /** Resolves to a function that undoes the change. */
   const revise = async (setup, patch) => {
     const write = (fields) => store.commit([{collection: 'setups', id: setup.id, patch: fields}]);
-    const before = Object.keys(patch).map((field) => [field, setup[field] ?? null]);
+    const before = pickFields(setup, Object.keys(patch));
     await write(patch);
-    return () => write(Object.fromEntries(before));
+    return () => write(before);
   };
 
   /** One small write. Every point that depends on the setup is derived again by its readers. */

@@ -1,14 +1,10 @@
 import {createDeriver, keyedCrsId, needsLocalization} from '../frame/index.js';
 import {indexById} from '../lists.js';
 import {Problem} from '../problem.js';
-import {points as pointRecord} from '../records/points.js';
 import {mapping} from '../slices.js';
-import {pickFields} from '../sync/collections.js';
+import {declaredFields} from '../sync/collections.js';
 import {createNameSettler} from './duplicates.js';
 import {relinked, withPlaces} from './links.js';
-
-/** The patch that makes a point into `version`, with nothing left over from what it was. */
-export const replacementPatch = (version) => pickFields(version, Object.keys(pointRecord.fields));
 
 const finder = (records) => {
   let byId = null;
@@ -55,7 +51,7 @@ export function* importChanges({records, jobId, importId, frame, kind, names, re
       ? {
           collection: 'points',
           id: replacedIds.get(point.id),
-          patch: replacementPatch(relink(point)),
+          patch: declaredFields('points', relink(point)),
         }
       : {collection: 'points', create: relink(point)},
   );

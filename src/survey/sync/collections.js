@@ -24,6 +24,10 @@ export const jobOf = (collection, record) =>
 export const pickFields = (record, names) =>
   Object.fromEntries(names.map((name) => [name, record[name] ?? null]));
 
+/** Every declared field of a record, with null for those that it lacks. */
+export const declaredFields = (collection, record) =>
+  pickFields(record, Object.keys(declarationOf(collection).fields));
+
 /** All that an edit can change: the declared fields, and whether the record is deleted. */
 export const contentOf = (collection, record) =>
   pickFields(record, [...Object.keys(declarationOf(collection).fields), 'deleted']);

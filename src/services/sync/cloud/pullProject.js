@@ -1,4 +1,5 @@
 import {doc, getDocFromServer} from 'firebase/firestore';
+import {totalOf} from '../../../survey/numbers.js';
 import {nextTurn} from '../../../survey/slices.js';
 import {COLLECTIONS} from '../../../survey/sync/collections.js';
 import {createCollectionPull, CURSOR_LAG_MS} from './pullCollection.js';
@@ -18,7 +19,7 @@ export const pullProject = (services, projectId, {onProgress, onHealthy, onError
   let stopped = false;
 
   const report = () => {
-    const sum = (name) => [...counts.values()].reduce((total, count) => total + count[name], 0);
+    const sum = (name) => totalOf([...counts.values()], (count) => count[name]);
     if (!stopped) {
       onProgress(behind.size > 0 ? {done: sum('done'), total: sum('total')} : null);
     }

@@ -1,14 +1,15 @@
+import {createBackoff} from '../../timers.js';
 import {pushFiles} from '../files/pushFiles.js';
 import {pushProject} from '../projects/pushProject.js';
 import {pushRecords} from './pushRecords.js';
-import {createBackoff} from './retries.js';
+import {RETRY_DELAYS_MS} from './retries.js';
 
 const STEPS = [pushProject, pushRecords, pushFiles];
 
 /** The one worker that drains an account's outboxes. Call `wake` whenever there may be work. */
 export const createPushWorker = (services, {isConnected, onFailure}) => {
   const {projects} = services;
-  const backoff = createBackoff();
+  const backoff = createBackoff(RETRY_DELAYS_MS);
   let running = false;
   let woken = false;
 

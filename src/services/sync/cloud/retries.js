@@ -1,29 +1,13 @@
-const DELAYS_MS = [500, 2000, 5000, 15_000, 30_000, 60_000];
+import {createBackoff} from '../../timers.js';
 
-/** A timer that waits longer after each failure, until it is `reset`. */
-export const createBackoff = () => {
-  let failures = 0;
-  let timer;
-  const cancel = () => clearTimeout(timer);
-  return {
-    cancel,
-    schedule: (retry) => {
-      cancel();
-      timer = setTimeout(retry, DELAYS_MS[Math.min(failures, DELAYS_MS.length - 1)]);
-      failures += 1;
-    },
-    reset: () => {
-      failures = 0;
-    },
-  };
-};
+export const RETRY_DELAYS_MS = [500, 2000, 5000, 15_000, 30_000, 60_000];
 
 /**
  * A listener that failed stays dead, so this starts it again for as long as it is wanted.
  * `start({onError, onHealthy})` returns how to stop, and `onFailure` hears of errors, or null.
  */
 export const keepAlive = (start, onFailure) => {
-  const backoff = createBackoff();
+  const backoff = createBackoff(RETRY_DELAYS_MS);
   let wanted = false;
   let current = null;
 

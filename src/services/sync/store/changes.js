@@ -25,7 +25,7 @@ export const createStamper = ({uid, clock}) => {
 };
 
 /** The row that a `create` change makes. */
-export const createdRow = ({collection, create}, stamp, projectId = create.projectId) => {
+const createdRow = ({collection, create}, stamp, projectId = create.projectId) => {
   const record = firstRevision(create, stamp());
   record.id ??= newId();
   record.projectId = projectId ?? null;

@@ -1,4 +1,5 @@
-import {cancellation} from '../../../survey/problem.js';
+import {throwIfCancelled} from '../../../survey/problem.js';
+import {partOf} from '../../../survey/slices.js';
 import {batches} from '../../../survey/sync/batches.js';
 import {scopeOf} from '../../../survey/sync/collections.js';
 import {byAge} from '../../../survey/sync/envelope.js';
@@ -50,11 +51,11 @@ export const createStoreService = ({uid, ledger, clock, projects}) => {
           await tx.putRows(rows);
           stored.push(...records);
           onProgress?.(stored.length / changes.length / 2);
-          if (signal?.aborted) throw cancellation();
+          throwIfCancelled(signal);
         }
         return stored;
       },
-      {signal, onProgress: (done) => onProgress?.((1 + done) / 2)},
+      partOf({onProgress, signal}, 0.5, 1),
     );
 
   /** Calls back with each record of `collection` that a commit or a pull changes. */

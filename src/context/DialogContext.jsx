@@ -63,14 +63,6 @@ const createDialogs = (state, t) => {
     await inform({title, message: describeError(t, error), tone: 'danger', icon: 'alert-circle'});
   };
 
-  const attempt = async (work) => {
-    try {
-      await work();
-    } catch (error) {
-      showError(error);
-    }
-  };
-
   /** Runs `work({signal, onProgress})` behind a progress dialog and passes on its outcome. */
   const withProgress = async (title, work, {cancellable = true} = {}) => {
     const controller = new AbortController();
@@ -87,10 +79,18 @@ const createDialogs = (state, t) => {
   };
 
   /** A success that fades by itself. */
-  const toast = (message, action) => state.setState({toast: {message, action}});
+  const toast = (message) => state.setState({toast: {message}});
 
-  const toastWithUndo = (message, undo, label = t('common.undo')) =>
-    toast(message, {label, onPress: () => attempt(undo)});
+  const toastWithUndo = (message, undo, label = t('common.undo')) => {
+    const onPress = async () => {
+      try {
+        await undo();
+      } catch (error) {
+        showError(error);
+      }
+    };
+    state.setState({toast: {message, action: {label, onPress}}});
+  };
 
   return {
     state,

@@ -1,6 +1,6 @@
 import {difference} from '../survey/decimal.js';
 import {poleHeightOf} from '../survey/observations.js';
-import {crsLabel} from './crsLabel.js';
+import {crsLabel} from './describeCrs.js';
 import {DASH, formatDms, formatMetres, formatMillimetres} from './format.js';
 
 /** A record in a few words, such as "Point P101". */

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {useGridReadings} from '../../hooks/exchange/useGridReadings.js';
 import {crsById} from '../../survey/crs/index.js';
 import {readingKey} from '../../survey/gridFinder.js';
-import {crsLabel} from '../../utils/crsLabel.js';
+import {crsLabel} from '../../utils/describeCrs.js';
 import {formatCount, joinParts} from '../../utils/format.js';
 import {Banner, Card, ChoiceRow, Stack} from '../index.js';
 

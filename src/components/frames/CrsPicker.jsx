@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useReceiverZone} from '../../hooks/frames/useReceiverZone.js';
 import {useModal} from '../../hooks/useModal.js';
 import {KOREAN_SYSTEMS, SITE_CRS_ID, UTM_SYSTEMS} from '../../survey/crs/index.js';
-import {crsDetail, crsLabel} from '../../utils/crsLabel.js';
+import {crsDetail, crsLabel} from '../../utils/describeCrs.js';
 import {joinParts} from '../../utils/format.js';
 import {Button, OptionsModal, PickerButton} from '../index.js';
 import CustomCrsModal from './CustomCrsModal.jsx';

@@ -7,10 +7,10 @@ import {useAccess} from '../../hooks/useAccess.js';
 import {useJob} from '../../hooks/useJob.js';
 import {useMemberName} from '../../hooks/useMembers.js';
 import {useRecord} from '../../hooks/useRecords.js';
-import {crsLabel} from '../../utils/crsLabel.js';
 import {formatAgo} from '../../utils/dates.js';
+import {crsLabel} from '../../utils/describeCrs.js';
+import {geoidLabel} from '../../utils/describeGeoid.js';
 import {joinParts} from '../../utils/format.js';
-import {geoidLabel} from '../../utils/geoidLabel.js';
 import {Card, ListRow} from '../index.js';
 
 /** The open job's frame, each part leading to where it is changed, and the ways back. */

@@ -4,7 +4,7 @@ import {useGeoidFiles} from '../../hooks/frames/useGeoidFiles.js';
 import {useGeoidInstall} from '../../hooks/frames/useGeoidInstall.js';
 import {useRecord} from '../../hooks/useRecords.js';
 import {GEOID_KINDS} from '../../survey/records/frames.js';
-import {geoidExtent} from '../../utils/geoidLabel.js';
+import {geoidExtent} from '../../utils/describeGeoid.js';
 import {optionsOf} from '../../utils/options.js';
 import {Banner, Button, ChipGroup, Select, Stack} from '../index.js';
 import GeoidPreviewModal from './GeoidPreviewModal.jsx';

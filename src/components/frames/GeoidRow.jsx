@@ -3,8 +3,8 @@ import {useDialogs} from '../../context/DialogContext.jsx';
 import {useServices} from '../../context/ServicesContext.jsx';
 import {useAccess} from '../../hooks/useAccess.js';
 import {useAction} from '../../hooks/useAction.js';
+import {formatSpacing, geoidExtent} from '../../utils/describeGeoid.js';
 import {joinParts} from '../../utils/format.js';
-import {formatSpacing, geoidExtent} from '../../utils/geoidLabel.js';
 import {ListRow, MenuButton} from '../index.js';
 
 /** An installed grid. `shareWith` is the project that it may be copied to, if any. */

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {mustBeSite} from '../../survey/localization/draft.js';
-import {crsLabel} from '../../utils/crsLabel.js';
+import {crsLabel} from '../../utils/describeCrs.js';
 import {Card, ChipGroup, SwitchRow} from '../index.js';
 
 const LocalizationOptions = ({frame, draft, result, onChange}) => {

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useServices} from '../../context/ServicesContext.jsx';
 import {useDeviceQuery} from '../../hooks/useDeviceQuery.js';
-import {crsLabel} from '../../utils/crsLabel.js';
+import {crsLabel} from '../../utils/describeCrs.js';
 import {joinParts} from '../../utils/format.js';
 import {EmptyState, OptionsModal, SheetModal} from '../index.js';
 

@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 import {layoutStyles} from '../../css/layoutStyles.js';
 import {SPACE} from '../../css/theme.js';
 import {usePointCount} from '../../hooks/job/usePointCount.js';
-import {crsLabel} from '../../utils/crsLabel.js';
+import {crsLabel} from '../../utils/describeCrs.js';
 import {Hint, IconButton, IconDisc, Row, Stack, Text, Touchable} from '../index.js';
 import JobSyncPill from '../sync/JobSyncPill.jsx';
 

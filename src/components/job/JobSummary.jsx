@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 import {useServices} from '../../context/ServicesContext.jsx';
-import {crsLabel} from '../../utils/crsLabel.js';
+import {crsLabel} from '../../utils/describeCrs.js';
 import {Card, Hint, Row, Stack, Text} from '../index.js';
 import JobSyncPill from '../sync/JobSyncPill.jsx';
 

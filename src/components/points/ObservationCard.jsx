@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {crsLabel} from '../../utils/crsLabel.js';
 import {formatDateTime} from '../../utils/dates.js';
+import {crsLabel} from '../../utils/describeCrs.js';
 import {formatDms, formatFixed, formatMetres, formatMillimetres} from '../../utils/format.js';
 import {Card, DetailRow, Section} from '../index.js';
 

@@ -5,7 +5,7 @@ import {makeStyles} from '../../context/ThemeContext.jsx';
 import {layoutStyles} from '../../css/layoutStyles.js';
 import {SPACE} from '../../css/theme.js';
 import {useProjectStatus} from '../../hooks/projects/useProjectStatus.js';
-import {crsLabel} from '../../utils/crsLabel.js';
+import {crsLabel} from '../../utils/describeCrs.js';
 import {Card, Hint, Icon, IconDisc, Pill, Row, Text} from '../index.js';
 import RolePill from './RolePill.jsx';
 

@@ -3,7 +3,7 @@ import {boolean, mixed, object, string} from 'yup';
 import {useDialogs} from '../../context/DialogContext.jsx';
 import {useServices} from '../../context/ServicesContext.jsx';
 import {hasDatumShift} from '../../survey/crs/index.js';
-import {crsLabel} from '../../utils/crsLabel.js';
+import {crsLabel} from '../../utils/describeCrs.js';
 import {geoidChoice} from '../../utils/geoidInputs.js';
 import {REQUIRED} from '../../utils/validation.js';
 import {useForm} from '../useForm.js';

@@ -8,7 +8,7 @@ import {useExport} from '../../hooks/exchange/useExport.js';
 import {useJob, useJobPoints} from '../../hooks/useJob.js';
 import {usePreference} from '../../hooks/usePreference.js';
 import {isCheck} from '../../survey/observations.js';
-import {crsLabel} from '../../utils/crsLabel.js';
+import {crsLabel} from '../../utils/describeCrs.js';
 import {joinParts} from '../../utils/format.js';
 
 const summarize = (points) => {

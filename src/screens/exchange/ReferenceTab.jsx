@@ -17,7 +17,7 @@ import {useAccess} from '../../hooks/useAccess.js';
 import {useMemberName} from '../../hooks/useMembers.js';
 import {useRecords} from '../../hooks/useRecords.js';
 import {MAX_SET_NAME} from '../../survey/records/exchange.js';
-import {crsLabel} from '../../utils/crsLabel.js';
+import {crsLabel} from '../../utils/describeCrs.js';
 import {joinParts} from '../../utils/format.js';
 import {requiredText} from '../../utils/validation.js';
 

@@ -15,8 +15,8 @@ import {
 } from '../../components/index.js';
 import {useRecalculation} from '../../hooks/frames/useRecalculation.js';
 import {SITE_CRS_ID} from '../../survey/crs/index.js';
-import {crsLabel} from '../../utils/crsLabel.js';
 import {formatDateTime} from '../../utils/dates.js';
+import {crsLabel} from '../../utils/describeCrs.js';
 import {formatCount, joinParts} from '../../utils/format.js';
 
 const RunStatus = ({run: {status, crsId, pointsDone, pointsTotal, updatedAt}}) => {

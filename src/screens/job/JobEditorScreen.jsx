@@ -4,7 +4,7 @@ import JobForm from '../../components/job/JobForm.jsx';
 import {useAccess} from '../../hooks/useAccess.js';
 import {useRecord, useRecords} from '../../hooks/useRecords.js';
 import {awaitsNationalModel, nationalModels} from '../../survey/geoid/choice.js';
-import {crsLabel} from '../../utils/crsLabel.js';
+import {crsLabel} from '../../utils/describeCrs.js';
 import {formatMetres} from '../../utils/format.js';
 
 const JobSettings = ({job}) => {

@@ -5,7 +5,7 @@ import {usePickDrawing} from '../../hooks/plan/usePickDrawing.js';
 import {useAccess} from '../../hooks/useAccess.js';
 import {useJob} from '../../hooks/useJob.js';
 import {useRecords} from '../../hooks/useRecords.js';
-import {crsLabel} from '../../utils/crsLabel.js';
+import {crsLabel} from '../../utils/describeCrs.js';
 import {joinParts} from '../../utils/format.js';
 
 /** The job's own drawings, and those that its project shares, which are managed there. */

@@ -16,7 +16,7 @@ import {useAlignmentEditor} from '../../hooks/roads/useAlignmentEditor.js';
 import {useAlignments} from '../../hooks/roads/useAlignments.js';
 import {useModal} from '../../hooks/useModal.js';
 import {isStartEquation} from '../../survey/roads/editing.js';
-import {crsLabel} from '../../utils/crsLabel.js';
+import {crsLabel} from '../../utils/describeCrs.js';
 
 const TABLE_ICONS = {
   ips: 'share-social',

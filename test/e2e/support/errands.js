@@ -1,7 +1,7 @@
 import {expect} from '@playwright/test';
 import {createI18n} from '../../../src/config/i18n.js';
 import {unproject} from '../../../src/survey/crs/index.js';
-import {crsLabel} from '../../../src/utils/crsLabel.js';
+import {crsLabel} from '../../../src/utils/describeCrs.js';
 import {escaped} from './gestures.js';
 
 const {t} = createI18n('en');

@@ -1,5 +1,5 @@
+import {geoidLabel} from '../../../../src/utils/describeGeoid.js';
 import {formatCount} from '../../../../src/utils/format.js';
-import {geoidLabel} from '../../../../src/utils/geoidLabel.js';
 import {systemOf} from '../tables/frame.js';
 import {drawPanel} from './panel.js';
 import {planSheet} from './plan.js';

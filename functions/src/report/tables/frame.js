@@ -3,9 +3,9 @@ import {grouped} from '../../../../src/survey/lists.js';
 import {isOverLimit} from '../../../../src/survey/localization/diagnosis.js';
 import {toDegrees} from '../../../../src/survey/plane.js';
 import {rulesOf} from '../../../../src/survey/rules/profiles.js';
-import {crsLabel} from '../../../../src/utils/crsLabel.js';
+import {crsLabel} from '../../../../src/utils/describeCrs.js';
+import {geoidLabel} from '../../../../src/utils/describeGeoid.js';
 import {formatDms, joinParts} from '../../../../src/utils/format.js';
-import {geoidLabel} from '../../../../src/utils/geoidLabel.js';
 import {column, factTable, figure, flagged, metres} from './cells.js';
 
 /** What a frame's coordinates are in. A site's own are never given a national system's name. */

@@ -1,7 +1,7 @@
 import {groupBy} from '../../../../src/survey/lists.js';
 import {visitsOf} from '../../../../src/survey/observations.js';
 import {isOpen} from '../../../../src/survey/quality/issues.js';
-import {geoidLabel} from '../../../../src/utils/geoidLabel.js';
+import {geoidLabel} from '../../../../src/utils/describeGeoid.js';
 import {column, count, factTable} from './cells.js';
 import {systemOf} from './frame.js';
 

@@ -32,6 +32,7 @@ await runWithServers(async (keep) => {
   await phone.tap('Topo survey');
   await phone.tap('Code grid', 'switch');
   await phone.fill({Code: 'EP'});
+  await phone.input('Code').blur();
   await phone.standAt({...spot(3, 5), h: 55.4});
   await save('topo');
   await phone.back();
@@ -40,6 +41,9 @@ await runWithServers(async (keep) => {
 
   await phone.standAt({...spot(45.83, 37.72), h: 56.52});
   await phone.tap('Point stakeout');
+  await phone.tap('Choose a target');
+  await phone.fill({'Search by name or code': 'PILE3'});
+  await phone.tapRow('PILE3');
   await save('stakeout', {colorScheme: 'dark', language: 'ko'});
   await phone.back();
   await phone.tap('Quality check');

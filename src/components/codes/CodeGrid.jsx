@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {makeStyles} from '../../context/ThemeContext.jsx';
 import {layoutStyles} from '../../css/layoutStyles.js';
 import {RADIUS, SPACE, TOUCH} from '../../css/theme.js';
@@ -9,6 +9,9 @@ import {describeCode} from '../../utils/describeCode.js';
 import {Button, Row, Text, Touchable} from '../index.js';
 import MeasureButton from '../survey/MeasureButton.jsx';
 import CodeSwatch from './CodeSwatch.jsx';
+
+// Further keys add columns, so that no key moves and the plan keeps its room.
+const inPairs = (codes) => codes.flatMap((_, i) => (i % 2 === 0 ? [codes.slice(i, i + 2)] : []));
 
 const Key = ({code, entry, current, ...props}) => {
   const {t} = useTranslation();
@@ -53,31 +56,42 @@ const CodeGrid = ({shot, current, disabled, onMeasure, onChoose}) => {
     return <Button large variant="tinted" icon="star" title={t('codes.star')} onPress={onChoose} />;
   }
 
+  const renderKey = (code) => (
+    <Key
+      key={code}
+      code={code}
+      entry={featureOf(code) ?? BLANK_CODE}
+      current={isCurrent(code)}
+      disabled={disabled || !shot.canMeasure}
+      onPress={() => onMeasure(isCurrent(code) ? current : code)}
+    />
+  );
+
   return (
-    <Row wrap>
-      {codes.map((code) => (
-        <Key
-          key={code}
-          code={code}
-          entry={featureOf(code) ?? BLANK_CODE}
-          current={isCurrent(code)}
-          disabled={disabled || !shot.canMeasure}
-          onPress={() => onMeasure(isCurrent(code) ? current : code)}
-        />
-      ))}
+    <View>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.columns}>
+        {inPairs(codes).map((pair) => (
+          <View key={pair[0]} style={styles.column}>
+            {pair.map(renderKey)}
+          </View>
+        ))}
+      </ScrollView>
       {shot.measuring ? (
         <View style={[StyleSheet.absoluteFill, styles.cover]}>
           <MeasureButton shot={shot} />
         </View>
       ) : null}
-    </Row>
+    </View>
   );
 };
 
 const useStyles = makeStyles(({colors, tones}) => ({
+  columns: {flexGrow: 1, gap: SPACE.sm},
+  column: {width: 70, flexGrow: 1, gap: SPACE.sm},
   key: {
-    flexBasis: '21%',
-    flexGrow: 1,
     minHeight: TOUCH.large,
     paddingHorizontal: SPACE.xs / 2,
     borderWidth: 2,

@@ -1,4 +1,5 @@
 import {disableNetwork, enableNetwork} from 'firebase/firestore';
+import {stopAll} from '../../subscriptions.js';
 import {fetchFiles} from '../files/fetchFiles.js';
 import {watchProjects} from '../projects/watchProjects.js';
 import {pullProject} from './pullProject.js';
@@ -117,7 +118,7 @@ export const createConnection = (services, state) => {
     update();
   };
 
-  const subscriptions = [
+  const stops = [
     network.state.subscribe(handleNetwork),
     account.state.subscribe(update),
     projects.state.subscribe(update),
@@ -127,7 +128,7 @@ export const createConnection = (services, state) => {
 
   const dispose = () => {
     disposed = true;
-    subscriptions.forEach((unsubscribe) => unsubscribe());
+    stopAll(stops);
     if (switchedOff) enableNetwork(platform.firebase.db);
     update();
   };

@@ -18,7 +18,7 @@ import {isUnreachable} from '../../cloudService.js';
 const IDS_PER_QUERY = 30;
 const REFUSALS = ['permission-denied', 'invalid-argument', 'failed-precondition', 'not-found'];
 
-export const isDenied = (error) => error.code === 'permission-denied';
+const isDenied = (error) => error.code === 'permission-denied';
 
 /** The key of why the server said no, or null if the error is not the server's answer. */
 export const refusalOf = (error) => {

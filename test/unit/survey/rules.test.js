@@ -55,5 +55,5 @@ test('a broken rule is told with its figures and its article', () => {
     rulesFor('krPublic'),
   );
   expect(describeRule(createI18n('en').t, age)).toBe('Corrections 10 s old, limit 2 s (Art. 207)');
-  expect(describeRule(createI18n('ko').t, satellites)).toContain('위성 5기, 7기 이상 필요');
+  expect(describeRule(createI18n('ko').t, satellites)).toContain('위성 5개, 7개 이상 필요');
 });

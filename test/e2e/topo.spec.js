@@ -150,7 +150,7 @@ test('a pole height in centimetres gives no height and no point', async ({phone}
   await phone.fill({'Pole (m)': '180'});
   await phone.seeFigures({Elevation: '—'});
   await phone.tap('Measure');
-  await phone.see('Enter the height of the pole in metres, from 0 to 10.');
+  await phone.see('Enter the pole height in metres, from 0 to 10.');
 });
 
 test('yesterday’s job measures in two taps, with the pole as it was left', async ({phone, sim}) => {

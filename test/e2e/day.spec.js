@@ -5,12 +5,13 @@ import {readWithGdal} from '../unit/support/cadTools.js';
 import {pdfPages} from '../unit/support/readBack.js';
 import {checkOn} from './support/checks.js';
 import {createAccount, expect, test} from './support/fixtures.js';
-import {flatGeoid, installGeoid, measureAt, measurePairs, seePoint} from './support/frames.js';
+import {flatGeoid, installGeoid, measurePairs} from './support/frames.js';
 import {startCorrections} from './support/instruments.js';
+import {measureAt, pickPoint, seePoint} from './support/points.js';
 import {generateReport, runQualityCheck, takeReport} from './support/report.js';
 import {importAlignment, stake} from './support/stakeout.js';
 import {certify, invite, signUp, verifyEmail} from './support/team.js';
-import {connectTotalStation, pickPoint, standOn} from './support/totalStation.js';
+import {connectTotalStation, standOn} from './support/totalStation.js';
 
 const GEOID_M = 23;
 const GROUND_M = 37;

@@ -26,5 +26,3 @@ export const measurePairs = async (phone, pairs, crsId) => {
   }
   await phone.tap('Done');
 };
-
-export {measureAt, seePoint} from './points.js';

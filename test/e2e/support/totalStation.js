@@ -27,5 +27,3 @@ export const measureSight = async (phone, name) => {
   await phone.tap('Measure');
   await phone.seeNoDialog();
 };
-
-export {pickPoint} from './points.js';

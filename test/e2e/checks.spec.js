@@ -1,6 +1,6 @@
 import {checkOn} from './support/checks.js';
 import {expect, test} from './support/fixtures.js';
-import {measureAt} from './support/frames.js';
+import {measureAt} from './support/points.js';
 
 const MARK = {n: 551800, e: 198000};
 

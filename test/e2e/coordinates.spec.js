@@ -1,6 +1,6 @@
 import {db} from '../../functions/src/admin.js';
 import {expect, test} from './support/fixtures.js';
-import {measureAt, seePoint} from './support/frames.js';
+import {measureAt, seePoint} from './support/points.js';
 
 // 37.5665°N, 126.978°E by PROJ.
 const CENTRAL = {n: 551885.031, e: 198056.367};

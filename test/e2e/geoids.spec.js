@@ -1,5 +1,6 @@
 import {expect, test} from './support/fixtures.js';
-import {flatGeoid, installGeoid, measureAt, seePoint} from './support/frames.js';
+import {flatGeoid, installGeoid} from './support/frames.js';
+import {measureAt, seePoint} from './support/points.js';
 
 const INSIDE = {n: 551885, e: 198056, h: 60};
 const OUTSIDE = {n: 571885, e: 198056, h: 60};

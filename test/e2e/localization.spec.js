@@ -1,5 +1,6 @@
 import {expect, test} from './support/fixtures.js';
-import {measureAt, measurePairs} from './support/frames.js';
+import {measurePairs} from './support/frames.js';
+import {measureAt} from './support/points.js';
 
 const UTM = 'UTM-52N';
 const MARKS = [

@@ -1,5 +1,6 @@
 import {expect, test} from './support/fixtures.js';
-import {measurePairs, seePoint} from './support/frames.js';
+import {measurePairs} from './support/frames.js';
+import {seePoint} from './support/points.js';
 import {chooseTwoPoints, expectNoScrolling, pickAlignmentFile, stake} from './support/stakeout.js';
 
 const N = 551900;

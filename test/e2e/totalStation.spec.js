@@ -2,8 +2,9 @@ import {displaced} from '../../dev/simulators/world.js';
 import {unproject} from '../../src/survey/crs/index.js';
 import {FILES} from '../unit/formats/raw/files.js';
 import {expect, test} from './support/fixtures.js';
+import {pickPoint} from './support/points.js';
 import {chooseTwoPoints, importAlignment, stake} from './support/stakeout.js';
-import {connectTotalStation, measureSight, pickPoint, standOn} from './support/totalStation.js';
+import {connectTotalStation, measureSight, standOn} from './support/totalStation.js';
 
 const store = async (phone, name) => {
   await phone.tap('Measure');

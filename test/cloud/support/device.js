@@ -60,9 +60,8 @@ export const createCloudDevice = async (account, options = {}) => {
     services.dispose();
     device.dispose();
     // Deleting the app in the middle of a token refresh would leave a 30 s timer of Auth's running.
-    await terminate(firebase.db);
+    await Promise.all([terminate(firebase.db), relay?.stop()]);
     await firebase.auth.signOut();
-    relay?.stop();
   };
   const run = {kill, reconnect: () => online && redial(firebase.db)};
   running.add(run);

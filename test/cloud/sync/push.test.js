@@ -56,6 +56,18 @@ test('a job is pending until the answer arrives, and a lost answer sends nothing
   expect(await server.get('points', point.id)).toMatchObject({rev: 2, code: 'EP'});
 });
 
+test('a large batch whose answer is lost lands once', async () => {
+  const {crew, job, server} = await createSite({crew: {relayed: true}});
+  crew.relay.loseAnswers();
+  const points = await crew.store.commit(newPoints(job.id, 30));
+  await eventually(() => server.get('points', points[0].id));
+
+  crew.relay.cut();
+
+  await settles(crew);
+  expect(await server.list('points')).toEqual(points);
+});
+
 test("an edit whose answer was lost is no conflict with a lead's edit on top of it", async () => {
   const {lead, crew, job, server, send} = await createSite({crew: {relayed: true}});
   const [point] = await send(crew, newPoint(job.id, 'P1'));

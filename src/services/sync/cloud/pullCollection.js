@@ -21,6 +21,8 @@ export const CURSOR_LAG_MS = 5 * 60_000;
 // A record with a write on its way is left out of a page, so a page must outnumber those.
 const PAGE_SIZE = 2 * MAX_WRITES;
 
+const MAX_HEARD = 100;
+
 const syncTimeOf = (document) => document.get('syncedAt')?.toMillis() ?? 0;
 
 const storeDocuments = (ledger, collection, documents) => {
@@ -123,7 +125,7 @@ export const createCollectionPull = ({platform, ledger}, projectId, collection) 
    * each change, so after a large import every shot would cost as much as the job is big.
    */
   const isLaden = () =>
-    heard?.size > PAGE_SIZE && syncTimeOf(heard.docs[Math.floor(heard.size / 2)]) <= cursor.since;
+    heard?.size > MAX_HEARD && syncTimeOf(heard.docs[Math.floor(heard.size / 2)]) <= cursor.since;
 
   const stop = () => {
     stopped = true;

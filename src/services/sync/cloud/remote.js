@@ -6,6 +6,7 @@ import {
   enableNetwork,
   getDocsFromServer,
   query,
+  runTransaction,
   serverTimestamp,
   waitForPendingWrites,
   where,
@@ -16,6 +17,7 @@ import {batches} from '../../../survey/sync/batches.js';
 import {isUnreachable} from '../../cloudService.js';
 
 const IDS_PER_QUERY = 30;
+const WRITES_PER_BATCH = 20;
 const REFUSALS = ['permission-denied', 'invalid-argument', 'failed-precondition', 'not-found'];
 
 const isDenied = (error) => error.code === 'permission-denied';
@@ -49,14 +51,30 @@ export const recordOf = (snapshot) => {
   return record;
 };
 
-/** Sets `{collection, record}` writes, all or none. Offline, it waits. */
-export const writeRecords = async (db, writes) => {
-  const batch = writeBatch(db);
+const setAll = (db, writer, writes) => {
   for (const {collection, record} of writes) {
     const ref = doc(recordsRef(db, record.projectId, collection), record.id);
-    batch.set(ref, {...record, syncedAt: serverTimestamp()});
+    writer.set(ref, {...record, syncedAt: serverTimestamp()});
   }
-  await batch.commit();
+  return writer;
+};
+
+/** Resolves to whether the server answered, which it must within the SDK's 15 seconds. */
+const writeAtOnce = (db, writes) =>
+  runTransaction(db, async (transaction) => setAll(db, transaction, writes), {maxAttempts: 1}).then(
+    () => true,
+    (error) => (refusalOf(error) ? Promise.reject(error) : false),
+  );
+
+/**
+ * Sets `{collection, record}` writes, in order. A `writeBatch` waits out any network, but costs
+ * the phone the square of its size, so many writes go as a transaction if the link can carry it.
+ */
+export const writeRecords = async (db, writes) => {
+  if (writes.length > WRITES_PER_BATCH && (await writeAtOnce(db, writes))) return;
+  for (const some of batches(writes, {count: WRITES_PER_BATCH})) {
+    await setAll(db, writeBatch(db), some).commit();
+  }
 };
 
 // An answer that shows a write of ours that is still on its way proves nothing.

@@ -7,7 +7,13 @@ const TOOLS = {
     commands: [process.env.CHROMIUM_PATH, 'chromium', 'chromium-browser', 'google-chrome'],
     name: 'Chromium (on PATH, or named by CHROMIUM_PATH)',
   },
+  ezdxf: {commands: ['ezdxf'], name: 'ezdxf'},
+  gdal: {commands: ['ogr2ogr'], name: 'GDAL'},
+  poppler: {commands: ['pdftotext'], name: 'Poppler'},
 };
+
+/** The programs that tests read the app's files back with. Only CI insists on them. */
+export const READERS = ['ezdxf', 'gdal', 'poppler'];
 
 export const pathOf = (tool) =>
   TOOLS[tool].commands

@@ -8,7 +8,7 @@ import {createAccount, expect, test} from './support/fixtures.js';
 import {flatGeoid, installGeoid, measurePairs} from './support/frames.js';
 import {startCorrections} from './support/instruments.js';
 import {measureAt, pickPoint, seePoint} from './support/points.js';
-import {generateReport, runQualityCheck, takeReport} from './support/report.js';
+import {generateReport, readingBack, runQualityCheck, takeReport} from './support/report.js';
 import {importAlignment, stake} from './support/stakeout.js';
 import {certify, invite, signUp, verifyEmail} from './support/team.js';
 import {connectTotalStation, standOn} from './support/totalStation.js';
@@ -205,11 +205,13 @@ const STEPS = {
     await crew.tap('Project menu');
     await crew.tapRow('Reports');
     const {pdf, dxf} = await takeReport(crew);
-    expect(pdfPages(pdf).join('\n')).toMatch(/^P1 .* 4159640\.64[123] 321424\.28[567] 37\.000/m);
-    const fence = readWithGdal(dxf).find(
-      ({properties, geometry}) => properties.Layer === 'FENCE' && geometry.type === 'LineString',
-    );
-    expect(fence.geometry.coordinates).toHaveLength(2);
+    await readingBack(() => {
+      expect(pdfPages(pdf).join('\n')).toMatch(/^P1 .* 4159640\.64[123] 321424\.28[567] 37\.000/m);
+      const fence = readWithGdal(dxf).find(
+        ({properties, geometry}) => properties.Layer === 'FENCE' && geometry.type === 'LineString',
+      );
+      expect(fence.geometry.coordinates).toHaveLength(2);
+    });
   },
 };
 

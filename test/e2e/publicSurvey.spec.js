@@ -35,7 +35,7 @@ const observeControl = async (phone) => {
   await phone.tap('Save');
 };
 
-test('a public survey day: a failed closing check marks the points since the reconnection', async ({
+test('a public survey day: a failed closing check marks the points since the reconnection @readback', async ({
   phone,
   sim,
 }) => {

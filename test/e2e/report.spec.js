@@ -5,7 +5,13 @@ import {auditDxf} from '../unit/support/cadTools.js';
 import {dxfContents, pdfPages, sheetRows} from '../unit/support/readBack.js';
 import {expect, test} from './support/fixtures.js';
 import {measureAt} from './support/points.js';
-import {acceptIssue, generateReport, runQualityCheck, takeReport} from './support/report.js';
+import {
+  acceptIssue,
+  generateReport,
+  readingBack,
+  runQualityCheck,
+  takeReport,
+} from './support/report.js';
 
 const placeOf = (number) => ({n: 551800.125 + 10 * number, e: 198000.25 + number ** 2});
 
@@ -35,16 +41,18 @@ test('acceptance check 11: one float point among five is one issue, and the repo
   await generateReport(phone);
   const {pdf, dxf, xlsx} = await takeReport(phone);
   await phone.inspect('reports');
-  expect(pdfPages(pdf).join('\n')).toMatch(/^P5 .* 551850\.125 198025\.250 .* float$/m);
-  expect(auditDxf(dxf)).toContain('No errors found.');
-  const inWorkbook = sheetRows(xlsx, 'Results').map((row) =>
-    ['Y (E)', 'X (N)'].map((axis) => row[`Grid coordinates ${axis} [m]`]),
-  );
-  const stood = [1, 2, 3, 4, 5]
-    .map(placeOf)
-    .map(({n, e}) => [expect.closeTo(e, 3), expect.closeTo(n, 3)]);
-  expect(dxfContents(dxf).points.map(({coordinates}) => coordinates.slice(0, 2))).toEqual(stood);
-  expect(inWorkbook).toEqual(stood);
+  await readingBack(() => {
+    expect(pdfPages(pdf).join('\n')).toMatch(/^P5 .* 551850\.125 198025\.250 .* float$/m);
+    expect(auditDxf(dxf)).toContain('No errors found.');
+    const inWorkbook = sheetRows(xlsx, 'Results').map((row) =>
+      ['Y (E)', 'X (N)'].map((axis) => row[`Grid coordinates ${axis} [m]`]),
+    );
+    const stood = [1, 2, 3, 4, 5]
+      .map(placeOf)
+      .map(({n, e}) => [expect.closeTo(e, 3), expect.closeTo(n, 3)]);
+    expect(dxfContents(dxf).points.map(({coordinates}) => coordinates.slice(0, 2))).toEqual(stood);
+    expect(inWorkbook).toEqual(stood);
+  });
 
   await phone.setAirplaneMode(true);
   await phone.see(/^A new report needs a connection/);

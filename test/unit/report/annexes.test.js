@@ -73,7 +73,7 @@ test.each([
   },
 );
 
-test('the workbook has the sessions as numbers', async () => {
+test('the workbook has the sessions as numbers @readback', async () => {
   const {device, job} = await observeControl();
   const rows = sheetRows((await deliverablesOf(device, [job])).xlsx, 'GNSS observations');
   expect(rows.map((row) => row['Observed (m) N'])).toEqual([551800, 551800.006, 551800.012]);

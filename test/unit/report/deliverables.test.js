@@ -42,7 +42,7 @@ describe.each([
     made = await deliverablesOf(device, [job], {language});
   });
 
-  test('the PDF has every point, the stakes and the sections, with nothing on top of anything', () => {
+  test('the PDF has every point, the stakes and the sections, with nothing on top of anything @readback', () => {
     const text = textOf(made.pdf);
     for (const {name, n, e, elev} of points) {
       const row = text.match(new RegExp(`^${name} 37\\.\\d{8} 126\\.\\d{8} .*`, 'm'))[0].split(' ');
@@ -59,7 +59,7 @@ describe.each([
     expect(misplacedWords(made.pdf)).toEqual([]);
   });
 
-  test('the DXF is sound, and has the points and lines in 3D on the layers of their codes', () => {
+  test('the DXF is sound, and has the points and lines in 3D on the layers of their codes @readback', () => {
     expect(auditDxf(made.dxf)).toContain('No errors found.');
     const drawn = dxfContents(made.dxf);
     expect(drawn.points.map(({coordinates}) => coordinates).sort()).toEqual(
@@ -78,7 +78,7 @@ describe.each([
     );
   });
 
-  test('the workbook has the same coordinates, as numbers', () => {
+  test('the workbook has the same coordinates, as numbers @readback', () => {
     const rows = sheetRows(made.xlsx, words.results);
     expect(rows.map((row) => [row[words.name], row[words.north]]).sort()).toEqual(
       points.map(({name, n}) => [name, Number(n)]).sort(),
@@ -86,7 +86,7 @@ describe.each([
   });
 });
 
-test('names stay whole and stay text', async () => {
+test('names stay whole and stay text @readback', async () => {
   const long = '한강대교 남단 교대 A1 기초 말뚝 '.repeat(3) + '끝';
   const names = ['007', '1E5', '=1+1', '__proto__', '{{count}}', 'W'.repeat(64), long, '%%d'];
   const site = await openSite({name: long + long.slice(0, 35)});
@@ -111,7 +111,7 @@ test('names stay whole and stay text', async () => {
   expect(files[0].name).toMatch(/^_한강대교 [^/]* 2027-01-08\.pdf$/);
 });
 
-test('a long table repeats its header on numbered pages, and a crowded plan hides labels but loses none', async () => {
+test('a long table repeats its header on numbered pages, and a crowded plan hides labels but loses none @readback', async () => {
   const site = await openSite();
   for (let i = 0; i < 120; i += 1) {
     await site.shoot(`P${i + 1}`, spot(i < 60 ? i / 100 : i, (i % 2) / 10));
@@ -136,7 +136,7 @@ test('a long table repeats its header on numbered pages, and a crowded plan hide
   expect(new Set(labels.map(({layer}) => layer))).toEqual(new Set(['NAMES', 'NAMES-CROWDED']));
 });
 
-test('only jobs in one frame are drawn together', async () => {
+test('only jobs in one frame are drawn together @readback', async () => {
   const device = await createTestDevice();
   const jobs = [];
   for (const [i, crsId] of [
@@ -167,7 +167,7 @@ test('only jobs in one frame are drawn together', async () => {
   expect(pdfPages(pdf).filter((page) => page.includes('Legend'))).toHaveLength(4);
 });
 
-test('a localization is reported with its residuals, and site coordinates under no national name', async () => {
+test('a localization is reported with its residuals, and site coordinates under no national name @readback', async () => {
   const site = await openSite();
   const pairs = [];
   for (const [i, [north, east, elev]] of [
@@ -190,7 +190,7 @@ test('a localization is reported with its residuals, and site coordinates under 
   expect(text).not.toContain('EPSG');
 });
 
-test('site coordinates that nothing ties to the Earth are listed under no ellipsoid', async () => {
+test('site coordinates that nothing ties to the Earth are listed under no ellipsoid @readback', async () => {
   const site = await openSite({crsId: 'SITE'});
   await site.keyIn('K1', {n: 10, e: 20, elev: '3'});
   const text = textOf((await deliverablesOf(site.device, [site.job])).pdf);
@@ -199,7 +199,7 @@ test('site coordinates that nothing ties to the Earth are listed under no ellips
   expect(text).not.toContain('GRS80');
 });
 
-test('a long road has profile sheets where it was surveyed', async () => {
+test('a long road has profile sheets where it was surveyed @readback', async () => {
   const site = await openSite();
   const {alignments, session} = site.device;
   const vertices = [0, 3000].map((north) => ({...spot(north, 0), elev: 36}));
@@ -215,7 +215,7 @@ test('a long road has profile sheets where it was surveyed', async () => {
   expect(text.match(/\S+ ~ \S+/g)).toEqual(['0+500.000 ~ 1+000.000']);
 });
 
-test('a report needs a point, and a check shot is none', async () => {
+test('a report needs a point, and a check shot is none @readback', async () => {
   const site = await openSite();
   await site.check({...ORIGIN, name: 'BM1', origin: 'reference'}, ORIGIN);
   await expect(deliverablesOf(site.device, [site.job])).rejects.toMatchObject({

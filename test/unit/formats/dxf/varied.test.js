@@ -65,7 +65,7 @@ const differences = (bytes, answers) => {
   return missing.concat([...ours].map(({within, type}) => `our ${within} ${type}`));
 };
 
-test('random drawings from R12 to R2018, text and binary, lie in 3D where ezdxf puts them', () => {
+test('random drawings from R12 to R2018, text and binary, lie in 3D where ezdxf puts them @readback', () => {
   inScratchFolder((folder) => {
     const script = 'test/unit/formats/dxf/varied.py';
     const drawings = Object.entries(JSON.parse(runWithEzdxf(script, folder, ROUNDS)));

@@ -28,12 +28,12 @@ const site = written((writer) => {
   writer.text('*\n0\nEOF', A, 'one\n0\nEOF', {align: 'centre', valign: 'middle', rotationDeg: 30});
 });
 
-test('a drawing, and an empty one, pass ezdxf audit', () => {
+test('a drawing, and an empty one, pass ezdxf audit @readback', () => {
   expect(auditDxf(site)).toContain('No errors found');
   expect(auditDxf(written(() => {}))).toContain('No errors found');
 });
 
-test('GDAL reads back the same coordinates and Hangul', () => {
+test('GDAL reads back the same coordinates and Hangul @readback', () => {
   const features = readWithGdal(site).map(({properties, geometry}) => ({
     ...properties,
     ...geometry,
@@ -91,7 +91,7 @@ test('any name stays the text that was typed', () => {
   );
 });
 
-test('a large export keeps every entity, each with a handle of its own', () => {
+test('a large export keeps every entity, each with a handle of its own @readback', () => {
   const bytes = written((writer) => {
     for (let i = 0; i < 2000; i += 1) writer.surveyPoint({...A, name: `P${i}`});
   });

@@ -109,7 +109,7 @@ test('KML and GeoJSON put longitude first, each with its own kind of height', as
   ]);
 });
 
-test('DXF passes an audit, and GDAL reads back its coordinates, layers and Hangul', async () => {
+test('DXF passes an audit, and GDAL reads back its coordinates, layers and Hangul @readback', async () => {
   const {bytes} = await exported('dxf', {}, POINTS.replace('P1', '도근1'));
   expect(auditDxf(bytes)).toContain('No errors found.');
   const features = readWithGdal(bytes);

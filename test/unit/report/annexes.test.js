@@ -51,7 +51,7 @@ test.each([
   ['ko', '관측기록부'],
   ['en', 'observation record'],
 ])(
-  'Annex 40 in %s has each session and their mean, on a form for each antenna height',
+  'Annex 40 in %s has each session and their mean, on a form for each antenna height @readback',
   async (language, title) => {
     const site = await observeControl();
     await site.shoot('P1', spot(10, 10), {...NETWORK, poleHeightM: '1.8'});

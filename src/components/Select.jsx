@@ -2,12 +2,13 @@ import {useState} from 'react';
 import OptionsModal from './OptionsModal.jsx';
 import PickerButton from './PickerButton.jsx';
 
-const Select = ({options, value, onChange, ...props}) => {
+/** Shows the chosen one of `options` on its `opener`, which opens them all when pressed. */
+const Select = ({options, value, onChange, opener: Opener = PickerButton, ...props}) => {
   const [open, setOpen] = useState(false);
   const chosen = options.find((option) => option.value === value);
   return (
     <>
-      <PickerButton text={chosen?.label} onPress={() => setOpen(true)} {...props} />
+      <Opener text={chosen?.label} onPress={() => setOpen(true)} {...props} />
       {open ? (
         <OptionsModal
           title={props.label}

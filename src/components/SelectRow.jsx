@@ -1,25 +1,9 @@
-import {useState} from 'react';
 import ListRow from './ListRow.jsx';
-import OptionsModal from './OptionsModal.jsx';
+import Select from './Select.jsx';
 
-/** A row that shows the chosen one of `options`, and opens them when pressed. */
-const SelectRow = ({icon, title, options, value, onChange}) => {
-  const [open, setOpen] = useState(false);
-  const chosen = options.find((option) => option.value === value);
-  return (
-    <>
-      <ListRow icon={icon} title={title} subtitle={chosen?.label} onPress={() => setOpen(true)} />
-      {open ? (
-        <OptionsModal
-          title={title}
-          options={options}
-          value={value}
-          onChange={onChange}
-          onClose={() => setOpen(false)}
-        />
-      ) : null}
-    </>
-  );
-};
+const RowOpener = ({label, text, ...props}) => <ListRow title={label} subtitle={text} {...props} />;
+
+/** A `Select` as a row of a card. */
+const SelectRow = ({title, ...props}) => <Select opener={RowOpener} label={title} {...props} />;
 
 export default SelectRow;

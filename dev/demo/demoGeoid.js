@@ -5,7 +5,7 @@ export const DEMO_GEOID_NAME = 'Demo geoid (made up, not for survey)';
 
 const STEP_DEG = 0.01636;
 
-export const AROUND_SEOUL = {north: 38.004, west: 126.5, rows: 62, columns: 62};
+const AROUND_SEOUL = {north: 38.004, west: 126.5, rows: 62, columns: 62};
 export const NATIONAL_SIZE = {north: 39.00208, west: 123.99796, rows: 368, columns: 490};
 
 export const demoUndulation = ({lat, lon}) =>

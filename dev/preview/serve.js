@@ -22,10 +22,16 @@ export const serveLive = async (port, settings) => {
   return {stop: () => server.close()};
 };
 
-/** Serves a production build of the app alone. The browser must set `window.previewSettings`. */
-export const serveBuilt = async () => {
+/**
+ * Serves a production build of the app alone, for which the browser must set
+ * `window.previewSettings`. Vite settings in `overrides` can name another page.
+ */
+export const serveBuilt = async (overrides = {}) => {
   const outDir = await mkdtemp(join(tmpdir(), 'tribrach-preview-'));
-  const config = mergeConfig(viteConfig({development: false}), {build: {outDir}});
+  const config = mergeConfig(viteConfig({development: false}), {
+    ...overrides,
+    build: {...overrides.build, outDir},
+  });
   await build(config);
   const port = await getPort({host});
   const server = await preview({...config, preview: {host, port, strictPort: true}});

@@ -15,7 +15,7 @@ const MEMBERSHIPS = {
   lead: {...member, role: 'lead'},
 };
 
-export const USERS = ['signedOut', 'outsider', ...Object.keys(MEMBERSHIPS)];
+const USERS = ['signedOut', 'outsider', ...Object.keys(MEMBERSHIPS)];
 
 export const TEAM = ['member', 'owner', 'lead'];
 

@@ -42,7 +42,7 @@ export const packetsOf = (bytes) =>
   });
 
 /** An `open` for links whose far end the test plays. `ends` has one for each time it was opened. */
-export const createWire = () => {
+const createWire = () => {
   const wire = {ends: [], attempts: 0, reachable: true, writeMs: 0};
   wire.open = async (address, {onData, onClose}) => {
     wire.attempts += 1;
